@@ -1,0 +1,25 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const ES_MODULE_PACKAGES = ['make-plural', 'uuid'];
+
+/** Runs every *.test.tsx file as the phone's JavaScript would run on `platform`. */
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.ts'],
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULE_PACKAGES.join('|')}|`),
+    ),
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  maxWorkers: '100%',
+};
