@@ -1,0 +1,4 @@
+export * from './caseResources';
+export * from './citation';
+export * from './courts';
+export * from './terms';

@@ -1,0 +1,2 @@
+export * from './clientResources';
+export * from './nationalId';

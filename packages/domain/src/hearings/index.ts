@@ -1,0 +1,3 @@
+export * from './decisions';
+export * from './hearingResources';
+export * from './hearingResult';

@@ -1,0 +1,3 @@
+export * from './digits';
+export * from './mobile';
+export * from './searchKey';

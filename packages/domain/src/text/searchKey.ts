@@ -1,0 +1,30 @@
+import { removeDirectionMarks, toWesternDigits } from './digits';
+
+const IGNORED_CHARACTERS = /[\u064b-\u065f]|\u0670|\u0640|\s/g;
+const LETTER_VARIANTS = /[أإآٱىیئؤةک]/g;
+const BASE_LETTERS: Record<string, string> = {
+  أ: 'ا',
+  إ: 'ا',
+  آ: 'ا',
+  ٱ: 'ا',
+  ى: 'ي',
+  ی: 'ي',
+  ئ: 'ي',
+  ؤ: 'و',
+  ة: 'ه',
+  ک: 'ك',
+};
+
+/** Folds `text` so that the usual spellings of one Arabic name are equal. Never display the result. */
+export function toSearchKey(text: string): string {
+  return toWesternDigits(removeDirectionMarks(text.normalize('NFKC')))
+    .replace(IGNORED_CHARACTERS, '')
+    .replace(LETTER_VARIANTS, (letter) => BASE_LETTERS[letter] ?? letter)
+    .toLowerCase();
+}
+
+/** Returns a predicate that accepts a search key containing every token of `query`. */
+export function createSearchMatcher(query: string): (searchKey: string) => boolean {
+  const tokens = query.split(/[\s/\-،,]+/).map(toSearchKey);
+  return (searchKey) => tokens.every((token) => searchKey.includes(token));
+}

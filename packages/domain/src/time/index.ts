@@ -1,0 +1,3 @@
+export * from './cairoTime';
+export * from './calendarDate';
+export * from './clock';
