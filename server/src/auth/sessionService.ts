@@ -1,0 +1,53 @@
+import { DAY_MS, HOUR_MS, ProblemError, type TokenResponse } from '@dosseh/domain';
+import { randomUUID } from 'node:crypto';
+import type { ServerContext } from '../context';
+import type { Caller, Session } from './sessionRepository';
+import { readSessionId, signToken } from './tokens';
+
+export const SESSION_IDLE_TIMEOUT_MS = 90 * DAY_MS;
+const LAST_USE_RESOLUTION_MS = HOUR_MS;
+
+/** The claims are informative. Access always follows the session and the membership in the database. */
+export async function issueToken(
+  { database, settings }: ServerContext,
+  sessionId: string,
+): Promise<TokenResponse> {
+  const caller = await database.sessions.findCaller(sessionId);
+  if (caller === undefined) throw new ProblemError(401, 'session_invalid');
+  const token = signToken(settings.tokenSecret, sessionId, {
+    uid: caller.session.uid,
+    officeId: caller.membership?.office.officeId ?? null,
+    role: caller.membership?.member.role ?? null,
+  });
+  return { token };
+}
+
+export async function startSession(
+  context: ServerContext,
+  details: Pick<Session, 'mobile' | 'uid' | 'signInMethod' | 'deviceName'>,
+): Promise<TokenResponse> {
+  const now = context.clock.getTime();
+  const session = { ...details, id: randomUUID(), createdAt: now, lastUsedAt: now, revocationCode: null };
+  await context.database.sessions.insertSession(session);
+  return issueToken(context, session.id);
+}
+
+export async function authenticateToken(
+  { database, settings, clock }: ServerContext,
+  token: string,
+): Promise<Caller> {
+  const caller = await database.sessions.findCaller(readSessionId(settings.tokenSecret, token));
+  if (caller === undefined) throw new ProblemError(401, 'session_invalid');
+  const { id, revocationCode, lastUsedAt } = caller.session;
+  if (revocationCode !== null) throw new ProblemError(401, revocationCode);
+
+  const now = clock.getTime();
+  if (now - lastUsedAt > SESSION_IDLE_TIMEOUT_MS) throw new ProblemError(401, 'session_expired');
+  if (now - lastUsedAt > LAST_USE_RESOLUTION_MS) await database.sessions.setLastUsedAt(id, now);
+  return caller;
+}
+
+export async function endSession({ database, liveUpdates }: ServerContext, sessionId: string): Promise<void> {
+  await database.sessions.deleteSession(sessionId);
+  liveUpdates.disconnectSession(sessionId);
+}

@@ -1,0 +1,29 @@
+import type { Clock } from '@dosseh/domain';
+import type { KeyObject } from 'node:crypto';
+import type { Logger } from 'pino';
+import type { Database } from './database/database';
+import type { WhatsAppGateway } from './gateways/whatsAppGateway';
+import type { LiveUpdates } from './sync/liveUpdates';
+
+export interface ServerSettings {
+  publicUrl: string;
+  /** Signs tokens and keys the hashes of short codes. */
+  tokenSecret: KeyObject;
+  trialDays: number;
+  whatsAppAppSecret: string;
+  whatsAppVerifyToken: string;
+}
+
+/** What an entry point hands to `createServer`. */
+export interface ServerDependencies {
+  settings: ServerSettings;
+  database: Database;
+  clock: Clock;
+  logger: Logger;
+  whatsApp: WhatsAppGateway;
+}
+
+/** The first argument of every service function. */
+export interface ServerContext extends ServerDependencies {
+  liveUpdates: LiveUpdates;
+}

@@ -1,0 +1,46 @@
+import { MAX_REQUEST_BYTES } from '@dosseh/domain';
+import compression from 'compression';
+import express, { type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Server as HttpServer } from 'node:http';
+import { Server as SocketServer } from 'socket.io';
+import type { ServerContext, ServerDependencies } from './context';
+import { refuseUnknownRoute, sendProblem } from './http/problemResponses';
+import { createRouter } from './http/route';
+import { createRequestLogger } from './logging';
+import { ROUTES } from './routes';
+import { acceptSockets, LiveUpdates } from './sync/liveUpdates';
+
+/** How requests reach the API. */
+export interface Transport {
+  httpServer: HttpServer;
+  /** Express's `trust proxy` setting. */
+  trustProxy: false | number | string;
+  /** Runs before every route. */
+  middleware: RequestHandler[];
+}
+
+export interface ApiServer {
+  context: ServerContext;
+  /** Disconnects the sockets and closes the HTTP server. */
+  close: () => Promise<void>;
+}
+
+/** Attaches the API to `transport.httpServer`, which the caller then starts. */
+export function createServer(dependencies: ServerDependencies, transport: Transport): ApiServer {
+  const socketServer = new SocketServer({ transports: ['websocket'], serveClient: false });
+  const context: ServerContext = { ...dependencies, liveUpdates: new LiveUpdates(socketServer) };
+
+  const app = express();
+  app.set('trust proxy', transport.trustProxy);
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger), helmet(), ...transport.middleware, compression());
+  app.use('/webhooks', express.raw({ type: 'application/json' }));
+  app.use(express.json({ limit: MAX_REQUEST_BYTES }));
+  app.use(createRouter(ROUTES, context), refuseUnknownRoute, sendProblem);
+
+  transport.httpServer.on('request', app);
+  socketServer.attach(transport.httpServer);
+  acceptSockets(socketServer, context);
+  return { context, close: () => socketServer.close() };
+}

@@ -1,0 +1,29 @@
+import type { UserRepository } from '../accounts/userRepository';
+import type { SessionRepository } from '../auth/sessionRepository';
+import type { VerificationCodeRepository } from '../auth/verificationCodeRepository';
+import type { AttemptRepository } from '../limits/attemptRepository';
+import type { MemberRepository } from '../members/memberRepository';
+import type { OfficeRepository } from '../offices/officeRepository';
+import type { ChangeLogRepository } from '../records/changeLogRepository';
+import type { RecordRepository } from '../records/recordRepository';
+import type { RemovalRepository } from '../records/removalRepository';
+
+/** A repository only stores and fetches. Rules belong to the services. */
+export interface Repositories {
+  attempts: AttemptRepository;
+  changeLog: ChangeLogRepository;
+  members: MemberRepository;
+  offices: OfficeRepository;
+  records: RecordRepository;
+  removals: RemovalRepository;
+  sessions: SessionRepository;
+  users: UserRepository;
+  verificationCodes: VerificationCodeRepository;
+}
+
+export interface Database extends Repositories {
+  /** Commits when `work` resolves and rolls back when it rejects. `work` must use only its argument. */
+  runTransaction: <Result>(work: (repositories: Repositories) => Promise<Result>) => Promise<Result>;
+  checkConnection: () => Promise<void>;
+  close: () => Promise<void>;
+}

@@ -1,0 +1,83 @@
+import { createConnection, createPool, type Connection, type ConnectionOptions } from 'mysql2/promise';
+import { createUserRepository } from '../accounts/userRepository';
+import { createSessionRepository } from '../auth/sessionRepository';
+import { createVerificationCodeRepository } from '../auth/verificationCodeRepository';
+import { OperatorError } from '../command';
+import { createAttemptRepository } from '../limits/attemptRepository';
+import { createMemberRepository } from '../members/memberRepository';
+import { createOfficeRepository } from '../offices/officeRepository';
+import { createChangeLogRepository } from '../records/changeLogRepository';
+import { createRecordRepository } from '../records/recordRepository';
+import { createRemovalRepository } from '../records/removalRepository';
+import type { Database, Repositories } from './database';
+import { SqlClient } from './sqlClient';
+
+const CONNECTION_OPTIONS: ConnectionOptions = {
+  charset: 'utf8mb4_unicode_ci',
+  dateStrings: true,
+  decimalNumbers: true,
+  // MySQL parses JSON columns and MariaDB does not; this makes both return strings.
+  jsonStrings: true,
+  // Without this, an object passed as a value is expanded into SQL.
+  stringifyObjects: true,
+};
+
+function createRepositories(sql: SqlClient): Repositories {
+  return {
+    attempts: createAttemptRepository(sql),
+    changeLog: createChangeLogRepository(sql),
+    members: createMemberRepository(sql),
+    offices: createOfficeRepository(sql),
+    records: createRecordRepository(sql),
+    removals: createRemovalRepository(sql),
+    sessions: createSessionRepository(sql),
+    users: createUserRepository(sql),
+    verificationCodes: createVerificationCodeRepository(sql),
+  };
+}
+
+/** Runs `work` on a connection of its own, on which one query may hold several statements. */
+export async function runWithConnection<Result>(
+  databaseUrl: string,
+  work: (connection: Connection) => Promise<Result>,
+): Promise<Result> {
+  const connection = await createConnection({
+    ...CONNECTION_OPTIONS,
+    uri: databaseUrl,
+    multipleStatements: true,
+  }).catch((error: NodeJS.ErrnoException) => {
+    const { host } = new URL(databaseUrl);
+    throw new OperatorError(`Cannot connect to the database at DATABASE_URL (${host}): ${error.code}`);
+  });
+  try {
+    return await work(connection);
+  } finally {
+    await connection.end();
+  }
+}
+
+export async function connectMysqlDatabase(databaseUrl: string): Promise<Database> {
+  await runWithConnection(databaseUrl, (connection) => connection.ping());
+  const pool = createPool({ ...CONNECTION_OPTIONS, uri: databaseUrl });
+  return {
+    ...createRepositories(new SqlClient(pool)),
+    runTransaction: async (work) => {
+      const connection = await pool.getConnection();
+      try {
+        await connection.beginTransaction();
+        const result = await work(createRepositories(new SqlClient(connection)));
+        await connection.commit();
+        return result;
+      } catch (error) {
+        await connection.rollback();
+        throw error;
+      } finally {
+        connection.release();
+      }
+    },
+    checkConnection: async () => {
+      await pool.query('SELECT 1');
+    },
+    close: () => pool.end(),
+  };
+}

@@ -1,0 +1,45 @@
+import { escapeId, type Connection, type ResultSetHeader, type RowDataPacket } from 'mysql2/promise';
+
+type SqlValues = Parameters<Connection['query']>[1];
+
+/** Runs plain SQL on a pool or on one connection. `?` stands for a value and `??` for an identifier. */
+export class SqlClient {
+  constructor(private readonly connection: Pick<Connection, 'query'>) {}
+
+  async selectRows<Row>(sql: string, values: SqlValues = []): Promise<Row[]> {
+    const [rows] = await this.connection.query<RowDataPacket[]>(sql, values);
+    return rows as Row[];
+  }
+
+  async selectRow<Row>(sql: string, values: SqlValues = []): Promise<Row | undefined> {
+    return (await this.selectRows<Row>(sql, values))[0];
+  }
+
+  /** Returns the rows of a join with each table's columns under the table's name. */
+  async selectRowsByTable<Row>(sql: string, values: SqlValues = []): Promise<Row[]> {
+    const [rows] = await this.connection.query<RowDataPacket[]>({ sql, nestTables: true }, values);
+    return rows as Row[];
+  }
+
+  /** Returns the number of rows that the statement matched. */
+  async runStatement(sql: string, values: SqlValues = []): Promise<number> {
+    const [result] = await this.connection.query<ResultSetHeader>(sql, values);
+    return result.affectedRows;
+  }
+
+  /** Inserts objects whose properties are the table's columns. `suffix` follows the VALUES clause. */
+  async insertRows<Row extends object>(table: string, rows: readonly Row[], suffix = ''): Promise<void> {
+    if (rows[0] === undefined) return;
+    const columns = Object.keys(rows[0]) as (keyof Row & string)[];
+    const values = rows.map((row) => columns.map((column) => row[column]));
+    await this.runStatement(`INSERT INTO ?? (??) VALUES ? ${suffix}`, [table, columns, values]);
+  }
+
+  /** Like `insertRows`, but a row whose primary key exists replaces that row's values. */
+  upsertRows<Row extends object>(table: string, rows: readonly Row[]): Promise<void> {
+    const assignments = Object.keys(rows[0] ?? {}).map(
+      (column) => `${escapeId(column)} = VALUES(${escapeId(column)})`,
+    );
+    return this.insertRows(table, rows, `ON DUPLICATE KEY UPDATE ${assignments.join(', ')}`);
+  }
+}

@@ -1,0 +1,40 @@
+import { ProblemError } from '@dosseh/domain';
+import type { RequestHandler } from 'express';
+import { readFileSync } from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+import { OperatorError } from '../command';
+import type { Transport } from '../createServer';
+import type { ServerEnvironment } from '../environment';
+
+const requireHttps: RequestHandler = (request, _response, next) => {
+  // A load balancer probes /health directly, without TLS.
+  if (!request.secure && request.path !== '/health') throw new ProblemError(400, 'https_required');
+  next();
+};
+
+/** `true` means one proxy: trusting every hop would let a caller choose its own IP address. */
+function parseTrustProxy(value: string | undefined): Transport['trustProxy'] {
+  if (value === undefined || value === 'false' || value === '0') return false;
+  if (value === 'true') return 1;
+  return /^\d+$/.test(value) ? Number(value) : value;
+}
+
+/** Serves TLS itself, or accepts only requests that a trusted proxy received over HTTPS. */
+export function createHttpsTransport({
+  TLS_CERT_PATH,
+  TLS_KEY_PATH,
+  TRUST_PROXY,
+}: Pick<ServerEnvironment, 'TLS_CERT_PATH' | 'TLS_KEY_PATH' | 'TRUST_PROXY'>): Transport {
+  const trustProxy = parseTrustProxy(TRUST_PROXY);
+  if (TLS_CERT_PATH !== undefined && TLS_KEY_PATH !== undefined) {
+    const httpServer = https.createServer({
+      cert: readFileSync(TLS_CERT_PATH),
+      key: readFileSync(TLS_KEY_PATH),
+    });
+    return { httpServer, trustProxy, middleware: [requireHttps] };
+  }
+  if (trustProxy === false)
+    throw new OperatorError('Set TLS_CERT_PATH and TLS_KEY_PATH, or else TRUST_PROXY');
+  return { httpServer: http.createServer(), trustProxy, middleware: [requireHttps] };
+}

@@ -1,0 +1,32 @@
+import { ProblemError, type Problem } from '@dosseh/domain';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
+import { STATUS_CODES } from 'node:http';
+import { z } from 'zod';
+
+/** An error that Express or its body parser raises for a malformed request. */
+const requestErrorSchema = z.object({ status: z.literal([400, 413, 415]) });
+
+function toProblem(error: unknown): Problem {
+  if (error instanceof ProblemError) return error.problem;
+  const status = requestErrorSchema.safeParse(error).data?.status;
+  if (status === undefined) return { status: 500, code: 'internal_error' };
+  return { status, code: status === 413 ? 'request_too_large' : 'malformed_request' };
+}
+
+export const refuseUnknownRoute: RequestHandler = () => {
+  throw new ProblemError(404, 'route_not_found');
+};
+
+export const sendProblem: ErrorRequestHandler = (error: unknown, request, response, _next) => {
+  const problem = toProblem(error);
+  if (problem.status === 500) request.log.error({ err: error }, 'Request failed');
+  if (response.headersSent) {
+    response.destroy();
+    return;
+  }
+  if (problem.retryAfterSeconds !== undefined) response.set('Retry-After', String(problem.retryAfterSeconds));
+  response
+    .status(problem.status)
+    .type('application/problem+json')
+    .json({ title: STATUS_CODES[problem.status], ...problem });
+};

@@ -1,0 +1,42 @@
+import { systemClock } from '@dosseh/domain';
+import { createSecretKey } from 'node:crypto';
+import { once } from 'node:events';
+import { runCommand } from './command';
+import { createServer } from './createServer';
+import { connectMysqlDatabase } from './database/mysqlDatabase';
+import { readEnvironment, serverEnvironmentSchema } from './environment';
+import { CloudApiWhatsAppGateway } from './gateways/whatsAppGateway';
+import { createHttpsTransport } from './http/httpsTransport';
+import { createLogger } from './logging';
+
+async function startServer(): Promise<void> {
+  const environment = readEnvironment(serverEnvironmentSchema);
+  const transport = createHttpsTransport(environment);
+  const logger = createLogger();
+  createServer(
+    {
+      settings: {
+        publicUrl: environment.PUBLIC_URL,
+        tokenSecret: createSecretKey(environment.TOKEN_SECRET, 'utf8'),
+        trialDays: environment.TRIAL_DAYS,
+        whatsAppAppSecret: environment.WHATSAPP_APP_SECRET,
+        whatsAppVerifyToken: environment.WHATSAPP_VERIFY_TOKEN,
+      },
+      database: await connectMysqlDatabase(environment.DATABASE_URL),
+      clock: systemClock,
+      logger,
+      whatsApp: new CloudApiWhatsAppGateway({
+        apiUrl: environment.WHATSAPP_API_URL,
+        phoneNumberId: environment.WHATSAPP_PHONE_NUMBER_ID,
+        accessToken: environment.WHATSAPP_ACCESS_TOKEN,
+        templateName: environment.WHATSAPP_TEMPLATE_NAME,
+        templateLanguage: environment.WHATSAPP_TEMPLATE_LANGUAGE,
+      }),
+    },
+    transport,
+  );
+  await once(transport.httpServer.listen(environment.PORT), 'listening');
+  logger.info({ port: environment.PORT }, 'Server is listening');
+}
+
+runCommand(startServer);

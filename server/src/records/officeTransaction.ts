@@ -1,0 +1,127 @@
+import {
+  listParentLinks,
+  ProblemError,
+  RESOURCE_NAMES,
+  type Member,
+  type RecordKey,
+  type ResourceName,
+} from '@dosseh/domain';
+import type { ServerContext } from '../context';
+import type { Repositories } from '../database/database';
+import type { Office } from '../offices/officeRepository';
+import type { ChangeLogEntry } from './changeLogRepository';
+import { RecordLoader } from './recordLoader';
+import type { StoredRecord, StoredRecordOf } from './recordRepository';
+import type { Removal } from './removalRepository';
+
+type CommitCallback = (context: ServerContext) => Promise<void> | void;
+
+/**
+ * The writes of one transaction in one office. It holds the office's row lock, so versions commit in order.
+ * Writes are buffered and then stored with one statement per table.
+ */
+export class OfficeTransaction {
+  readonly loader: RecordLoader;
+  /** Run in order after the commit, for side effects such as notifications. */
+  readonly commitCallbacks: CommitCallback[] = [];
+  private readonly stagedRecords = new Map<ResourceName, Map<string, StoredRecord>>();
+  private readonly stagedLogEntries: ChangeLogEntry[] = [];
+  private readonly stagedRemovals: Removal[] = [];
+  private members: Promise<Member[]> | undefined;
+
+  constructor(
+    readonly repositories: Repositories,
+    readonly office: Office,
+    readonly now: number,
+  ) {
+    this.loader = new RecordLoader(repositories.records, office.officeId);
+  }
+
+  /** Returns the members as they were when this method was first called. */
+  listMembers(): Promise<Member[]> {
+    this.members ??= this.repositories.members.listMembers(this.office.officeId);
+    return this.members;
+  }
+
+  /** Returns the records whose `field` is `value`, staged and deleted ones included. */
+  async listRecordsByField<Name extends ResourceName>(
+    resource: Name,
+    field: string,
+    value: string,
+  ): Promise<StoredRecordOf<Name>[]> {
+    const storedRecords: StoredRecord[] = await this.repositories.records.listRecords<ResourceName>(
+      this.office.officeId,
+      resource,
+      { where: { [field]: value } },
+    );
+    const recordsById = new Map([
+      ...storedRecords.map((record) => [record.id, record] as const),
+      ...(this.stagedRecords.get(resource) ?? []),
+    ]);
+    const records = [...recordsById.values()].filter((record) => record[field] === value);
+    await this.loader.loadRecords(records.flatMap((record) => listParentLinks(resource, record)));
+    return records as StoredRecordOf<Name>[];
+  }
+
+  /** Gives `record` the next version, so that the next pull delivers it, and returns that version. */
+  stageRecord(resource: ResourceName, record: StoredRecord): number {
+    const stagedRecord = { ...record, version: this.takeVersion() };
+    const recordsById = this.stagedRecords.get(resource) ?? new Map<string, StoredRecord>();
+    this.stagedRecords.set(resource, recordsById.set(record.id, stagedRecord));
+    this.loader.setRecord(resource, stagedRecord);
+    return stagedRecord.version;
+  }
+
+  stageLogEntry(entry: ChangeLogEntry): void {
+    this.stagedLogEntries.push(entry);
+  }
+
+  stageRemoval({ resource, id }: RecordKey, uid: string | null): void {
+    this.stagedRemovals.push({ resource, id, uid, version: this.takeVersion() });
+  }
+
+  /** Call after changing `office` or a member, so that the next pull delivers the office's details. */
+  markDetailsChanged(): void {
+    this.office.detailsVersion = this.takeVersion();
+  }
+
+  async flushWrites(): Promise<void> {
+    const { records, changeLog, removals, offices } = this.repositories;
+    const { officeId } = this.office;
+    for (const resource of RESOURCE_NAMES) {
+      const recordsById = this.stagedRecords.get(resource);
+      if (recordsById !== undefined) await records.saveRecords(officeId, resource, [...recordsById.values()]);
+    }
+    this.stagedRecords.clear();
+    await changeLog.insertEntries(officeId, this.stagedLogEntries.splice(0));
+    await removals.insertRemovals(officeId, this.stagedRemovals.splice(0));
+    await offices.saveOffice(this.office);
+  }
+
+  private takeVersion(): number {
+    this.office.version += 1;
+    return this.office.version;
+  }
+}
+
+/** Runs `work` under the office's lock, stores what it staged, and signals the office's devices. */
+export async function runOfficeTransaction<Result>(
+  context: ServerContext,
+  officeId: string,
+  work: (transaction: OfficeTransaction) => Promise<Result>,
+): Promise<Result> {
+  const { result, commitCallbacks } = await context.database.runTransaction(async (repositories) => {
+    const office = await repositories.offices.lockOffice(officeId);
+    if (office === undefined) throw new ProblemError(403, 'office_required');
+    const initialVersion = office.version;
+    const transaction = new OfficeTransaction(repositories, office, context.clock.getTime());
+    const result = await work(transaction);
+    if (office.version !== initialVersion) {
+      await transaction.flushWrites();
+      transaction.commitCallbacks.push(({ liveUpdates }) => liveUpdates.signalOffice(officeId));
+    }
+    return { result, commitCallbacks: transaction.commitCallbacks };
+  });
+  for (const callback of commitCallbacks) await callback(context);
+  return result;
+}

@@ -1,0 +1,18 @@
+import { ACCOUNT_ROUTES } from './accounts/accountRoutes';
+import { AUTH_ROUTES } from './auth/authRoutes';
+import { WHATSAPP_WEBHOOK_ROUTES } from './auth/whatsAppWebhookRoutes';
+import { HEALTH_ROUTES } from './health/healthRoutes';
+import type { Route } from './http/route';
+import { OFFICE_ROUTES } from './offices/officeRoutes';
+import { RECORD_ROUTES } from './records/recordRoutes';
+import { SYNC_ROUTES } from './sync/syncRoutes';
+
+export const ROUTES: readonly Route[] = [
+  ...HEALTH_ROUTES,
+  ...SYNC_ROUTES,
+  ...AUTH_ROUTES,
+  ...WHATSAPP_WEBHOOK_ROUTES,
+  ...ACCOUNT_ROUTES,
+  ...OFFICE_ROUTES,
+  ...RECORD_ROUTES,
+];
