@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** The app's private files. Paths are relative, because the container's path changes on an iOS update. */
+export interface FileStore {
+  /** Returns the names in a directory, or none when it does not exist. */
+  listNames: (directoryPath: string) => string[];
+  /** Resolves with null when the file does not exist. */
+  readFile: (path: string) => Promise<Uint8Array | null>;
+  /** Creates the missing parent directories. An interruption leaves a partial file. */
+  writeFile: (path: string, bytes: Uint8Array) => void;
+  /** Replaces an existing file at `targetPath`. */
+  moveFile: (sourcePath: string, targetPath: string) => void;
+  /** Does nothing when the file does not exist. */
+  deleteFile: (path: string) => void;
+  /** Deletes the contents too, and does nothing when the directory does not exist. */
+  deleteDirectory: (path: string) => void;
+}
+
+export const nativeFileStore: FileStore = {
+  listNames: (directoryPath) => {
+    const directory = new Directory(Paths.document, directoryPath);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+  readFile: async (path) => {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.bytes() : null;
+  },
+  writeFile: (path, bytes) => {
+    const file = new File(Paths.document, path);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(bytes);
+  },
+  moveFile: (sourcePath, targetPath) => {
+    new File(Paths.document, sourcePath).moveSync(new File(Paths.document, targetPath), { overwrite: true });
+  },
+  deleteFile: (path) => {
+    const file = new File(Paths.document, path);
+    if (file.exists) file.delete();
+  },
+  deleteDirectory: (path) => {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+  },
+};

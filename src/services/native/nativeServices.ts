@@ -1,0 +1,27 @@
+import { systemClock } from '@dosseh/domain';
+import axios from 'axios';
+import { randomUUID } from 'expo-crypto';
+import { connectLiveUpdates } from '../api/liveConnection';
+import type { AppServices } from '../appServices';
+import { nativeCipher } from './cipher';
+import { NativeDateTimePicker } from './DateTimePicker';
+import { nativeDeviceStatus } from './deviceStatus';
+import { nativeDialogs } from './dialogs';
+import { nativeFileStore } from './fileStore';
+import { nativeSecureStore } from './secureStore';
+import { nativeSystemActions } from './systemActions';
+
+/** The adapters that the release and the development build share. */
+export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
+  httpAdapter: axios.getAdapter('xhr'),
+  connectLiveUpdates,
+  clock: systemClock,
+  createId: randomUUID,
+  cipher: nativeCipher,
+  deviceStatus: nativeDeviceStatus,
+  dialogs: nativeDialogs,
+  fileStore: nativeFileStore,
+  secureStore: nativeSecureStore,
+  systemActions: nativeSystemActions,
+  DateTimePicker: NativeDateTimePicker,
+};

@@ -1,0 +1,51 @@
+import type { Clock } from '@dosseh/domain';
+import type { StoreApi } from 'zustand/vanilla';
+import type { ApiClient } from '../services/api/apiClient';
+import type { AppServices } from '../services/appServices';
+import type { EncryptedDirectory } from '../services/storage/encryptedDirectory';
+import { openReplica } from '../services/sync/replica';
+import { syncReplica } from '../services/sync/syncReplica';
+import { createRecordStore, type RecordState } from './recordStore';
+import { createSyncStore, type SyncState } from './syncStore';
+
+/** The stores that exist while a member is signed in. */
+export interface OfficeStores {
+  uid: string;
+  /** The server's time as the device estimates it. */
+  clock: Clock;
+  recordStore: StoreApi<RecordState>;
+  syncStore: StoreApi<SyncState>;
+  /** Resolves when nothing writes to the local copy any more. */
+  close: () => Promise<void>;
+}
+
+export async function openOfficeStores(
+  services: AppServices,
+  api: ApiClient,
+  directory: EncryptedDirectory,
+  uid: string,
+): Promise<OfficeStores> {
+  const replica = await openReplica(services, directory, uid);
+  const { checkpoint } = replica.confirmed;
+
+  const recordStore = createRecordStore(replica, () => void syncStore.getState().requestSync());
+  const syncStore = createSyncStore(services, api, {
+    runRound: async (signal) => {
+      await syncReplica(replica, api, signal).finally(recordStore.getState().publishChanges);
+      return replica.queue.saveCount === 0;
+    },
+    getTime: () => replica.clock.getTime(),
+    lastSyncedAt: checkpoint.isComplete ? checkpoint.serverTime : null,
+  });
+
+  return {
+    uid,
+    clock: replica.clock,
+    recordStore,
+    syncStore,
+    close: async () => {
+      await syncStore.getState().stopSync();
+      await replica.queue.waitForAppends();
+    },
+  };
+}
