@@ -1,0 +1,94 @@
+import { createSearchMatcher, toSearchKey } from '@dosseh/domain';
+import { useState, type ReactElement } from 'react';
+import { useFormatter } from '../hooks/useFormatter';
+import { memoizeByIdentity } from '../utils/collections';
+import { BottomSheet } from './BottomSheet';
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { ListRow } from './ListRow';
+import { ScreenList } from './ScreenList';
+import { SearchField } from './SearchField';
+
+export interface PickerOption {
+  id: string;
+  label: string;
+  description?: string;
+}
+
+interface PickerSheetProps {
+  title: string;
+  options: readonly PickerOption[];
+  selectedId?: string | null;
+  /** Offers the typed text itself as an id. */
+  allowsCustomValue?: boolean;
+  onPick: (id: string) => void;
+  onClose: () => void;
+}
+
+const getOptionSearchKey = memoizeByIdentity(({ label, description = '' }: PickerOption) =>
+  toSearchKey(`${label}!${description}`),
+);
+
+/** Chooses one of many options, with search. */
+export function PickerSheet({
+  title,
+  options,
+  selectedId,
+  allowsCustomValue = false,
+  onPick,
+  onClose,
+}: PickerSheetProps): ReactElement {
+  const { t } = useFormatter();
+  const [query, setQuery] = useState('');
+  const isMatch = createSearchMatcher(query);
+  const customValue = query.trim();
+  const hasCustomValue =
+    allowsCustomValue && customValue !== '' && !options.some(({ id }) => id === customValue);
+
+  function pickOption(id: string): void {
+    onClose();
+    onPick(id);
+  }
+
+  return (
+    <BottomSheet title={title} onClose={onClose} hasOwnList>
+      <ScreenList
+        items={options.filter((option) => isMatch(getOptionSearchKey(option)))}
+        renderItem={({ id, label, description }) => (
+          <ListRow
+            title={label}
+            subtitle={description}
+            hasChevron={false}
+            trailing={id === selectedId && <Icon name="checkmark-circle" color="primary" />}
+            onPress={() => pickOption(id)}
+          />
+        )}
+        emptyState={
+          !hasCustomValue && (
+            <EmptyState
+              icon="search-outline"
+              title={t('common.noResults')}
+              message={t('common.noResultsHint')}
+            />
+          )
+        }
+        footer={
+          hasCustomValue && (
+            <ListRow
+              icon="add"
+              title={t('common.useCustomValue', { value: customValue })}
+              hasChevron={false}
+              onPress={() => pickOption(customValue)}
+            />
+          )
+        }
+      >
+        <SearchField
+          value={query}
+          onChange={setQuery}
+          placeholder={t(allowsCustomValue ? 'common.searchOrType' : 'common.search')}
+        />
+      </ScreenList>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,100 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ADD_BUTTON_SIZE, SPACING } from '../constants/theme';
+import { useBottomClearance } from '../hooks/useBottomClearance';
+import { createThemedStyles } from '../hooks/useTheme';
+
+interface ScrollingProps {
+  /** A full-width header that scrolls with the content. */
+  header?: ReactNode;
+  /** Leaves room for an `AddButton` under the last row. */
+  hasAddButton?: boolean;
+  /** Content between the header and the rows. */
+  children?: ReactNode;
+}
+
+interface ScreenListProps<Item> extends ScrollingProps {
+  items: readonly Item[];
+  renderItem: (item: Item, index: number) => ReactNode;
+  emptyState?: ReactNode;
+  /** Content after the rows. */
+  footer?: ReactNode;
+}
+
+function useScrolling({ header, hasAddButton }: ScrollingProps): {
+  scrollProps: ScrollViewProps;
+  statusBarCover: ReactNode;
+} {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const paddingBottom = useBottomClearance() + (hasAddButton ? ADD_BUTTON_SIZE + SPACING.lg : 0);
+  return {
+    scrollProps: {
+      contentContainerStyle: { paddingBottom },
+      keyboardShouldPersistTaps: 'handled',
+      scrollEventThrottle: 100,
+      onScroll: header ? (event) => setIsScrolled(event.nativeEvent.contentOffset.y > SPACING.md) : undefined,
+    },
+    // Keeps the status bar legible once the header has scrolled from under it.
+    statusBarCover: isScrolled && <View style={[styles.statusBarCover, { height: top }]} />,
+  };
+}
+
+/** A screen's virtualized list. Its last row scrolls clear of the tab bar and the home bar. */
+export function ScreenList<Item extends { id: string }>({
+  items,
+  renderItem,
+  emptyState,
+  footer,
+  ...props
+}: ScreenListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const { scrollProps, statusBarCover } = useScrolling(props);
+  return (
+    <>
+      <FlatList
+        {...scrollProps}
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={
+          <>
+            {props.header}
+            <View style={styles.content}>
+              {props.children}
+              <View>{items.length === 0 && emptyState}</View>
+            </View>
+          </>
+        }
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+      />
+      {statusBarCover}
+    </>
+  );
+}
+
+/** Like `ScreenList`, for content of a fixed length. */
+export function ScreenContent(props: ScrollingProps): ReactElement {
+  const styles = useStyles();
+  const { scrollProps, statusBarCover } = useScrolling(props);
+  return (
+    <>
+      <ScrollView {...scrollProps}>
+        {props.header}
+        <View style={styles.content}>{props.children}</View>
+      </ScrollView>
+      {statusBarCover}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+    row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+    footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+    statusBarCover: { position: 'absolute', top: 0, start: 0, end: 0, backgroundColor: colors.header },
+  }),
+);

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useFormatter } from '../hooks/useFormatter';
+import { useIsReadOnly } from '../hooks/useOffice';
+import { useRecordStore, useSyncStore } from '../hooks/useOfficeStores';
+import { Banner } from './Banner';
+
+/** Shows the read-only, "not saved" and offline states of a member's screen. */
+export function SyncBanner(): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const isReadOnly = useIsReadOnly();
+  const failure = useSyncStore((state) => state.failure);
+  const pendingCount = useRecordStore((state) => (failure === null ? 0 : state.pendingSaveCount));
+  const rejectedCount = useRecordStore((state) => state.rejections.length);
+  const openSync = (): void => navigation.navigate('Sync');
+
+  return (
+    <>
+      {isReadOnly && (
+        <Banner tone="error" icon="lock-closed-outline" message={t('errors.subscription_expired')} />
+      )}
+      {rejectedCount > 0 && (
+        <Banner tone="error" message={t('sync.rejectedCount', { count: rejectedCount })} onPress={openSync} />
+      )}
+      {failure !== null && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          message={
+            failure === 'offline' ? t('sync.offline', { count: pendingCount }) : t(`sync.failures.${failure}`)
+          }
+          onPress={openSync}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { SHADOW, SPACING, TAB_BAR } from '../constants/theme';
+import type { LabeledAction } from '../utils/toast';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+
+type ToastParameters = ToastConfigParams<{ action?: LabeledAction }>;
+
+function ToastCard({
+  type,
+  text1,
+  props: { action },
+  isVisible,
+  hide,
+}: ToastParameters): ReactElement | null {
+  if (!isVisible) return null;
+  const isError = type === 'error';
+  return (
+    <Card style={styles.card}>
+      <Row aria-live="polite">
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          size={24}
+          color={isError ? 'error' : 'success'}
+        />
+        <AppText role="alert" weight="semibold" style={styles.message}>
+          {text1}
+        </AppText>
+        {action && (
+          <Button
+            variant="tinted"
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: (parameters: ToastParameters) => <ToastCard {...parameters} />,
+  error: (parameters: ToastParameters) => <ToastCard {...parameters} />,
+};
+
+export function ToastHost(): ReactElement {
+  const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.inset + SPACING.sm;
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+}
+
+const styles = StyleSheet.create({
+  card: { width: '92%', boxShadow: SHADOW.high },
+  message: { flex: 1 },
+});

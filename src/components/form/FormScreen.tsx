@@ -1,0 +1,57 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useAction } from '../../hooks/useAction';
+import type { FormStatus } from '../../hooks/useAppForm';
+import { useConfirmDiscard } from '../../hooks/useConfirm';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Banner } from '../Banner';
+import { BottomBar } from '../BottomBar';
+import { Header } from '../Header';
+import { Screen } from '../Screen';
+import { ScreenContent } from '../ScreenList';
+import { SubmitButton } from './SubmitButton';
+
+interface FormScreenProps {
+  title: string;
+  subtitle?: string;
+  form: FormStatus;
+  submitLabel?: string;
+  /** Leaves the screen after a successful submit. The default goes back. */
+  onSubmitted?: () => void;
+  children: ReactNode;
+}
+
+/** A long form. It keeps the save button above the keyboard, and asks before discarding typed text. */
+export function FormScreen({
+  title,
+  subtitle,
+  form,
+  submitLabel,
+  onSubmitted,
+  children,
+}: FormScreenProps): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+
+  const discarding = useAction(async (action: NavigationAction) => {
+    if (await confirmDiscard()) navigation.dispatch(action);
+  });
+  usePreventRemove(form.isDirty && !form.isSubmitted, ({ data }) => discarding.start(data.action));
+
+  const leaveScreen = useEffectEvent(onSubmitted ?? (() => navigation.goBack()));
+  useEffect(() => {
+    if (form.isSubmitted) leaveScreen();
+  }, [form.isSubmitted]);
+
+  return (
+    <Screen>
+      <Header title={title} subtitle={subtitle} />
+      <ScreenContent>{children}</ScreenContent>
+      <BottomBar hasBorder>
+        {form.hasFieldErrors && <Banner tone="error" message={t('common.checkFields')} />}
+        <SubmitButton form={form} label={submitLabel ?? t('common.save')} isDisabled={form.isSubmitted} />
+      </BottomBar>
+    </Screen>
+  );
+}
