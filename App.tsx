@@ -1,0 +1,27 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ComponentType, ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppStoresContext } from './src/hooks/useAppStores';
+import { AppRoot } from './src/navigation/AppRoot';
+import type { AppServices } from './src/services/appServices';
+import { createAppStores } from './src/stores/appStores';
+
+/** Returns the root component of an app that reaches the phone and the network only through `services`. */
+export function createApp(services: AppServices): ComponentType {
+  const stores = createAppStores(services);
+
+  return function App(): ReactElement {
+    return (
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <AppStoresContext value={stores}>
+            <QueryClientProvider client={stores.queryClient}>
+              <AppRoot />
+            </QueryClientProvider>
+          </AppStoresContext>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    );
+  };
+}

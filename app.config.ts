@@ -1,0 +1,44 @@
+import type { ExpoConfig } from 'expo/config';
+
+const BRAND_TEAL = '#0B4D64';
+const BRAND_AMBER = '#F59E0B';
+
+const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST }: Record<string, string | undefined> =
+  process.env;
+
+// These plugins throw without the Google services files, which only a native build needs.
+const firebasePlugins =
+  GOOGLE_SERVICES_JSON || GOOGLE_SERVICES_PLIST
+    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    : [];
+
+const config: ExpoConfig = {
+  name: 'Dosseh',
+  slug: 'dosseh',
+  scheme: 'dosseh',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  ios: { bundleIdentifier: 'app.dosseh', googleServicesFile: GOOGLE_SERVICES_PLIST },
+  android: {
+    package: 'app.dosseh',
+    // A restored backup would bring the files without their key.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_AMBER },
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+  },
+  plugins: [
+    ['expo-localization', { supportsRTL: true, forcesRTL: true }],
+    [
+      'expo-splash-screen',
+      { image: './assets/images/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_TEAL },
+    ],
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ...firebasePlugins,
+  ],
+  extra: { apiUrl: API_URL },
+};
+
+export default config;

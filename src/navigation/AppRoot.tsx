@@ -1,0 +1,83 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { EmptyState, LoadingState } from '../components/EmptyState';
+import { Screen } from '../components/Screen';
+import { ToastHost } from '../components/ToastHost';
+import { FONT_SOURCES } from '../constants/fonts';
+import { useSessionStore, useSettingsStore } from '../hooks/useAppStores';
+import { useFormatter } from '../hooks/useFormatter';
+import { OfficeStoresContext } from '../hooks/useOfficeStores';
+import { useColors, useIsDark } from '../hooks/useTheme';
+import { AuthNavigator } from './AuthNavigator';
+import { MemberNavigator } from './MemberNavigator';
+
+function SessionNavigator(): ReactElement {
+  const { t } = useFormatter();
+  const session = useSessionStore((state) => state.session);
+  const restoreSession = useSessionStore((state) => state.restoreSession);
+
+  switch (session.status) {
+    case 'loading':
+      return (
+        <Screen isCentered>
+          <LoadingState />
+        </Screen>
+      );
+    case 'unavailable':
+      return (
+        <Screen isCentered>
+          <EmptyState
+            icon="lock-closed-outline"
+            tone="warning"
+            title={t('auth.unavailableTitle')}
+            message={t('auth.unavailableMessage')}
+            action={{ label: t('common.retry'), onPress: () => void restoreSession() }}
+          />
+        </Screen>
+      );
+    case 'signedOut':
+    case 'needsAccount':
+    case 'needsOffice':
+      return <AuthNavigator status={session.status} />;
+    case 'member':
+      return (
+        <OfficeStoresContext value={session.officeStores}>
+          <MemberNavigator />
+        </OfficeStoresContext>
+      );
+  }
+}
+
+export function AppRoot(): ReactElement | null {
+  const loadSettings = useSettingsStore((state) => state.loadSettings);
+  const restoreSession = useSessionStore((state) => state.restoreSession);
+  const releaseSession = useSessionStore((state) => state.releaseSession);
+  const [areSettingsLoaded, setAreSettingsLoaded] = useState(false);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...Ionicons.font });
+  const baseTheme = useIsDark() ? DarkTheme : DefaultTheme;
+  const { background } = useColors();
+
+  useEffect(() => {
+    void loadSettings().then(() => setAreSettingsLoaded(true));
+    void restoreSession();
+    // Android unmounts the root view when it destroys the activity, while JavaScript keeps running.
+    return () => void releaseSession();
+  }, [loadSettings, restoreSession, releaseSession]);
+
+  if (fontError !== null) throw fontError;
+  // The splash screen stays until the first view appears.
+  if (!areFontsLoaded || !areSettingsLoaded) return null;
+  return (
+    <NavigationContainer
+      direction="rtl"
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+    >
+      <StatusBar style="light" />
+      <SessionNavigator />
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

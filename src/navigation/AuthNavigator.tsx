@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
+import { CreateOfficeScreen } from '../screens/auth/CreateOfficeScreen';
+import { PasswordSignInScreen } from '../screens/auth/PasswordSignInScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { VerificationCodeScreen } from '../screens/auth/VerificationCodeScreen';
+import { Stack, STACK_OPTIONS } from './Stack';
+
+export function AuthNavigator({
+  status,
+}: {
+  status: 'signedOut' | 'needsAccount' | 'needsOffice';
+}): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      {status === 'signedOut' && (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="PasswordSignIn" component={PasswordSignInScreen} />
+          <Stack.Screen name="VerificationCode" component={VerificationCodeScreen} />
+        </>
+      )}
+      {status === 'needsAccount' && <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />}
+      {status === 'needsOffice' && <Stack.Screen name="CreateOffice" component={CreateOfficeScreen} />}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,91 @@
+import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon, type IconName } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { RADIUS, SHADOW, SPACING, TAB_BAR } from '../constants/theme';
+import { useIsKeyboardVisible } from '../hooks/useKeyboard';
+import { createThemedStyles } from '../hooks/useTheme';
+
+export function createTabOptions(
+  title: string,
+  selectedIcon: IconName,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    headerShown: false,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? selectedIcon : icon} size={22} color={focused ? 'primary' : 'textMuted'} />
+    ),
+  };
+}
+
+export function FloatingTabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement | null {
+  const styles = useStyles();
+  if (useIsKeyboardVisible()) return null;
+  return (
+    <View role="tablist" style={[styles.bar, { bottom: insets.bottom + TAB_BAR.inset }]}>
+      {state.routes.map((route, index) => {
+        const options = descriptors[route.key]?.options;
+        const isSelected = index === state.index;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={options?.tabBarAccessibilityLabel ?? options?.title}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(route.name)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <View>
+              {options?.tabBarIcon?.({ focused: isSelected, color: '', size: 0 })}
+              {options?.tabBarBadge !== undefined && <View style={styles.badge} />}
+            </View>
+            <AppText
+              size="xs"
+              weight={isSelected ? 'bold' : 'regular'}
+              color={isSelected ? 'primary' : 'textMuted'}
+              maxScale={1.15}
+            >
+              {options?.title}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    bar: {
+      position: 'absolute',
+      start: TAB_BAR.inset,
+      end: TAB_BAR.inset,
+      height: TAB_BAR.height,
+      flexDirection: 'row',
+      padding: SPACING.sm,
+      borderRadius: TAB_BAR.radius,
+      backgroundColor: colors.surface,
+      boxShadow: SHADOW.high,
+    },
+    tab: { flex: 1, alignItems: 'center', borderRadius: RADIUS.xl },
+    selectedTab: { backgroundColor: colors.primaryTint },
+    badge: {
+      position: 'absolute',
+      top: -2,
+      end: -4,
+      width: 10,
+      height: 10,
+      borderRadius: RADIUS.full,
+      backgroundColor: colors.accent,
+    },
+  }),
+);

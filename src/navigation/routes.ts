@@ -1,0 +1,38 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type CaseTab = 'hearings' | 'notes';
+
+export type TabRoutes = {
+  Home: undefined;
+  Calendar: undefined;
+  Clients: undefined;
+  Cases: undefined;
+  More: undefined;
+};
+
+/** The parameters of every stack screen. Each kind of user has a navigator with its own subset. */
+export type StackRoutes = {
+  SignIn: undefined;
+  PasswordSignIn: { mobile: string };
+  VerificationCode: { isPasswordReset: boolean };
+  CreateAccount: undefined;
+  CreateOffice: undefined;
+
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ClientDetail: { clientId: string };
+  ClientForm: { clientId?: string };
+  CaseDetail: { caseId: string; tab?: CaseTab };
+  CaseForm: { caseId?: string; clientId?: string };
+  Sync: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type `useNavigation`.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- It merges into the library's interface.
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,99 @@
+import { CASE_STATUSES } from '@dosseh/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { AddButton } from '../../components/AddButton';
+import { Chip, ScrollingChipRow } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SearchField } from '../../components/SearchField';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useEditAction } from '../../hooks/useOffice';
+import { useRecords } from '../../hooks/useRecords';
+import { filterCases, type CaseFilter } from '../../stores/selectors/caseSelectors';
+import { CaseCard } from './CaseCard';
+import { CaseFilterSheet } from './CaseFilterSheet';
+
+const NO_FILTER: CaseFilter = { query: '', status: null, court: null, assignedUid: null };
+
+export function CaseListScreen(): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const cases = useRecords((records) => filterCases(records, filter));
+  const hasCases = useRecords((records) => records.listRecords('cases').length > 0);
+  const hasClients = useRecords((records) => records.listRecords('clients').length > 0);
+  const updateFilter = (changes: Partial<CaseFilter>): void => setFilter({ ...filter, ...changes });
+
+  // A case needs a client.
+  const addLabel = t(hasClients ? 'cases.add' : 'clients.addFirst');
+  const openForm = (): void => navigation.navigate(hasClients ? 'CaseForm' : 'ClientForm', {});
+  const addAction = useEditAction(addLabel, openForm);
+
+  return (
+    <Screen>
+      <Header
+        title={t('common.tabs.cases')}
+        isRoot
+        actions={
+          <IconButton
+            icon="options-outline"
+            label={t('cases.filter')}
+            hasCircle
+            hasBadge={filter.court !== null || filter.assignedUid !== null}
+            onPress={() => setIsFilterOpen(true)}
+          />
+        }
+      >
+        <SearchField
+          value={filter.query}
+          onChange={(query) => updateFilter({ query })}
+          placeholder={t('cases.searchPlaceholder')}
+        />
+        <ScrollingChipRow>
+          {[null, ...CASE_STATUSES].map((status) => (
+            <Chip
+              key={status}
+              label={t(status === null ? 'common.all' : `cases.statuses.${status}`)}
+              isSelected={status === filter.status}
+              isOnHeader
+              onPress={() => updateFilter({ status })}
+            />
+          ))}
+        </ScrollingChipRow>
+      </Header>
+      <ScreenList
+        items={cases}
+        renderItem={(courtCase) => <CaseCard courtCase={courtCase} />}
+        hasAddButton
+        emptyState={
+          hasCases ? (
+            <EmptyState
+              icon="search-outline"
+              title={t('common.noResults')}
+              message={t('cases.noMatchesMessage')}
+              action={{ label: t('cases.clearFilter'), onPress: () => setFilter(NO_FILTER) }}
+            />
+          ) : (
+            <EmptyState
+              icon="briefcase-outline"
+              title={t('cases.emptyTitle')}
+              message={t('cases.emptyMessage')}
+              action={addAction}
+            />
+          )
+        }
+      >
+        <SyncBanner />
+      </ScreenList>
+      {hasCases && <AddButton label={addLabel} onPress={openForm} />}
+      {isFilterOpen && (
+        <CaseFilterSheet filter={filter} onChange={updateFilter} onClose={() => setIsFilterOpen(false)} />
+      )}
+    </Screen>
+  );
+}

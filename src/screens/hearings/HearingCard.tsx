@@ -1,0 +1,60 @@
+import { hasResult, shortenCourtName, type Hearing } from '@dosseh/domain';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
+import { AgendaCard } from '../../components/AgendaCard';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { PendingBadge } from '../../components/PendingBadge';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useIsReadOnly } from '../../hooks/useOffice';
+import { useRecord } from '../../hooks/useRecords';
+import { joinValues } from '../../i18n/formatter';
+import { describeCase, describeResult } from '../../i18n/recordDescriptions';
+
+interface HearingCardProps {
+  hearing: Hearing;
+  onEnterResult?: (hearing: Hearing) => void;
+}
+
+/** A hearing in a day's list. A tap opens its case. */
+export const HearingCard = memo(function HearingCard({
+  hearing,
+  onEnterResult,
+}: HearingCardProps): ReactElement | null {
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const navigation = useNavigation();
+  const isReadOnly = useIsReadOnly();
+  const courtCase = useRecord('cases', hearing.caseId);
+  const client = useRecord('clients', courtCase?.clientId);
+  if (courtCase === undefined) return null;
+
+  const citation = describeCase(formatter, courtCase);
+  return (
+    <AgendaCard
+      dateTime={hearing.dateTime}
+      uid={courtCase.assignedUids[0]}
+      title={citation}
+      subtitle={joinValues(shortenCourtName(courtCase.court), client?.name)}
+      badge={<PendingBadge resource="hearings" id={hearing.id} />}
+      onPress={() => navigation.navigate('CaseDetail', { caseId: courtCase.id })}
+      trailing={
+        onEnterResult &&
+        !isReadOnly && (
+          <Button
+            variant="tinted"
+            label={t(hasResult(hearing) ? 'common.edit' : 'hearings.resultButton')}
+            accessibilityLabel={t('hearings.resultButtonLabel', { citation })}
+            onPress={() => onEnterResult(hearing)}
+          />
+        )
+      }
+    >
+      {hasResult(hearing) && (
+        <AppText size="xs" weight="semibold" color="success">
+          {describeResult(formatter, hearing)}
+        </AppText>
+      )}
+    </AgendaCard>
+  );
+});

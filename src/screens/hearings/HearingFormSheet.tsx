@@ -1,0 +1,95 @@
+import {
+  createFieldProblem,
+  dateField,
+  DEFAULT_HEARING_TIME,
+  DEFAULT_REMINDER_MINUTES,
+  fromCairoTime,
+  hearingSchema,
+  pickChangedFields,
+  toCairoDate,
+  toCairoTime,
+} from '@dosseh/domain';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { Button } from '../../components/Button';
+import { DateField } from '../../components/form/DateField';
+import { FormSheet } from '../../components/form/FormSheet';
+import { ReminderField } from '../../components/form/ReminderField';
+import { TextField } from '../../components/form/TextField';
+import { EqualColumns } from '../../components/Layout';
+import { useAppForm } from '../../hooks/useAppForm';
+import { useDeleteRecord } from '../../hooks/useDeleteRecord';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useDraft, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
+import { planScheduleEdits } from '../../stores/hearingEdits';
+import { createIntegerInput } from '../../utils/formFields';
+
+const formSchema = hearingSchema.pick({ requiredAction: true, reminderMinutes: true }).extend({
+  date: z.string().nullable().pipe(dateField),
+  time: z.string(),
+  rollNumber: createIntegerInput(hearingSchema.shape.rollNumber.unwrap()),
+});
+
+interface HearingFormSheetProps {
+  caseId: string;
+  /** Undefined adds a hearing. */
+  hearingId?: string;
+  onClose: () => void;
+}
+
+export function HearingFormSheet({ caseId, hearingId, onClose }: HearingFormSheetProps): ReactElement {
+  const { t } = useFormatter();
+  const records = useRecordCache();
+  const saveEdits = useSaveEdits();
+  const deleteRecord = useDeleteRecord();
+  const { id, original } = useDraft('hearings', hearingId);
+
+  const form = useAppForm({
+    schema: formSchema,
+    defaultValues: {
+      date: original ? toCairoDate(original.dateTime) : null,
+      time: original ? toCairoTime(original.dateTime) : DEFAULT_HEARING_TIME,
+      requiredAction: original?.requiredAction ?? '',
+      rollNumber: String(original?.rollNumber ?? ''),
+      reminderMinutes: original?.reminderMinutes ?? DEFAULT_REMINDER_MINUTES,
+    },
+    onSubmit: async ({ date, time, ...values }) => {
+      const dateTime = fromCairoTime(date, time);
+      if (dateTime >= (original?.nextDate ?? Infinity))
+        throw createFieldProblem('date', 'not_before_next_date');
+      await saveEdits(
+        planScheduleEdits(
+          records,
+          { id, caseId },
+          pickChangedFields(original, { ...values, caseId, dateTime }),
+        ),
+      );
+    },
+  });
+
+  return (
+    <FormSheet title={t(original ? 'hearings.editTitle' : 'hearings.newTitle')} form={form} onClose={onClose}>
+      <DateField control={form.control} name="date" label={t('hearings.date')} />
+      <DateField control={form.control} name="time" mode="time" label={t('hearings.time')} />
+      <EqualColumns>
+        <TextField control={form.control} name="requiredAction" label={t('fieldLabels.requiredAction')} />
+        <TextField
+          control={form.control}
+          name="rollNumber"
+          kind="integer"
+          label={t('fieldLabels.rollNumber')}
+        />
+      </EqualColumns>
+      <ReminderField control={form.control} name="reminderMinutes" />
+      {original && (
+        <Button
+          variant="danger"
+          label={t('hearings.delete')}
+          onPress={() =>
+            deleteRecord({ resource: 'hearings', id, doneMessage: t('hearings.deleted'), onDeleted: onClose })
+          }
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { addCalendarDays, type Hearing } from '@dosseh/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useToday } from '../../hooks/useClock';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useEditAction } from '../../hooks/useOffice';
+import { useRecords } from '../../hooks/useRecords';
+import { listHearingsInDays, listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
+import { HearingCard } from '../hearings/HearingCard';
+import { HearingResultSheet } from '../hearings/HearingResultSheet';
+import { HomeHeader } from './HomeHeader';
+
+const UPCOMING_DAY_COUNT = 7;
+
+function HomeEmptyState(): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const hasClients = useRecords((records) => records.listRecords('clients').length > 0);
+  const addClient = useEditAction(t('clients.addFirst'), () => navigation.navigate('ClientForm', {}));
+  const openCalendar = {
+    label: t('home.openCalendar'),
+    onPress: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
+  };
+
+  return hasClients ? (
+    <EmptyState
+      icon="cafe-outline"
+      title={t('home.noHearingsTitle')}
+      message={t('home.noHearingsMessage')}
+      action={openCalendar}
+    />
+  ) : (
+    <EmptyState
+      icon="person-add-outline"
+      title={t('home.welcomeTitle')}
+      message={t('home.welcomeMessage')}
+      action={addClient}
+    />
+  );
+}
+
+export function HomeScreen(): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const today = useToday();
+  const hearings = useRecords((records) => listHearingsOnDate(records, today));
+  const upcomingCount = useRecords(
+    (records) => listHearingsInDays(records, addCalendarDays(today, 1), UPCOMING_DAY_COUNT).length,
+  );
+  const [resultHearing, setResultHearing] = useState<Hearing | null>(null);
+
+  const statistics = [
+    { label: t('home.todayHearings'), count: hearings.length },
+    {
+      label: t('home.nextWeek'),
+      count: upcomingCount,
+      onPress: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
+    },
+  ];
+
+  return (
+    <Screen>
+      <ScreenList
+        header={<HomeHeader statistics={statistics} />}
+        items={hearings}
+        renderItem={(hearing) => <HearingCard hearing={hearing} onEnterResult={setResultHearing} />}
+        emptyState={<HomeEmptyState />}
+      >
+        <SyncBanner />
+        {hearings.length > 0 && <SectionHeader title={t('home.todayHearings')} />}
+      </ScreenList>
+      {resultHearing && <HearingResultSheet hearing={resultHearing} onClose={() => setResultHearing(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { RowGroup } from '../../components/Card';
+import { GradientHeader, HeaderTitle } from '../../components/Header';
+import { Expanded, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenContent } from '../../components/ScreenList';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useLogOut } from '../../hooks/useLogOut';
+import { useMember, useOffice } from '../../hooks/useOffice';
+import { joinValues } from '../../i18n/formatter';
+
+function AccountHeader(): ReactElement {
+  const { t, formatDate } = useFormatter();
+  const member = useMember();
+  const office = useOffice();
+  return (
+    <GradientHeader>
+      <Row>
+        <Avatar name={member.name} isOnHeader />
+        <Expanded>
+          <HeaderTitle
+            title={member.name}
+            subtitle={joinValues(office.name, t(`common.roles.${member.role}`))}
+            isCompact
+          />
+          <AppText size="xs" color="onPrimaryMuted">
+            {t('more.subscriptionUntil', { date: formatDate(office.subscriptionUntil) })}
+          </AppText>
+        </Expanded>
+      </Row>
+    </GradientHeader>
+  );
+}
+
+export function MoreScreen(): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  const logOut = useLogOut();
+  return (
+    <Screen>
+      <ScreenContent header={<AccountHeader />}>
+        <SyncBanner />
+        <RowGroup>
+          <ListRow icon="sync-outline" title={t('sync.title')} onPress={() => navigation.navigate('Sync')} />
+          <ListRow icon="log-out-outline" title={t('more.logOut')} onPress={logOut} />
+        </RowGroup>
+      </ScreenContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { Header } from '../../components/Header';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useRecordStore, useSyncStore } from '../../hooks/useOfficeStores';
+import { RejectionCard } from './RejectionCard';
+
+export function SyncScreen(): ReactElement {
+  const { t, formatDateTime } = useFormatter();
+  const { failure, isSyncing, lastSyncedAt, requestSync } = useSyncStore((state) => state);
+  const { pendingSaveCount, damagedSaveCount, rejections } = useRecordStore((state) => state);
+
+  return (
+    <Screen>
+      <Header title={t('sync.title')} />
+      <ScreenList
+        items={rejections.map((rejection) => ({ id: rejection.change.changeId, rejection }))}
+        renderItem={({ rejection }) => <RejectionCard rejection={rejection} />}
+        emptyState={<AppText color="textMuted">{t('sync.noRejections')}</AppText>}
+      >
+        {damagedSaveCount > 0 && (
+          <Banner tone="error" message={t('sync.damagedSaves', { total: damagedSaveCount })} />
+        )}
+        <RowGroup>
+          <ListRow
+            icon={failure === null ? 'cloud-done-outline' : 'cloud-offline-outline'}
+            tone={failure === null ? 'success' : 'warning'}
+            title={t(failure === null ? 'sync.connected' : `sync.failures.${failure}`)}
+            subtitle={
+              lastSyncedAt === null ? undefined : t('sync.lastSync', { time: formatDateTime(lastSyncedAt) })
+            }
+          />
+          <ListRow icon="cloud-upload-outline" title={t('sync.pendingCount', { count: pendingSaveCount })} />
+        </RowGroup>
+        <Button
+          label={t('sync.syncNow')}
+          icon="sync-outline"
+          isLoading={isSyncing}
+          onPress={() => void requestSync()}
+        />
+        <SectionHeader title={t('sync.notSaved')} />
+      </ScreenList>
+    </Screen>
+  );
+}
