@@ -1,0 +1,53 @@
+import cors from 'cors';
+import { createSecretKey } from 'node:crypto';
+import { once } from 'node:events';
+import http from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { ServerDependencies } from '../../server/src/context';
+import { createServer, type ApiServer } from '../../server/src/createServer';
+import { FakeClock } from '../standIns/FakeClock';
+import { FakeWhatsAppGateway } from '../standIns/server/FakeWhatsAppGateway';
+import { createDevRouter } from './devRoutes';
+
+export class ServerStandIns {
+  readonly clock = new FakeClock();
+  readonly whatsApp = new FakeWhatsAppGateway();
+}
+
+export interface DevServer extends ApiServer {
+  url: string;
+  standIns: ServerStandIns;
+}
+
+/** Any dependency given here replaces its stand-in. */
+export interface DevServerOptions
+  extends
+    Partial<Omit<ServerDependencies, 'database' | 'logger'>>,
+    Pick<ServerDependencies, 'database' | 'logger'> {
+  /** The default is a free port on the loopback address. */
+  address?: { port: number; host?: string };
+}
+
+/** Starts the real API over plain HTTP, with stand-ins for the outside services. */
+export async function startDevServer({
+  address = { port: 0, host: '127.0.0.1' },
+  ...dependencies
+}: DevServerOptions): Promise<DevServer> {
+  const httpServer = http.createServer();
+  await once(httpServer.listen(address), 'listening');
+  const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
+  const standIns = new ServerStandIns();
+  const settings = {
+    publicUrl: url,
+    tokenSecret: createSecretKey('development-token-secret-0123456789', 'utf8'),
+    trialDays: 30,
+    whatsAppAppSecret: 'development-app-secret',
+    whatsAppVerifyToken: 'development-verify-token',
+  };
+  const transport = {
+    httpServer,
+    trustProxy: false as const,
+    middleware: [cors(), createDevRouter(standIns)],
+  };
+  return { ...createServer({ ...standIns, settings, ...dependencies }, transport), url, standIns };
+}

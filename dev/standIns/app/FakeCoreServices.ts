@@ -1,0 +1,30 @@
+import type { AxiosAdapter } from 'axios';
+import type { ConnectLiveUpdates } from '../../../src/services/api/liveConnection';
+import { FakeClock } from '../FakeClock';
+import { FakeCrashReporter } from './FakeCrashReporter';
+import { FakeDevice, type Transports } from './FakeDevice';
+import { FakeFileStore } from './FakeFileStore';
+import { FakeSecureStore } from './FakeSecureStore';
+import { webCryptoCipher } from './webCryptoCipher';
+
+/** The stand-ins that storage and sync need. They run in plain Node, without React Native. */
+export class FakeCoreServices {
+  readonly clock = new FakeClock();
+  readonly cipher = webCryptoCipher;
+  readonly crashReporter = new FakeCrashReporter();
+  readonly deviceStatus = new FakeDevice();
+  readonly fileStore = new FakeFileStore();
+  readonly secureStore = new FakeSecureStore();
+  readonly createId = (): string => crypto.randomUUID();
+  readonly httpAdapter: AxiosAdapter;
+  readonly connectLiveUpdates: ConnectLiveUpdates;
+
+  constructor(
+    readonly apiUrl: string,
+    transports: Transports,
+  ) {
+    const { httpAdapter, connectLiveUpdates } = this.deviceStatus.wrapTransports(transports);
+    this.httpAdapter = httpAdapter;
+    this.connectLiveUpdates = connectLiveUpdates;
+  }
+}

@@ -1,0 +1,51 @@
+import type { FileStore } from '../../../src/services/native/fileStore';
+
+export class FakeFileStore implements FileStore {
+  /** While true, a write stores half of its bytes and throws. */
+  isDiskFull = false;
+  /** Called with each write, and with null for each deletion. */
+  onChange: ((path: string, bytes: Uint8Array | null) => void) | undefined;
+
+  constructor(readonly files = new Map<string, Uint8Array>()) {}
+
+  listNames(directoryPath: string): string[] {
+    const names = this.listPaths(directoryPath).map((path) =>
+      path.slice(directoryPath.length + 1).replace(/\/.*/, ''),
+    );
+    return [...new Set(names)];
+  }
+
+  readFile(path: string): Promise<Uint8Array | null> {
+    return Promise.resolve(this.files.get(path) ?? null);
+  }
+
+  writeFile(path: string, bytes: Uint8Array): void {
+    this.setFile(path, bytes.slice(0, this.isDiskFull ? bytes.length / 2 : undefined));
+    if (this.isDiskFull) throw new Error(`ENOSPC: no space left for ${path}`);
+  }
+
+  moveFile(sourcePath: string, targetPath: string): void {
+    const bytes = this.files.get(sourcePath);
+    if (bytes === undefined) throw new Error(`ENOENT: sourcePath ${sourcePath} does not exist`);
+    this.setFile(targetPath, bytes);
+    this.setFile(sourcePath, null);
+  }
+
+  deleteFile(path: string): void {
+    this.setFile(path, null);
+  }
+
+  deleteDirectory(directoryPath: string): void {
+    for (const path of this.listPaths(directoryPath)) this.deleteFile(path);
+  }
+
+  private listPaths(directoryPath: string): string[] {
+    return [...this.files.keys()].filter((path) => path.startsWith(`${directoryPath}/`));
+  }
+
+  private setFile(path: string, bytes: Uint8Array | null): void {
+    if (bytes === null) this.files.delete(path);
+    else this.files.set(path, bytes);
+    this.onChange?.(path, bytes);
+  }
+}

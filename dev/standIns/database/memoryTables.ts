@@ -1,0 +1,35 @@
+import type { Member, ResourceName } from '@dosseh/domain';
+import type { User } from '../../../server/src/accounts/userRepository';
+import type { Session } from '../../../server/src/auth/sessionRepository';
+import type { VerificationCode } from '../../../server/src/auth/verificationCodeRepository';
+import type { AttemptCounter } from '../../../server/src/limits/attemptRepository';
+import type { Office } from '../../../server/src/offices/officeRepository';
+import type { ChangeLogEntry } from '../../../server/src/records/changeLogRepository';
+import type { StoredRecord } from '../../../server/src/records/recordRepository';
+import type { Removal } from '../../../server/src/records/removalRepository';
+import { MemoryTable } from './MemoryTable';
+
+export type InOffice<Row> = Row & { officeId: string };
+
+/** A repository whose methods return their results directly. The database wraps them in promises. */
+export type Synchronous<Repository> = {
+  [Method in keyof Repository]: Repository[Method] extends (...args: infer Arguments) => Promise<infer Result>
+    ? (...args: Arguments) => Result
+    : never;
+};
+
+export class MemoryTables {
+  readonly attemptCounters = new MemoryTable<AttemptCounter>(['counterKey']);
+  readonly changeLog = new MemoryTable<InOffice<ChangeLogEntry>>(['officeId', 'changeId']);
+  readonly members = new MemoryTable<InOffice<Member>>(['officeId', 'uid']);
+  readonly offices = new MemoryTable<Office>(['officeId']);
+  readonly records = new MemoryTable<InOffice<StoredRecord & { resource: ResourceName }>>([
+    'officeId',
+    'resource',
+    'id',
+  ]);
+  readonly removals = new MemoryTable<InOffice<Removal>>(['officeId', 'version']);
+  readonly sessions = new MemoryTable<Session>(['id']);
+  readonly users = new MemoryTable<User>(['uid']);
+  readonly verificationCodes = new MemoryTable<VerificationCode>(['mobile']);
+}
