@@ -1,0 +1,3 @@
+export * from './matterResources';
+export * from './stepLists';
+export * from './steps';

@@ -1,0 +1,3 @@
+export const matters = {
+  title: 'الأعمال غير القضائية',
+};
