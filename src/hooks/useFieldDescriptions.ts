@@ -1,4 +1,5 @@
 import { dateField, type Fields } from '@dosseh/domain';
+import { formatAmount } from '../i18n/amounts';
 import { cases } from '../i18n/ar/cases';
 import { fieldLabels } from '../i18n/ar/recordLabels';
 import { joinValues } from '../i18n/formatter';
@@ -15,6 +16,7 @@ export interface FieldDescription {
 }
 
 const TIMESTAMP_FIELDS = ['dateTime', 'nextDate', 'deletedAt'];
+const AMOUNT_FIELDS = ['agreed', 'amount'];
 const MEMBER_FIELDS = ['assignedUids'];
 
 const VALUE_LABELS: Record<string, Record<string, string> | undefined> = {
@@ -35,6 +37,7 @@ export function useFieldDescriptions(): (fields: Fields) => FieldDescription[] {
 
   function describeText(field: string, value: string): string | undefined {
     if (field === 'clientId') return records.getStoredRecord('clients', value)?.name;
+    if (field === 'matterId') return records.getStoredRecord('matters', value)?.title;
     if (field === 'caseId') {
       const courtCase = records.getStoredRecord('cases', value);
       return courtCase && describeCase(formatter, courtCase);
@@ -49,6 +52,7 @@ export function useFieldDescriptions(): (fields: Fields) => FieldDescription[] {
 
   function describeNumber(field: string, value: number): string {
     if (TIMESTAMP_FIELDS.includes(field)) return formatter.formatDateTime(value);
+    if (AMOUNT_FIELDS.includes(field)) return formatAmount(formatter, value);
     return field === 'reminderMinutes' ? describeReminder(formatter, value) : formatter.formatDigits(value);
   }
 

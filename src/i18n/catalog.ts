@@ -3,8 +3,10 @@ import { cases } from './ar/cases';
 import { clients } from './ar/clients';
 import { common } from './ar/common';
 import { errors, fieldErrors } from './ar/errors';
+import { fees } from './ar/fees';
 import { hearings } from './ar/hearings';
 import { home } from './ar/home';
+import { matters } from './ar/matters';
 import { more } from './ar/more';
 import { notes } from './ar/notes';
 import { fieldLabels, resourceLabels } from './ar/recordLabels';
@@ -17,10 +19,12 @@ export const CATALOG = {
   clients,
   common,
   errors,
+  fees,
   fieldErrors,
   fieldLabels,
   hearings,
   home,
+  matters,
   more,
   notes,
   resourceLabels,

@@ -1,5 +1,6 @@
 import type { FieldsOf, MemberAccess, RecordOf, ResourceName } from '@dosseh/domain';
 import { CASE_WRITE_RULES } from '../cases/caseWriteRules';
+import { FEE_WRITE_RULES } from '../fees/feeWriteRules';
 import type { OfficeTransaction } from './officeTransaction';
 
 export interface Write<Name extends ResourceName> {
@@ -23,6 +24,7 @@ export interface WriteRule<Name extends ResourceName> {
 
 export function listWriteRules(resource: ResourceName): WriteRule<ResourceName>[] {
   const rulesByResource: { [Name in ResourceName]?: WriteRule<Name>[] } = {
+    fees: FEE_WRITE_RULES,
     cases: CASE_WRITE_RULES,
   };
   return rulesByResource[resource] ?? [];

@@ -1,3 +1,4 @@
+import { amountErrors } from './fees';
 /** Keyed by the `code` of a problem. */
 export const errors = {
   needs_connection: 'يحتاج إلى اتصال بالإنترنت. تحقق من الاتصال وحاول مرة أخرى.',
@@ -25,6 +26,7 @@ export const errors = {
 
 /** Keyed by the `code` of a field error. */
 export const fieldErrors = {
+  ...amountErrors,
   required: 'هذا الحقل مطلوب.',
   invalid: 'هذه القيمة غير صحيحة.',
   too_long: 'النص أطول من المسموح.',

@@ -6,6 +6,11 @@ export const resourceLabels = {
   litigants: 'خصم',
   notes: 'ملاحظة',
   hearings: 'جلسة',
+  fees: 'أتعاب',
+  payments: 'دفعة',
+  expenses: 'مصروف',
+  matters: 'عمل غير قضائي',
+  steps: 'خطوة',
 } satisfies Record<ResourceName, string>;
 
 /** The fields that a description of a change lists. */
@@ -35,5 +40,15 @@ export const fieldLabels = {
   result: 'القرار',
   nextDate: 'الجلسة القادمة',
   reminderMinutes: 'التذكير',
+  agreed: 'الأتعاب المتفق عليها',
+  amount: 'المبلغ',
+  date: 'التاريخ',
+  method: 'طريقة الدفع',
+  label: 'البيان',
+  title: 'الاسم',
+  stage: 'المرحلة',
+  matterId: 'العمل',
+  dueDate: 'آخر موعد',
+  done: 'تم الإنجاز',
   deletedAt: 'تاريخ الحذف',
 };

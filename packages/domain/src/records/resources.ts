@@ -1,7 +1,9 @@
 import type { z } from 'zod';
 import { CASE_RESOURCES } from '../cases/caseResources';
 import { CLIENT_RESOURCES } from '../clients/clientResources';
+import { FEE_RESOURCES } from '../fees/feeResources';
 import { HEARING_RESOURCES } from '../hearings/hearingResources';
+import { MATTER_RESOURCES } from '../matters/matterResources';
 import type { Fields, RecordMetadata, ResourceDefinition } from './resourceDefinition';
 
 // Rows are stored in this order, so a resource comes after every resource that it points at.
@@ -9,6 +11,8 @@ const RESOURCES = {
   ...CLIENT_RESOURCES,
   ...CASE_RESOURCES,
   ...HEARING_RESOURCES,
+  ...FEE_RESOURCES,
+  ...MATTER_RESOURCES,
 };
 
 export type ResourceName = keyof typeof RESOURCES;
