@@ -8,6 +8,7 @@ import type { DateTimePickerProps } from './native/DateTimePicker';
 import type { DeviceStatus } from './native/deviceStatus';
 import type { Dialogs } from './native/dialogs';
 import type { FileStore } from './native/fileStore';
+import type { PrintFonts } from './native/printFonts';
 import type { SecureStore } from './native/secureStore';
 import type { SystemActions } from './native/systemActions';
 
@@ -24,6 +25,7 @@ export interface AppServices {
   deviceStatus: DeviceStatus;
   dialogs: Dialogs;
   fileStore: FileStore;
+  printFonts: PrintFonts;
   secureStore: SecureStore;
   systemActions: SystemActions;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -4,6 +4,7 @@ import { FakeClock } from '../FakeClock';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeDevice, type Transports } from './FakeDevice';
 import { FakeFileStore } from './FakeFileStore';
+import { FakePrintFonts } from './FakePrintFonts';
 import { FakeSecureStore } from './FakeSecureStore';
 import { webCryptoCipher } from './webCryptoCipher';
 
@@ -18,6 +19,7 @@ export class FakeCoreServices {
   readonly createId = (): string => crypto.randomUUID();
   readonly httpAdapter: AxiosAdapter;
   readonly connectLiveUpdates: ConnectLiveUpdates;
+  readonly printFonts: FakePrintFonts;
 
   constructor(
     readonly apiUrl: string,
@@ -26,5 +28,6 @@ export class FakeCoreServices {
     const { httpAdapter, connectLiveUpdates } = this.deviceStatus.wrapTransports(transports);
     this.httpAdapter = httpAdapter;
     this.connectLiveUpdates = connectLiveUpdates;
+    this.printFonts = new FakePrintFonts(apiUrl, transports.httpAdapter);
   }
 }

@@ -1,5 +1,6 @@
 export * from './access';
 export * from './accounts';
+export * from './assistant';
 export * from './cases';
 export * from './clients';
 export * from './fees';
@@ -8,5 +9,6 @@ export * from './matters';
 export * from './problems';
 export * from './records';
 export * from './sync';
+export * from './templates';
 export * from './text';
 export * from './time';

@@ -6,6 +6,7 @@ export const resourceLabels = {
   litigants: 'خصم',
   notes: 'ملاحظة',
   hearings: 'جلسة',
+  templates: 'صيغة',
   fees: 'أتعاب',
   payments: 'دفعة',
   expenses: 'مصروف',
@@ -50,5 +51,6 @@ export const fieldLabels = {
   matterId: 'العمل',
   dueDate: 'آخر موعد',
   done: 'تم الإنجاز',
+  body: 'نص الصيغة',
   deletedAt: 'تاريخ الحذف',
 };

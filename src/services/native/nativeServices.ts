@@ -8,6 +8,7 @@ import { NativeDateTimePicker } from './DateTimePicker';
 import { nativeDeviceStatus } from './deviceStatus';
 import { nativeDialogs } from './dialogs';
 import { nativeFileStore } from './fileStore';
+import { nativePrintFonts } from './printFonts';
 import { nativeSecureStore } from './secureStore';
 import { nativeSystemActions } from './systemActions';
 
@@ -21,6 +22,7 @@ export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
   deviceStatus: nativeDeviceStatus,
   dialogs: nativeDialogs,
   fileStore: nativeFileStore,
+  printFonts: nativePrintFonts,
   secureStore: nativeSecureStore,
   systemActions: nativeSystemActions,
   DateTimePicker: NativeDateTimePicker,

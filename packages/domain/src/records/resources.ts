@@ -4,6 +4,7 @@ import { CLIENT_RESOURCES } from '../clients/clientResources';
 import { FEE_RESOURCES } from '../fees/feeResources';
 import { HEARING_RESOURCES } from '../hearings/hearingResources';
 import { MATTER_RESOURCES } from '../matters/matterResources';
+import { TEMPLATE_RESOURCES } from '../templates/templateResources';
 import type { Fields, RecordMetadata, ResourceDefinition } from './resourceDefinition';
 
 // Rows are stored in this order, so a resource comes after every resource that it points at.
@@ -11,6 +12,7 @@ const RESOURCES = {
   ...CLIENT_RESOURCES,
   ...CASE_RESOURCES,
   ...HEARING_RESOURCES,
+  ...TEMPLATE_RESOURCES,
   ...FEE_RESOURCES,
   ...MATTER_RESOURCES,
 };
