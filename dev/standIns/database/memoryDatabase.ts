@@ -7,6 +7,7 @@ import {
   createUserRepository,
   createVerificationCodeRepository,
 } from './accountRepositories';
+import { createImportRepository } from './importRepository';
 import type { MemoryTable } from './MemoryTable';
 import { MemoryTables, type Synchronous } from './memoryTables';
 import {
@@ -22,6 +23,7 @@ function createRepositories(tables: MemoryTables): SynchronousRepositories {
   return {
     attempts: createAttemptRepository(tables),
     changeLog: createChangeLogRepository(tables),
+    imports: createImportRepository(tables),
     members: createMemberRepository(tables),
     offices: createOfficeRepository(tables),
     records: createRecordRepository(tables),

@@ -2,6 +2,7 @@ import type { Member, ResourceName } from '@dosseh/domain';
 import type { User } from '../../../server/src/accounts/userRepository';
 import type { Session } from '../../../server/src/auth/sessionRepository';
 import type { VerificationCode } from '../../../server/src/auth/verificationCodeRepository';
+import type { StoredImport } from '../../../server/src/imports/importRepository';
 import type { AttemptCounter } from '../../../server/src/limits/attemptRepository';
 import type { Office } from '../../../server/src/offices/officeRepository';
 import type { ChangeLogEntry } from '../../../server/src/records/changeLogRepository';
@@ -21,6 +22,7 @@ export type Synchronous<Repository> = {
 export class MemoryTables {
   readonly attemptCounters = new MemoryTable<AttemptCounter>(['counterKey']);
   readonly changeLog = new MemoryTable<InOffice<ChangeLogEntry>>(['officeId', 'changeId']);
+  readonly imports = new MemoryTable<StoredImport>(['officeId', 'id']);
   readonly members = new MemoryTable<InOffice<Member>>(['officeId', 'uid']);
   readonly offices = new MemoryTable<Office>(['officeId']);
   readonly records = new MemoryTable<InOffice<StoredRecord & { resource: ResourceName }>>([

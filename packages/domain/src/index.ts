@@ -5,6 +5,7 @@ export * from './cases';
 export * from './clients';
 export * from './fees';
 export * from './hearings';
+export * from './imports';
 export * from './matters';
 export * from './problems';
 export * from './records';

@@ -1,6 +1,7 @@
 import type { UserRepository } from '../accounts/userRepository';
 import type { SessionRepository } from '../auth/sessionRepository';
 import type { VerificationCodeRepository } from '../auth/verificationCodeRepository';
+import type { ImportRepository } from '../imports/importRepository';
 import type { AttemptRepository } from '../limits/attemptRepository';
 import type { MemberRepository } from '../members/memberRepository';
 import type { OfficeRepository } from '../offices/officeRepository';
@@ -12,6 +13,7 @@ import type { RemovalRepository } from '../records/removalRepository';
 export interface Repositories {
   attempts: AttemptRepository;
   changeLog: ChangeLogRepository;
+  imports: ImportRepository;
   members: MemberRepository;
   offices: OfficeRepository;
   records: RecordRepository;

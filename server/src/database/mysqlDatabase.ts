@@ -3,6 +3,7 @@ import { createUserRepository } from '../accounts/userRepository';
 import { createSessionRepository } from '../auth/sessionRepository';
 import { createVerificationCodeRepository } from '../auth/verificationCodeRepository';
 import { OperatorError } from '../command';
+import { createImportRepository } from '../imports/importRepository';
 import { createAttemptRepository } from '../limits/attemptRepository';
 import { createMemberRepository } from '../members/memberRepository';
 import { createOfficeRepository } from '../offices/officeRepository';
@@ -26,6 +27,7 @@ function createRepositories(sql: SqlClient): Repositories {
   return {
     attempts: createAttemptRepository(sql),
     changeLog: createChangeLogRepository(sql),
+    imports: createImportRepository(sql),
     members: createMemberRepository(sql),
     offices: createOfficeRepository(sql),
     records: createRecordRepository(sql),

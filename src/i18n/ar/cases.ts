@@ -1,3 +1,11 @@
+import {
+  CAPACITY_LABELS,
+  CASE_STATUS_LABELS,
+  COURT_KIND_LABELS,
+  COURT_LEVEL_LABELS,
+  YEAR_KIND_LABELS,
+} from '@dosseh/domain';
+
 export const cases = {
   count: {
     zero: 'لا قضايا',
@@ -6,25 +14,11 @@ export const cases = {
     few: '{{count}} قضايا',
     other: '{{count}} قضية',
   },
-  statuses: {
-    open: 'متداولة',
-    adjourned: 'مؤجلة',
-    reserved_for_judgment: 'محجوزة للحكم',
-    decided: 'صدر الحكم',
-    appealed: 'مطعون فيها',
-    closed: 'منتهية',
-  },
-  levels: { partial: 'جزئية', primary: 'ابتدائية', appeal: 'استئناف', cassation: 'نقض', other: 'أخرى' },
-  courtKinds: {
-    ordinary: 'قضاء عادي',
-    family: 'أسرة',
-    economic: 'اقتصادية',
-    labor: 'عمالية',
-    state_council: 'مجلس الدولة',
-    other: 'جهة أخرى',
-  },
-  yearKinds: { calendar: 'ميلادية', judicial: 'قضائية (ق)' },
-  capacities: { plaintiff: 'مدعٍ', defendant: 'مدعى عليه', other: 'صفة أخرى' },
+  statuses: CASE_STATUS_LABELS,
+  levels: COURT_LEVEL_LABELS,
+  courtKinds: COURT_KIND_LABELS,
+  yearKinds: YEAR_KIND_LABELS,
+  capacities: CAPACITY_LABELS,
   parties: '{{client}} ضد {{opponent}}',
   circuit: 'الدائرة {{circuit}}',
   searchPlaceholder: 'رقم القضية أو الموكل أو الخصم',

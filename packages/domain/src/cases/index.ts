@@ -1,4 +1,5 @@
 export * from './caseResources';
 export * from './citation';
 export * from './courts';
+export * from './termLabels';
 export * from './terms';
