@@ -1,0 +1,3 @@
+export * from './deadlineCalculation';
+export * from './deadlineResources';
+export * from './deadlineRules';

@@ -1,0 +1,2 @@
+export * from './litigationResources';
+export * from './powers';
