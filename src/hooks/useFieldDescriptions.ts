@@ -1,6 +1,7 @@
 import { dateField, type Fields } from '@dosseh/domain';
 import { formatAmount } from '../i18n/amounts';
 import { cases } from '../i18n/ar/cases';
+import { litigationValueLabels } from '../i18n/ar/litigationLabels';
 import { fieldLabels } from '../i18n/ar/recordLabels';
 import { joinValues } from '../i18n/formatter';
 import { describeCase, describeReminder } from '../i18n/recordDescriptions';
@@ -17,7 +18,7 @@ export interface FieldDescription {
 
 const TIMESTAMP_FIELDS = ['dateTime', 'nextDate', 'deletedAt'];
 const AMOUNT_FIELDS = ['agreed', 'amount'];
-const MEMBER_FIELDS = ['assignedUids'];
+const MEMBER_FIELDS = ['assignedUids', 'assigneeUid'];
 
 const VALUE_LABELS: Record<string, Record<string, string> | undefined> = {
   status: cases.statuses,
@@ -26,6 +27,7 @@ const VALUE_LABELS: Record<string, Record<string, string> | undefined> = {
   yearKind: cases.yearKinds,
   capacity: cases.capacities,
   clientCapacity: cases.capacities,
+  ...litigationValueLabels,
 };
 
 /** The returned function puts the fields of a change into the user's words. It omits fields that have no label. */

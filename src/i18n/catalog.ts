@@ -2,10 +2,12 @@ import { auth } from './ar/auth';
 import { cases } from './ar/cases';
 import { clients } from './ar/clients';
 import { common } from './ar/common';
+import { deadlines, holidays } from './ar/deadlines';
 import { errors, fieldErrors } from './ar/errors';
 import { fees } from './ar/fees';
 import { hearings } from './ar/hearings';
 import { home } from './ar/home';
+import { attention, clientUpdate, conflicts, powers, roll, stages, tasks } from './ar/litigation';
 import { matters } from './ar/matters';
 import { more } from './ar/more';
 import { notes } from './ar/notes';
@@ -14,6 +16,15 @@ import { sync } from './ar/sync';
 
 /** Every string that the app shows. A message with plural forms is chosen by its `count` parameter. */
 export const CATALOG = {
+  attention,
+  clientUpdate,
+  conflicts,
+  deadlines,
+  holidays,
+  powers,
+  roll,
+  stages,
+  tasks,
   auth,
   cases,
   clients,

@@ -34,7 +34,8 @@ export const hearings = {
   saveWithNextDate: 'حفظ وإضافة الجلسة القادمة',
   clearResult: 'إلغاء تسجيل القرار',
   confirmClearResult: 'مسح القرار',
-  clearResultMessage: 'تعود الجلسة بلا قرار، وتُحذف الجلسة التالية لها إن لم يُسجَّل قرارها.',
+  clearResultMessage:
+    'تعود الجلسة بلا قرار، وتُحذف مواعيده القانونية الجارية، والجلسة التالية إن لم يُسجَّل قرارها.',
   delete: 'حذف الجلسة',
   deleted: 'حُذفت الجلسة',
   reminderAtTime: 'في الموعد',

@@ -1,4 +1,5 @@
 import type { ResourceName } from '@dosseh/domain';
+import { litigationFieldLabels, litigationResourceLabels } from './litigationLabels';
 
 export const resourceLabels = {
   clients: 'موكل',
@@ -6,6 +7,7 @@ export const resourceLabels = {
   litigants: 'خصم',
   notes: 'ملاحظة',
   hearings: 'جلسة',
+  ...litigationResourceLabels,
   templates: 'صيغة',
   fees: 'أتعاب',
   payments: 'دفعة',
@@ -53,4 +55,5 @@ export const fieldLabels = {
   done: 'تم الإنجاز',
   body: 'نص الصيغة',
   deletedAt: 'تاريخ الحذف',
+  ...litigationFieldLabels,
 };

@@ -20,7 +20,7 @@ export function formatCaseCitation({ caseNumber, caseYear, yearKind, classificat
   return parts.filter((part) => part !== '').join(' ');
 }
 
-function getProceeding({ level, classification }: Pick<Case, 'level' | 'classification'>): Proceeding {
+export function getProceeding({ level, classification }: Pick<Case, 'level' | 'classification'>): Proceeding {
   if (level === 'cassation') return 'cassation';
   if (/جنح|جنايات|مخالفات/.test(classification)) return 'criminal';
   // A primary court also hears appeals from partial courts, which its classification marks.

@@ -1,8 +1,10 @@
 import type { z } from 'zod';
 import { CASE_RESOURCES } from '../cases/caseResources';
 import { CLIENT_RESOURCES } from '../clients/clientResources';
+import { DEADLINE_RESOURCES } from '../deadlines/deadlineResources';
 import { FEE_RESOURCES } from '../fees/feeResources';
 import { HEARING_RESOURCES } from '../hearings/hearingResources';
+import { LITIGATION_RESOURCES } from '../litigation/litigationResources';
 import { MATTER_RESOURCES } from '../matters/matterResources';
 import { TEMPLATE_RESOURCES } from '../templates/templateResources';
 import type { Fields, RecordMetadata, ResourceDefinition } from './resourceDefinition';
@@ -12,6 +14,8 @@ const RESOURCES = {
   ...CLIENT_RESOURCES,
   ...CASE_RESOURCES,
   ...HEARING_RESOURCES,
+  ...DEADLINE_RESOURCES,
+  ...LITIGATION_RESOURCES,
   ...TEMPLATE_RESOURCES,
   ...FEE_RESOURCES,
   ...MATTER_RESOURCES,
