@@ -3,6 +3,12 @@ import type { ExpoConfig } from 'expo/config';
 const BRAND_TEAL = '#0B4D64';
 const BRAND_AMBER = '#F59E0B';
 
+// The camera's and the picker's plugins write the same keys, so both get these values.
+const CAMERA_PERMISSIONS = {
+  cameraPermission: 'يستخدم دوسيه الكاميرا لتصوير أوراق القضايا وحفظها في ملفاتها.',
+  microphonePermission: false,
+};
+
 const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST }: Record<string, string | undefined> =
   process.env;
 
@@ -36,6 +42,14 @@ const config: ExpoConfig = {
       { image: './assets/images/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_TEAL },
     ],
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ['expo-camera', { ...CAMERA_PERMISSIONS, recordAudioAndroid: false, barcodeScannerEnabled: false }],
+    [
+      'expo-image-picker',
+      {
+        ...CAMERA_PERMISSIONS,
+        photosPermission: 'يستخدم دوسيه الصور التي تختارها فقط، لحفظها في ملفات المكتب.',
+      },
+    ],
     ...firebasePlugins,
   ],
   extra: { apiUrl: API_URL },

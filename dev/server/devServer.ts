@@ -7,10 +7,13 @@ import type { ServerDependencies } from '../../server/src/context';
 import { createServer, type ApiServer } from '../../server/src/createServer';
 import { FakeClock } from '../standIns/FakeClock';
 import { FakeWhatsAppGateway } from '../standIns/server/FakeWhatsAppGateway';
+import { createDevFileStorage } from './devFileStorage';
 import { createDevRouter } from './devRoutes';
+import { createPdfRouter } from './pdfRoutes';
 
 export class ServerStandIns {
   readonly clock = new FakeClock();
+  readonly fileStorage = createDevFileStorage();
   readonly whatsApp = new FakeWhatsAppGateway();
 }
 
@@ -47,7 +50,7 @@ export async function startDevServer({
   const transport = {
     httpServer,
     trustProxy: false as const,
-    middleware: [cors(), createDevRouter(standIns)],
+    middleware: [cors(), createDevRouter(standIns), createPdfRouter()],
   };
   return { ...createServer({ ...standIns, settings, ...dependencies }, transport), url, standIns };
 }

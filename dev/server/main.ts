@@ -7,6 +7,7 @@ import { createLogger } from '../../server/src/logging';
 import { seedSampleOffice } from '../seed/sampleOffice';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { createMigratedDatabase, getDatabaseUrl } from './databaseSetup';
+import { openPersistentFileStorage } from './devFileStorage';
 import { startDevServer } from './devServer';
 import { runExpoServers } from './expoServers';
 
@@ -20,15 +21,16 @@ async function startDevelopment(): Promise<void> {
   await createMigratedDatabase(getDatabaseUrl());
   const database = await connectMysqlDatabase(getDatabaseUrl());
   const logger = createLogger().child({}, { level: LOG_LEVEL });
+  const fileStorage = openPersistentFileStorage();
 
   if ((await database.users.findByMobile(TEST_LOGINS.owner.mobile)) === undefined) {
     // A server of its own, so that the one on PORT answers only once the sample office is complete.
-    const seedServer = await startDevServer({ database, logger });
+    const seedServer = await startDevServer({ database, fileStorage, logger });
     await seedSampleOffice(seedServer.context);
     await seedServer.close();
   }
 
-  const { url, standIns } = await startDevServer({ database, logger, address: { port: PORT } });
+  const { url, standIns } = await startDevServer({ database, fileStorage, logger, address: { port: PORT } });
   standIns.whatsApp.onSend = (mobile, code) =>
     console.log(`WhatsApp code for ${toLocalMobile(mobile)}: ${code}`);
   console.log(`\nTest logins, each with the password ${TEST_PASSWORD}:`);

@@ -2,6 +2,7 @@ import type { Clock } from '@dosseh/domain';
 import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Database } from './database/database';
+import type { FileStorage } from './gateways/fileStorage';
 import type { WhatsAppGateway } from './gateways/whatsAppGateway';
 import type { LiveUpdates } from './sync/liveUpdates';
 
@@ -18,6 +19,7 @@ export interface ServerSettings {
 export interface ServerDependencies {
   settings: ServerSettings;
   database: Database;
+  fileStorage: FileStorage;
   clock: Clock;
   logger: Logger;
   whatsApp: WhatsAppGateway;

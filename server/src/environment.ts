@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { OperatorError } from './command';
+import { fileStorageEnvironmentSchema } from './gateways/fileStorageSettings';
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({
@@ -12,6 +13,7 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
   PUBLIC_URL: z.url({ protocol: /^https$/, error: 'must be an https:// URL' }),
   TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
+  ...fileStorageEnvironmentSchema.shape,
   TLS_CERT_PATH: z.string().optional(),
   TLS_KEY_PATH: z.string().optional(),
   TRUST_PROXY: z.string().optional(),

@@ -5,6 +5,7 @@ import { runCommand } from './command';
 import { createServer } from './createServer';
 import { connectMysqlDatabase } from './database/mysqlDatabase';
 import { readEnvironment, serverEnvironmentSchema } from './environment';
+import { openFileStorage } from './gateways/fileStorageSettings';
 import { CloudApiWhatsAppGateway } from './gateways/whatsAppGateway';
 import { createHttpsTransport } from './http/httpsTransport';
 import { createLogger } from './logging';
@@ -23,6 +24,7 @@ async function startServer(): Promise<void> {
         whatsAppVerifyToken: environment.WHATSAPP_VERIFY_TOKEN,
       },
       database: await connectMysqlDatabase(environment.DATABASE_URL),
+      fileStorage: openFileStorage(environment),
       clock: systemClock,
       logger,
       whatsApp: new CloudApiWhatsAppGateway({

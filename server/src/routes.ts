@@ -1,6 +1,7 @@
 import { ACCOUNT_ROUTES } from './accounts/accountRoutes';
 import { AUTH_ROUTES } from './auth/authRoutes';
 import { WHATSAPP_WEBHOOK_ROUTES } from './auth/whatsAppWebhookRoutes';
+import { DOCUMENT_ROUTES } from './documents/documentRoutes';
 import { HEALTH_ROUTES } from './health/healthRoutes';
 import type { Route } from './http/route';
 import { OFFICE_ROUTES } from './offices/officeRoutes';
@@ -14,5 +15,6 @@ export const ROUTES: readonly Route[] = [
   ...WHATSAPP_WEBHOOK_ROUTES,
   ...ACCOUNT_ROUTES,
   ...OFFICE_ROUTES,
+  ...DOCUMENT_ROUTES,
   ...RECORD_ROUTES,
 ];

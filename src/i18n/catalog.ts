@@ -3,6 +3,7 @@ import { cases } from './ar/cases';
 import { clients } from './ar/clients';
 import { common } from './ar/common';
 import { deadlines, holidays } from './ar/deadlines';
+import { documents } from './ar/documents';
 import { errors, fieldErrors } from './ar/errors';
 import { fees } from './ar/fees';
 import { hearings } from './ar/hearings';
@@ -29,6 +30,7 @@ export const CATALOG = {
   cases,
   clients,
   common,
+  documents,
   errors,
   fees,
   fieldErrors,

@@ -2,6 +2,7 @@ import type { Clock } from '@dosseh/domain';
 import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { ConnectLiveUpdates } from './api/liveConnection';
+import type { FileServices } from './fileServices';
 import type { Cipher } from './native/cipher';
 import type { CrashReporter } from './native/crashReporter';
 import type { DateTimePickerProps } from './native/DateTimePicker';
@@ -13,7 +14,7 @@ import type { SecureStore } from './native/secureStore';
 import type { SystemActions } from './native/systemActions';
 
 /** Everything outside JavaScript that the app uses. An entry point hands it to `createApp`. */
-export interface AppServices {
+export interface AppServices extends FileServices {
   apiUrl: string;
   httpAdapter: AxiosAdapter;
   connectLiveUpdates: ConnectLiveUpdates;

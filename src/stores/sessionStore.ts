@@ -4,6 +4,7 @@ import { endSession, getAccount } from '../services/api/accountApi';
 import { isRequestError, type ApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
 import { reportError } from '../services/crashReports';
+import { clearPlaintextFiles } from '../services/documents/plaintextFiles';
 import { eraseLocalCopy, listLocalCopies, openLocalCopy } from '../services/storage/localCopy';
 import { deleteSession, readSession, writeSession } from '../services/storage/storedSession';
 import { openOfficeStores, type OfficeStores } from './officeStores';
@@ -82,6 +83,7 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
     }
 
     async function enterStoredSession(): Promise<void> {
+      clearPlaintextFiles(services);
       try {
         const storedSession = await readSession(services.secureStore);
         if (storedSession !== null) setToken(storedSession.token);
@@ -103,6 +105,7 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
           await eraseLocalCopy(services, formatCopyName(session.account));
         await deleteSession(services.secureStore);
       } finally {
+        clearPlaintextFiles(services);
         set({ session: { status: 'signedOut', endCode } });
       }
     }

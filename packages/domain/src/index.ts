@@ -4,6 +4,7 @@ export * from './assistant';
 export * from './cases';
 export * from './clients';
 export * from './deadlines';
+export * from './documents';
 export * from './fees';
 export * from './hearings';
 export * from './imports';

@@ -6,6 +6,7 @@ import {
   ProblemError,
   type RecordKey,
 } from '@dosseh/domain';
+import { documentTransferRule } from '../documents/documentWriteRules';
 import type { OfficeTransaction } from '../records/officeTransaction';
 import type { WriteRule } from '../records/writeRules';
 import { writeServerEdit } from '../records/changeStaging';
@@ -61,4 +62,4 @@ const feeSharingRule: WriteRule<'cases'> = {
   },
 };
 
-export const CASE_WRITE_RULES: WriteRule<'cases'>[] = [assignmentRule, feeSharingRule];
+export const CASE_WRITE_RULES: WriteRule<'cases'>[] = [assignmentRule, feeSharingRule, documentTransferRule];

@@ -51,7 +51,8 @@ export function createOpenApiDocument(routes: readonly Route[]): object {
   const paths: Record<string, object> = {};
   for (const route of routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
-    paths[path] = { ...paths[path], [route.method]: describeOperation(route) };
+    // As in Express, the first route for a method and path is the one that answers.
+    paths[path] = { [route.method]: describeOperation(route), ...paths[path] };
   }
   const problemContent = { 'application/problem+json': { schema: toJsonSchema(problemSchema, 'output') } };
   return {

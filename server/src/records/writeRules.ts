@@ -1,5 +1,6 @@
 import type { FieldsOf, MemberAccess, RecordOf, ResourceName } from '@dosseh/domain';
 import { CASE_WRITE_RULES } from '../cases/caseWriteRules';
+import { DOCUMENT_WRITE_RULES } from '../documents/documentWriteRules';
 import { FEE_WRITE_RULES } from '../fees/feeWriteRules';
 import type { OfficeTransaction } from './officeTransaction';
 
@@ -26,6 +27,7 @@ export function listWriteRules(resource: ResourceName): WriteRule<ResourceName>[
   const rulesByResource: { [Name in ResourceName]?: WriteRule<Name>[] } = {
     fees: FEE_WRITE_RULES,
     cases: CASE_WRITE_RULES,
+    documents: DOCUMENT_WRITE_RULES,
   };
   return rulesByResource[resource] ?? [];
 }

@@ -1,3 +1,4 @@
+import { documentErrors } from './documents';
 import { amountErrors } from './fees';
 /** Keyed by the `code` of a problem. */
 export const errors = {
@@ -22,6 +23,7 @@ export const errors = {
   fee_permission_required: 'هذا الإجراء يحتاج صلاحية الاطلاع على الأتعاب.',
   not_found: 'هذا الملف لم يعد موجودًا.',
   request_too_large: 'حجم البيانات أكبر من المسموح.',
+  ...documentErrors,
 };
 
 /** Keyed by the `code` of a field error. */

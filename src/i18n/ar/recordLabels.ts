@@ -7,6 +7,7 @@ export const resourceLabels = {
   litigants: 'خصم',
   notes: 'ملاحظة',
   hearings: 'جلسة',
+  documents: 'مستند',
   ...litigationResourceLabels,
   templates: 'صيغة',
   fees: 'أتعاب',
@@ -54,6 +55,7 @@ export const fieldLabels = {
   dueDate: 'آخر موعد',
   done: 'تم الإنجاز',
   body: 'نص الصيغة',
+  sharedWithClient: 'المشاركة مع الموكل',
   deletedAt: 'تاريخ الحذف',
   ...litigationFieldLabels,
 };

@@ -8,12 +8,14 @@ import { NativeDateTimePicker } from './DateTimePicker';
 import { nativeDeviceStatus } from './deviceStatus';
 import { nativeDialogs } from './dialogs';
 import { nativeFileStore } from './fileStore';
+import { NATIVE_FILE_SERVICES } from './nativeFileServices';
 import { nativePrintFonts } from './printFonts';
 import { nativeSecureStore } from './secureStore';
 import { nativeSystemActions } from './systemActions';
 
 /** The adapters that the release and the development build share. */
 export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
+  ...NATIVE_FILE_SERVICES,
   httpAdapter: axios.getAdapter('xhr'),
   connectLiveUpdates,
   clock: systemClock,

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { CASE_RESOURCES } from '../cases/caseResources';
 import { CLIENT_RESOURCES } from '../clients/clientResources';
 import { DEADLINE_RESOURCES } from '../deadlines/deadlineResources';
+import { DOCUMENT_RESOURCES } from '../documents/documentResources';
 import { FEE_RESOURCES } from '../fees/feeResources';
 import { HEARING_RESOURCES } from '../hearings/hearingResources';
 import { LITIGATION_RESOURCES } from '../litigation/litigationResources';
@@ -14,6 +15,7 @@ const RESOURCES = {
   ...CLIENT_RESOURCES,
   ...CASE_RESOURCES,
   ...HEARING_RESOURCES,
+  ...DOCUMENT_RESOURCES,
   ...DEADLINE_RESOURCES,
   ...LITIGATION_RESOURCES,
   ...TEMPLATE_RESOURCES,
