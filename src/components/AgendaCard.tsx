@@ -11,7 +11,9 @@ import { Card } from './Card';
 import { Touchable } from './Touchable';
 
 interface AgendaCardProps {
-  dateTime: number;
+  /** Null for an entry without a time, which shows `leading` instead. */
+  dateTime: number | null;
+  leading?: ReactNode;
   /** The responsible member, who gives the card its colour. Undefined means the owner. */
   uid: string | undefined;
   title: string;
@@ -23,9 +25,22 @@ interface AgendaCardProps {
   children?: ReactNode;
 }
 
+function EntryTime({ dateTime }: { dateTime: number }): ReactElement {
+  const { clock, period } = useFormatter().formatTimeParts(toCairoTime(dateTime));
+  return (
+    <View style={useIsLargeText() ? styles.row : styles.time}>
+      <AppText weight="bold">{clock}</AppText>
+      <AppText size="xs" color="textSecondary">
+        {period}
+      </AppText>
+    </View>
+  );
+}
+
 /** An entry of a day: its time, its text and its lawyer's colour. */
 export function AgendaCard({
   dateTime,
+  leading,
   uid,
   title,
   subtitle,
@@ -34,7 +49,6 @@ export function AgendaCard({
   onPress,
   children,
 }: AgendaCardProps): ReactElement {
-  const { clock, period } = useFormatter().formatTimeParts(toCairoTime(dateTime));
   const { color, shortName } = useMemberLabels()(uid);
   const hasColleagues = useOffice().members.length > 1;
   const isStacked = useIsLargeText();
@@ -42,12 +56,7 @@ export function AgendaCard({
   return (
     <Card style={[styles.card, !isStacked && styles.row, { borderStartColor: color }]}>
       <Touchable onPress={onPress} style={!isStacked && [styles.row, styles.expanded]}>
-        <View style={isStacked ? styles.row : styles.time}>
-          <AppText weight="bold">{clock}</AppText>
-          <AppText size="xs" color="textSecondary">
-            {period}
-          </AppText>
-        </View>
+        {dateTime === null ? leading : <EntryTime dateTime={dateTime} />}
         <View style={!isStacked && styles.expanded}>
           <AppText weight="bold">{title}</AppText>
           <AppText size="xs" color="textSecondary">

@@ -1,0 +1,4 @@
+export * from './appointmentResources';
+export * from './calendarGrid';
+export * from './courtConflicts';
+export * from './responsibility';

@@ -1,0 +1,68 @@
+import {
+  hasResult,
+  listCaseLawyerUids,
+  listResponsibleUids,
+  type Appointment,
+  type Case,
+  type Hearing,
+} from '@dosseh/domain';
+import { describeEventTime, describeHearing } from '../../i18n/notificationDescriptions';
+import type { RecordIndex } from '../records/recordCache';
+import { getReminderTime, type Reminder } from './reminderPlanner';
+import type { ReminderContext } from './reminderSource';
+
+const OPEN_KEY = 'open';
+
+const OPEN_HEARINGS: RecordIndex<'hearings'> = {
+  resource: 'hearings',
+  getKey: (hearing) => (hasResult(hearing) ? null : OPEN_KEY),
+};
+
+function createHearingReminder(hearing: Hearing, courtCase: Case, now: number): Reminder {
+  return {
+    id: hearing.id,
+    fireAt: getReminderTime(hearing, now),
+    getContent: (formatter) => ({
+      title: formatter.t('notifications.hearingReminder'),
+      body: describeHearing(formatter, courtCase, hearing.dateTime),
+      target: { kind: 'case', caseId: courtCase.id },
+    }),
+  };
+}
+
+/** An appointment's title often holds a person's name, so the notification gives only its time. */
+function createAppointmentReminder(appointment: Appointment, now: number): Reminder {
+  return {
+    id: appointment.id,
+    fireAt: getReminderTime(appointment, now),
+    getContent: (formatter) => ({
+      title: formatter.t('notifications.appointmentReminder'),
+      body: describeEventTime(formatter, appointment.dateTime),
+      target: { kind: 'appointment', appointmentId: appointment.id },
+    }),
+  };
+}
+
+export function listHearingReminders({
+  records,
+  uid,
+  members,
+  remindsOfAllHearings,
+  now,
+}: ReminderContext): Reminder[] {
+  return records.listByIndex(OPEN_HEARINGS, OPEN_KEY).flatMap((hearing) => {
+    const courtCase = records.getRecord('cases', hearing.caseId);
+    if (hearing.dateTime < now || courtCase === undefined) return [];
+    const isReminded = remindsOfAllHearings || listCaseLawyerUids(courtCase, members).includes(uid);
+    return isReminded ? createHearingReminder(hearing, courtCase, now) : [];
+  });
+}
+
+export function listAppointmentReminders({ records, uid, members, now }: ReminderContext): Reminder[] {
+  return records
+    .listRecords('appointments')
+    .filter(
+      ({ dateTime, ownerUid }) => dateTime >= now && listResponsibleUids([ownerUid], members).includes(uid),
+    )
+    .map((appointment) => createAppointmentReminder(appointment, now));
+}

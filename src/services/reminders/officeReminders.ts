@@ -1,0 +1,9 @@
+import { listAppointmentReminders, listHearingReminders } from './calendarReminders';
+import type { Reminder } from './reminderPlanner';
+import type { ReminderContext, ReminderSource } from './reminderSource';
+
+const REMINDER_SOURCES: readonly ReminderSource[] = [listHearingReminders, listAppointmentReminders];
+
+export function listOfficeReminders(context: ReminderContext): Reminder[] {
+  return REMINDER_SOURCES.flatMap((listReminders) => listReminders(context));
+}

@@ -1,0 +1,27 @@
+import { reportError } from '../services/crashReports';
+import type { AppStores } from './appStores';
+import type { Session } from './sessionStore';
+
+/** Resolves with whether the sync succeeded. Reminders are reconciled even offline, so that their window advances. */
+async function syncSession(session: Session): Promise<boolean> {
+  if (session.status !== 'member') return session.status !== 'unavailable';
+  const { syncStore, reminderStore, notificationStore } = session.officeStores;
+  await syncStore.getState().requestSync();
+  await notificationStore.getState().refreshNotifications();
+  await reminderStore.getState().reconcileReminders();
+  return syncStore.getState().failure === null;
+}
+
+/** The task shares the view's session store, so the local copy is open at most once, with or without a view. */
+export function registerBackgroundSync({ services, sessionStore }: AppStores): void {
+  async function runTask(): Promise<boolean> {
+    await sessionStore.getState().retainSession();
+    try {
+      return await syncSession(sessionStore.getState().session);
+    } finally {
+      await sessionStore.getState().releaseSession();
+    }
+  }
+
+  services.backgroundTask.registerTask(runTask).catch((error: unknown) => reportError(services, error));
+}
