@@ -6,10 +6,12 @@ import { AppStoresContext } from './src/hooks/useAppStores';
 import { AppRoot } from './src/navigation/AppRoot';
 import type { AppServices } from './src/services/appServices';
 import { createAppStores } from './src/stores/appStores';
+import { registerBackgroundSync } from './src/stores/backgroundSync';
 
 /** Returns the root component of an app that reaches the phone and the network only through `services`. */
 export function createApp(services: AppServices): ComponentType {
   const stores = createAppStores(services);
+  registerBackgroundSync(stores);
 
   return function App(): ReactElement {
     return (

@@ -32,6 +32,8 @@ const config: ExpoConfig = {
     package: 'app.dosseh',
     // A restored backup would bring the files without their key.
     allowBackup: false,
+    // Without these, Android delays reminders.
+    permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_AMBER },
     googleServicesFile: GOOGLE_SERVICES_JSON,
   },
@@ -50,6 +52,8 @@ const config: ExpoConfig = {
         photosPermission: 'يستخدم دوسيه الصور التي تختارها فقط، لحفظها في ملفات المكتب.',
       },
     ],
+    ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_TEAL }],
+    'expo-background-task',
     ...firebasePlugins,
   ],
   extra: { apiUrl: API_URL },

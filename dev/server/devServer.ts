@@ -5,7 +5,13 @@ import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { ServerDependencies } from '../../server/src/context';
 import { createServer, type ApiServer } from '../../server/src/createServer';
+import {
+  SelfHostedPushGateway,
+  type PushContext,
+  type PushGateway,
+} from '../../server/src/gateways/pushGateway';
 import { FakeClock } from '../standIns/FakeClock';
+import { FakePushGateway } from '../standIns/server/FakePushGateway';
 import { FakeWhatsAppGateway } from '../standIns/server/FakeWhatsAppGateway';
 import { createDevFileStorage } from './devFileStorage';
 import { createDevRouter } from './devRoutes';
@@ -15,6 +21,9 @@ export class ServerStandIns {
   readonly clock = new FakeClock();
   readonly fileStorage = createDevFileStorage();
   readonly whatsApp = new FakeWhatsAppGateway();
+  readonly push = new FakePushGateway();
+  readonly createPushGateway = (context: PushContext): PushGateway =>
+    this.push.forwardTo(new SelfHostedPushGateway(context));
 }
 
 export interface DevServer extends ApiServer {

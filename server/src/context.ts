@@ -3,6 +3,7 @@ import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Database } from './database/database';
 import type { FileStorage } from './gateways/fileStorage';
+import type { PushContext, PushGateway } from './gateways/pushGateway';
 import type { WhatsAppGateway } from './gateways/whatsAppGateway';
 import type { LiveUpdates } from './sync/liveUpdates';
 
@@ -23,9 +24,12 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   whatsApp: WhatsAppGateway;
+  /** A factory, because the gateway signals through the server's own sockets. */
+  createPushGateway: (context: PushContext) => PushGateway;
 }
 
 /** The first argument of every service function. */
 export interface ServerContext extends ServerDependencies {
   liveUpdates: LiveUpdates;
+  push: PushGateway;
 }

@@ -29,7 +29,9 @@ export interface ApiServer {
 /** Attaches the API to `transport.httpServer`, which the caller then starts. */
 export function createServer(dependencies: ServerDependencies, transport: Transport): ApiServer {
   const socketServer = new SocketServer({ transports: ['websocket'], serveClient: false });
-  const context: ServerContext = { ...dependencies, liveUpdates: new LiveUpdates(socketServer) };
+  const liveUpdates = new LiveUpdates(socketServer);
+  const push = dependencies.createPushGateway({ ...dependencies, liveUpdates });
+  const context: ServerContext = { ...dependencies, liveUpdates, push };
 
   const app = express();
   app.set('trust proxy', transport.trustProxy);

@@ -6,6 +6,7 @@ import { createServer } from './createServer';
 import { connectMysqlDatabase } from './database/mysqlDatabase';
 import { readEnvironment, serverEnvironmentSchema } from './environment';
 import { openFileStorage } from './gateways/fileStorageSettings';
+import { SelfHostedPushGateway } from './gateways/pushGateway';
 import { CloudApiWhatsAppGateway } from './gateways/whatsAppGateway';
 import { createHttpsTransport } from './http/httpsTransport';
 import { createLogger } from './logging';
@@ -27,6 +28,7 @@ async function startServer(): Promise<void> {
       fileStorage: openFileStorage(environment),
       clock: systemClock,
       logger,
+      createPushGateway: (context) => new SelfHostedPushGateway(context),
       whatsApp: new CloudApiWhatsAppGateway({
         apiUrl: environment.WHATSAPP_API_URL,
         phoneNumberId: environment.WHATSAPP_PHONE_NUMBER_ID,

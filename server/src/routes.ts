@@ -4,6 +4,7 @@ import { WHATSAPP_WEBHOOK_ROUTES } from './auth/whatsAppWebhookRoutes';
 import { DOCUMENT_ROUTES } from './documents/documentRoutes';
 import { HEALTH_ROUTES } from './health/healthRoutes';
 import type { Route } from './http/route';
+import { NOTIFICATION_ROUTES } from './notifications/notificationRoutes';
 import { OFFICE_ROUTES } from './offices/officeRoutes';
 import { RECORD_ROUTES } from './records/recordRoutes';
 import { SYNC_ROUTES } from './sync/syncRoutes';
@@ -11,6 +12,7 @@ import { SYNC_ROUTES } from './sync/syncRoutes';
 export const ROUTES: readonly Route[] = [
   ...HEALTH_ROUTES,
   ...SYNC_ROUTES,
+  ...NOTIFICATION_ROUTES,
   ...AUTH_ROUTES,
   ...WHATSAPP_WEBHOOK_ROUTES,
   ...ACCOUNT_ROUTES,

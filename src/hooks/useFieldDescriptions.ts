@@ -18,7 +18,7 @@ export interface FieldDescription {
 
 const TIMESTAMP_FIELDS = ['dateTime', 'nextDate', 'deletedAt'];
 const AMOUNT_FIELDS = ['agreed', 'amount'];
-const MEMBER_FIELDS = ['assignedUids', 'assigneeUid'];
+const MEMBER_FIELDS = ['assignedUids', 'ownerUid', 'assigneeUid'];
 
 const VALUE_LABELS: Record<string, Record<string, string> | undefined> = {
   status: cases.statuses,

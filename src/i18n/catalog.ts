@@ -1,4 +1,5 @@
 import { auth } from './ar/auth';
+import { calendar } from './ar/calendar';
 import { cases } from './ar/cases';
 import { clients } from './ar/clients';
 import { common } from './ar/common';
@@ -12,6 +13,7 @@ import { attention, clientUpdate, conflicts, powers, roll, stages, tasks } from 
 import { matters } from './ar/matters';
 import { more } from './ar/more';
 import { notes } from './ar/notes';
+import { notifications } from './ar/notifications';
 import { fieldLabels, resourceLabels } from './ar/recordLabels';
 import { sync } from './ar/sync';
 
@@ -27,6 +29,7 @@ export const CATALOG = {
   stages,
   tasks,
   auth,
+  calendar,
   cases,
   clients,
   common,
@@ -40,6 +43,7 @@ export const CATALOG = {
   matters,
   more,
   notes,
+  notifications,
   resourceLabels,
   sync,
 };

@@ -116,3 +116,5 @@ export function createFormatter(digits: Settings['digits']): Formatter {
       joinValues(formatDate(toCairoDate(timestamp), format), formatTime(toCairoTime(timestamp))),
   };
 }
+
+export const FORMATTERS = { arabic: createFormatter('arabic'), western: createFormatter('western') };

@@ -53,7 +53,7 @@ function SessionNavigator(): ReactElement {
 
 export function AppRoot(): ReactElement | null {
   const loadSettings = useSettingsStore((state) => state.loadSettings);
-  const restoreSession = useSessionStore((state) => state.restoreSession);
+  const retainSession = useSessionStore((state) => state.retainSession);
   const releaseSession = useSessionStore((state) => state.releaseSession);
   const [areSettingsLoaded, setAreSettingsLoaded] = useState(false);
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...Ionicons.font });
@@ -62,10 +62,10 @@ export function AppRoot(): ReactElement | null {
 
   useEffect(() => {
     void loadSettings().then(() => setAreSettingsLoaded(true));
-    void restoreSession();
+    void retainSession();
     // Android unmounts the root view when it destroys the activity, while JavaScript keeps running.
     return () => void releaseSession();
-  }, [loadSettings, restoreSession, releaseSession]);
+  }, [loadSettings, retainSession, releaseSession]);
 
   if (fontError !== null) throw fontError;
   // The splash screen stays until the first view appears.

@@ -2,10 +2,13 @@ import type { Clock } from '@dosseh/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
+import { listOfficeReminders } from '../services/reminders/officeReminders';
 import type { EncryptedDirectory } from '../services/storage/encryptedDirectory';
 import { openReplica } from '../services/sync/replica';
 import { syncReplica } from '../services/sync/syncReplica';
+import { createNotificationStore, type NotificationState } from './notificationStore';
 import { createRecordStore, type RecordState } from './recordStore';
+import { createReminderStore, type ReminderState } from './reminderStore';
 import { createSyncStore, type SyncState } from './syncStore';
 
 /** The stores that exist while a member is signed in. */
@@ -15,6 +18,8 @@ export interface OfficeStores {
   clock: Clock;
   recordStore: StoreApi<RecordState>;
   syncStore: StoreApi<SyncState>;
+  reminderStore: StoreApi<ReminderState>;
+  notificationStore: StoreApi<NotificationState>;
   /** Resolves when nothing writes to the local copy any more. */
   close: () => Promise<void>;
 }
@@ -38,13 +43,33 @@ export async function openOfficeStores(
     lastSyncedAt: checkpoint.isComplete ? checkpoint.serverTime : null,
   });
 
+  const reminderStore = createReminderStore(services, {
+    clock: replica.clock,
+    listReminders: (now, { remindsOfAllHearings }) => {
+      const { office, records } = recordStore.getState();
+      return (
+        office && listOfficeReminders({ records, uid, members: office.members, remindsOfAllHearings, now })
+      );
+    },
+    watchChanges: recordStore.subscribe,
+  });
+  const notificationStore = createNotificationStore(services, api, {
+    directory: directory.openSubdirectory('notifications'),
+    records: replica.records,
+    syncStore,
+  });
+
   return {
     uid,
     clock: replica.clock,
     recordStore,
     syncStore,
+    reminderStore,
+    notificationStore,
     close: async () => {
       await syncStore.getState().stopSync();
+      await notificationStore.getState().stopNotifications();
+      await reminderStore.getState().stopReminders();
       await replica.queue.waitForAppends();
     },
   };

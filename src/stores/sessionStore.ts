@@ -22,7 +22,9 @@ export interface SessionState {
   session: Session;
   /** Opens the stored session without the network. Does nothing when a session is already open. */
   restoreSession: () => Promise<void>;
-  /** Stops sync and frees the copy from memory. `restoreSession` opens it again. */
+  /** Restores the session and keeps it open until a matching `releaseSession`. The view and the background task each call it. */
+  retainSession: () => Promise<void>;
+  /** The last release stops sync and frees the copy from memory. */
   releaseSession: () => Promise<void>;
   /** Continues under a token from sign-in, sign-up or a change of office. */
   openSession: (token: string) => Promise<void>;
@@ -36,6 +38,7 @@ const ERASING_CODES = ['member_removed'];
 export function createSessionStore(services: AppServices, api: ApiClient): StoreApi<SessionState> {
   return createStore<SessionState>((set, get) => {
     let lastTransition: Promise<void> = Promise.resolve();
+    let retainCount = 0;
 
     /** Transitions run one at a time, so that a local copy is never open twice. */
     function runTransition(transition: () => Promise<void>): Promise<void> {
@@ -116,10 +119,16 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
         runTransition(async () => {
           if (['loading', 'unavailable'].includes(get().session.status)) await enterStoredSession();
         }),
-      releaseSession: () =>
-        runTransition(async () => {
-          await leaveSession({ status: 'loading' });
-        }),
+      retainSession: () => {
+        retainCount += 1;
+        return get().restoreSession();
+      },
+      releaseSession: () => {
+        retainCount -= 1;
+        return runTransition(async () => {
+          if (retainCount === 0) await leaveSession({ status: 'loading' });
+        });
+      },
       openSession: (token) =>
         runTransition(async () => {
           setToken(token);

@@ -1,9 +1,11 @@
 import type { AxiosAdapter } from 'axios';
 import type { ConnectLiveUpdates } from '../../../src/services/api/liveConnection';
 import { FakeClock } from '../FakeClock';
+import { FakeBackgroundTask } from './FakeBackgroundTask';
 import { FakeCrashReporter } from './FakeCrashReporter';
 import { FakeDevice, type Transports } from './FakeDevice';
 import { FakeFileStore } from './FakeFileStore';
+import { FakeNotificationCenter } from './FakeNotificationCenter';
 import { FakePrintFonts } from './FakePrintFonts';
 import { FakeSecureStore } from './FakeSecureStore';
 import { webCryptoCipher } from './webCryptoCipher';
@@ -16,6 +18,8 @@ export class FakeCoreServices {
   readonly deviceStatus = new FakeDevice();
   readonly fileStore = new FakeFileStore();
   readonly secureStore = new FakeSecureStore();
+  readonly notifications = new FakeNotificationCenter();
+  readonly backgroundTask = new FakeBackgroundTask();
   readonly createId = (): string => crypto.randomUUID();
   readonly httpAdapter: AxiosAdapter;
   readonly connectLiveUpdates: ConnectLiveUpdates;

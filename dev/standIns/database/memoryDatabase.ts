@@ -10,6 +10,7 @@ import {
 import { createImportRepository } from './importRepository';
 import type { MemoryTable } from './MemoryTable';
 import { MemoryTables, type Synchronous } from './memoryTables';
+import { createNotificationRepository } from './notificationRepository';
 import {
   createChangeLogRepository,
   createRecordRepository,
@@ -25,6 +26,7 @@ function createRepositories(tables: MemoryTables): SynchronousRepositories {
     changeLog: createChangeLogRepository(tables),
     imports: createImportRepository(tables),
     members: createMemberRepository(tables),
+    notifications: createNotificationRepository(tables),
     offices: createOfficeRepository(tables),
     records: createRecordRepository(tables),
     removals: createRemovalRepository(tables),

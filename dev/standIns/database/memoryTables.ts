@@ -1,9 +1,11 @@
 import type { Member, ResourceName } from '@dosseh/domain';
+import type { MemberNotification } from '@dosseh/domain';
 import type { User } from '../../../server/src/accounts/userRepository';
 import type { Session } from '../../../server/src/auth/sessionRepository';
 import type { VerificationCode } from '../../../server/src/auth/verificationCodeRepository';
 import type { StoredImport } from '../../../server/src/imports/importRepository';
 import type { AttemptCounter } from '../../../server/src/limits/attemptRepository';
+import type { PushDevice, Recipient } from '../../../server/src/notifications/notificationRepository';
 import type { Office } from '../../../server/src/offices/officeRepository';
 import type { ChangeLogEntry } from '../../../server/src/records/changeLogRepository';
 import type { StoredRecord } from '../../../server/src/records/recordRepository';
@@ -24,7 +26,9 @@ export class MemoryTables {
   readonly changeLog = new MemoryTable<InOffice<ChangeLogEntry>>(['officeId', 'changeId']);
   readonly imports = new MemoryTable<StoredImport>(['officeId', 'id']);
   readonly members = new MemoryTable<InOffice<Member>>(['officeId', 'uid']);
+  readonly notifications = new MemoryTable<Recipient & MemberNotification>(['officeId', 'uid', 'id']);
   readonly offices = new MemoryTable<Office>(['officeId']);
+  readonly pushDevices = new MemoryTable<PushDevice>(['deviceId']);
   readonly records = new MemoryTable<InOffice<StoredRecord & { resource: ResourceName }>>([
     'officeId',
     'resource',

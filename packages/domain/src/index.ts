@@ -1,6 +1,7 @@
 export * from './access';
 export * from './accounts';
 export * from './assistant';
+export * from './calendar';
 export * from './cases';
 export * from './clients';
 export * from './deadlines';
@@ -10,6 +11,7 @@ export * from './hearings';
 export * from './imports';
 export * from './litigation';
 export * from './matters';
+export * from './notifications';
 export * from './problems';
 export * from './records';
 export * from './sync';

@@ -4,6 +4,7 @@ import type { VerificationCodeRepository } from '../auth/verificationCodeReposit
 import type { ImportRepository } from '../imports/importRepository';
 import type { AttemptRepository } from '../limits/attemptRepository';
 import type { MemberRepository } from '../members/memberRepository';
+import type { NotificationRepository } from '../notifications/notificationRepository';
 import type { OfficeRepository } from '../offices/officeRepository';
 import type { ChangeLogRepository } from '../records/changeLogRepository';
 import type { RecordRepository } from '../records/recordRepository';
@@ -15,6 +16,7 @@ export interface Repositories {
   changeLog: ChangeLogRepository;
   imports: ImportRepository;
   members: MemberRepository;
+  notifications: NotificationRepository;
   offices: OfficeRepository;
   records: RecordRepository;
   removals: RemovalRepository;

@@ -6,6 +6,7 @@ import { OperatorError } from '../command';
 import { createImportRepository } from '../imports/importRepository';
 import { createAttemptRepository } from '../limits/attemptRepository';
 import { createMemberRepository } from '../members/memberRepository';
+import { createNotificationRepository } from '../notifications/notificationRepository';
 import { createOfficeRepository } from '../offices/officeRepository';
 import { createChangeLogRepository } from '../records/changeLogRepository';
 import { createRecordRepository } from '../records/recordRepository';
@@ -29,6 +30,7 @@ function createRepositories(sql: SqlClient): Repositories {
     changeLog: createChangeLogRepository(sql),
     imports: createImportRepository(sql),
     members: createMemberRepository(sql),
+    notifications: createNotificationRepository(sql),
     offices: createOfficeRepository(sql),
     records: createRecordRepository(sql),
     removals: createRemovalRepository(sql),

@@ -1,7 +1,9 @@
 import type { FieldsOf, MemberAccess, RecordOf, ResourceName } from '@dosseh/domain';
+import { appointmentOwnerRule } from '../appointments/appointmentWriteRules';
 import { CASE_WRITE_RULES } from '../cases/caseWriteRules';
 import { DOCUMENT_WRITE_RULES } from '../documents/documentWriteRules';
 import { FEE_WRITE_RULES } from '../fees/feeWriteRules';
+import { hearingNotificationRule } from '../notifications/hearingNotificationRule';
 import type { OfficeTransaction } from './officeTransaction';
 
 export interface Write<Name extends ResourceName> {
@@ -26,6 +28,8 @@ export interface WriteRule<Name extends ResourceName> {
 export function listWriteRules(resource: ResourceName): WriteRule<ResourceName>[] {
   const rulesByResource: { [Name in ResourceName]?: WriteRule<Name>[] } = {
     fees: FEE_WRITE_RULES,
+    appointments: [appointmentOwnerRule],
+    hearings: [hearingNotificationRule],
     cases: CASE_WRITE_RULES,
     documents: DOCUMENT_WRITE_RULES,
   };

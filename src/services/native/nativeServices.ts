@@ -3,12 +3,14 @@ import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { connectLiveUpdates } from '../api/liveConnection';
 import type { AppServices } from '../appServices';
+import { nativeBackgroundTask } from './backgroundTask';
 import { nativeCipher } from './cipher';
 import { NativeDateTimePicker } from './DateTimePicker';
 import { nativeDeviceStatus } from './deviceStatus';
 import { nativeDialogs } from './dialogs';
 import { nativeFileStore } from './fileStore';
 import { NATIVE_FILE_SERVICES } from './nativeFileServices';
+import { nativeNotificationCenter } from './notificationCenter';
 import { nativePrintFonts } from './printFonts';
 import { nativeSecureStore } from './secureStore';
 import { nativeSystemActions } from './systemActions';
@@ -20,11 +22,13 @@ export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
   connectLiveUpdates,
   clock: systemClock,
   createId: randomUUID,
+  backgroundTask: nativeBackgroundTask,
   cipher: nativeCipher,
   deviceStatus: nativeDeviceStatus,
   dialogs: nativeDialogs,
   fileStore: nativeFileStore,
   printFonts: nativePrintFonts,
+  notifications: nativeNotificationCenter,
   secureStore: nativeSecureStore,
   systemActions: nativeSystemActions,
   DateTimePicker: NativeDateTimePicker,

@@ -1,5 +1,6 @@
 // Each user of a phone has a directory and a key of their own, so one never opens another's unsent changes.
 import type { AppServices } from '../appServices';
+import { clearNotifications } from '../notifications/clearNotifications';
 import { EncryptedDirectory } from './encryptedDirectory';
 
 export type StorageServices = Pick<AppServices, 'cipher' | 'fileStore' | 'secureStore'>;
@@ -30,11 +31,13 @@ export async function openLocalCopy(
   return new EncryptedDirectory(fileStore, await cipher.importKey(hexKey), path);
 }
 
-/** Deletes the key first, so that an interruption leaves nothing readable. */
+/** Also cancels the reminders. Deletes the key before the files, so that an interruption leaves nothing readable. */
 export async function eraseLocalCopy(
-  { fileStore, secureStore }: StorageServices,
+  services: StorageServices & Pick<AppServices, 'notifications' | 'crashReporter'>,
   copyName: string,
 ): Promise<void> {
+  const { fileStore, secureStore } = services;
+  await clearNotifications(services);
   await secureStore.deleteItem(formatKeyName(copyName));
   fileStore.deleteDirectory(`${COPIES_PATH}/${copyName}`);
 }

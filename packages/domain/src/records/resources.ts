@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { APPOINTMENT_RESOURCES } from '../calendar/appointmentResources';
 import { CASE_RESOURCES } from '../cases/caseResources';
 import { CLIENT_RESOURCES } from '../clients/clientResources';
 import { DEADLINE_RESOURCES } from '../deadlines/deadlineResources';
@@ -15,6 +16,7 @@ const RESOURCES = {
   ...CLIENT_RESOURCES,
   ...CASE_RESOURCES,
   ...HEARING_RESOURCES,
+  ...APPOINTMENT_RESOURCES,
   ...DOCUMENT_RESOURCES,
   ...DEADLINE_RESOURCES,
   ...LITIGATION_RESOURCES,
