@@ -6,6 +6,7 @@ import { HEALTH_ROUTES } from './health/healthRoutes';
 import type { Route } from './http/route';
 import { NOTIFICATION_ROUTES } from './notifications/notificationRoutes';
 import { OFFICE_ROUTES } from './offices/officeRoutes';
+import { PORTAL_ROUTES } from './portal/portalRoutes';
 import { RECORD_ROUTES } from './records/recordRoutes';
 import { SYNC_ROUTES } from './sync/syncRoutes';
 
@@ -17,6 +18,7 @@ export const ROUTES: readonly Route[] = [
   ...WHATSAPP_WEBHOOK_ROUTES,
   ...ACCOUNT_ROUTES,
   ...OFFICE_ROUTES,
+  ...PORTAL_ROUTES,
   ...DOCUMENT_ROUTES,
   ...RECORD_ROUTES,
 ];

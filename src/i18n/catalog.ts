@@ -11,14 +11,21 @@ import { hearings } from './ar/hearings';
 import { home } from './ar/home';
 import { attention, clientUpdate, conflicts, powers, roll, stages, tasks } from './ar/litigation';
 import { matters } from './ar/matters';
+import { messages } from './ar/messages';
 import { more } from './ar/more';
 import { notes } from './ar/notes';
 import { notifications } from './ar/notifications';
+import { portal, portalAccess } from './ar/portal';
+import { profiles } from './ar/profiles';
 import { fieldLabels, resourceLabels } from './ar/recordLabels';
 import { sync } from './ar/sync';
 
 /** Every string that the app shows. A message with plural forms is chosen by its `count` parameter. */
 export const CATALOG = {
+  messages,
+  portal,
+  portalAccess,
+  profiles,
   attention,
   clientUpdate,
   conflicts,

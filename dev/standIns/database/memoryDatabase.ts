@@ -12,6 +12,12 @@ import type { MemoryTable } from './MemoryTable';
 import { MemoryTables, type Synchronous } from './memoryTables';
 import { createNotificationRepository } from './notificationRepository';
 import {
+  createContactRequestRepository,
+  createPortalAccessRepository,
+  createPortalRowRepository,
+  createProfileRepository,
+} from './portalRepositories';
+import {
   createChangeLogRepository,
   createRecordRepository,
   createRemovalRepository,
@@ -24,10 +30,14 @@ function createRepositories(tables: MemoryTables): SynchronousRepositories {
   return {
     attempts: createAttemptRepository(tables),
     changeLog: createChangeLogRepository(tables),
+    contactRequests: createContactRequestRepository(tables),
     imports: createImportRepository(tables),
     members: createMemberRepository(tables),
     notifications: createNotificationRepository(tables),
     offices: createOfficeRepository(tables),
+    portalAccess: createPortalAccessRepository(tables),
+    portalRows: createPortalRowRepository(tables),
+    profiles: createProfileRepository(tables),
     records: createRecordRepository(tables),
     removals: createRemovalRepository(tables),
     sessions: createSessionRepository(tables),

@@ -1,5 +1,6 @@
 import type { Member, ResourceName } from '@dosseh/domain';
 import type { MemberNotification } from '@dosseh/domain';
+import type { ContactRequest } from '@dosseh/domain';
 import type { User } from '../../../server/src/accounts/userRepository';
 import type { Session } from '../../../server/src/auth/sessionRepository';
 import type { VerificationCode } from '../../../server/src/auth/verificationCodeRepository';
@@ -7,6 +8,8 @@ import type { StoredImport } from '../../../server/src/imports/importRepository'
 import type { AttemptCounter } from '../../../server/src/limits/attemptRepository';
 import type { PushDevice, Recipient } from '../../../server/src/notifications/notificationRepository';
 import type { Office } from '../../../server/src/offices/officeRepository';
+import type { PortalCode, PortalSession } from '../../../server/src/portal/portalAccessRepository';
+import type { Profile } from '../../../server/src/profiles/profileRepository';
 import type { ChangeLogEntry } from '../../../server/src/records/changeLogRepository';
 import type { StoredRecord } from '../../../server/src/records/recordRepository';
 import type { Removal } from '../../../server/src/records/removalRepository';
@@ -24,10 +27,14 @@ export type Synchronous<Repository> = {
 export class MemoryTables {
   readonly attemptCounters = new MemoryTable<AttemptCounter>(['counterKey']);
   readonly changeLog = new MemoryTable<InOffice<ChangeLogEntry>>(['officeId', 'changeId']);
+  readonly contactRequests = new MemoryTable<ContactRequest & { uid: string }>(['uid', 'id']);
   readonly imports = new MemoryTable<StoredImport>(['officeId', 'id']);
   readonly members = new MemoryTable<InOffice<Member>>(['officeId', 'uid']);
   readonly notifications = new MemoryTable<Recipient & MemberNotification>(['officeId', 'uid', 'id']);
   readonly offices = new MemoryTable<Office>(['officeId']);
+  readonly portalCodes = new MemoryTable<PortalCode>(['officeId', 'clientId']);
+  readonly portalSessions = new MemoryTable<PortalSession>(['id']);
+  readonly profiles = new MemoryTable<Omit<Profile, 'officeId' | 'role'>>(['uid']);
   readonly pushDevices = new MemoryTable<PushDevice>(['deviceId']);
   readonly records = new MemoryTable<InOffice<StoredRecord & { resource: ResourceName }>>([
     'officeId',

@@ -8,6 +8,10 @@ import { createAttemptRepository } from '../limits/attemptRepository';
 import { createMemberRepository } from '../members/memberRepository';
 import { createNotificationRepository } from '../notifications/notificationRepository';
 import { createOfficeRepository } from '../offices/officeRepository';
+import { createPortalAccessRepository } from '../portal/portalAccessRepository';
+import { createPortalRowRepository } from '../portal/portalRowRepository';
+import { createContactRequestRepository } from '../profiles/contactRequestRepository';
+import { createProfileRepository } from '../profiles/profileRepository';
 import { createChangeLogRepository } from '../records/changeLogRepository';
 import { createRecordRepository } from '../records/recordRepository';
 import { createRemovalRepository } from '../records/removalRepository';
@@ -28,10 +32,14 @@ function createRepositories(sql: SqlClient): Repositories {
   return {
     attempts: createAttemptRepository(sql),
     changeLog: createChangeLogRepository(sql),
+    contactRequests: createContactRequestRepository(sql),
     imports: createImportRepository(sql),
     members: createMemberRepository(sql),
     notifications: createNotificationRepository(sql),
     offices: createOfficeRepository(sql),
+    portalAccess: createPortalAccessRepository(sql),
+    portalRows: createPortalRowRepository(sql),
+    profiles: createProfileRepository(sql),
     records: createRecordRepository(sql),
     removals: createRemovalRepository(sql),
     sessions: createSessionRepository(sql),

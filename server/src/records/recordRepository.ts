@@ -40,7 +40,7 @@ export interface RecordRepository {
 }
 
 /** Converts rows in place: a boolean column holds 0 or 1, and an array column holds JSON. */
-function decodeRows<Row extends Fields>(resource: ResourceName, rows: Fields[]): Row[] {
+export function decodeRows<Row extends Fields>(resource: ResourceName, rows: Fields[]): Row[] {
   for (const [column, field] of Object.entries<unknown>(getDefinition(resource).schema.shape)) {
     const type = field instanceof z.ZodDefault ? field.unwrap() : field;
     if (type instanceof z.ZodBoolean) for (const row of rows) row[column] = row[column] === 1;

@@ -3,7 +3,10 @@ import { appointmentOwnerRule } from '../appointments/appointmentWriteRules';
 import { CASE_WRITE_RULES } from '../cases/caseWriteRules';
 import { DOCUMENT_WRITE_RULES } from '../documents/documentWriteRules';
 import { FEE_WRITE_RULES } from '../fees/feeWriteRules';
+import { messageWriteRule } from '../messages/messageWriteRules';
 import { hearingNotificationRule } from '../notifications/hearingNotificationRule';
+import { codeRevocationRule } from '../portal/accessCodeStaging';
+import { listPortalSignalRules } from '../portal/portalSignals';
 import type { OfficeTransaction } from './officeTransaction';
 
 export interface Write<Name extends ResourceName> {
@@ -27,11 +30,13 @@ export interface WriteRule<Name extends ResourceName> {
 
 export function listWriteRules(resource: ResourceName): WriteRule<ResourceName>[] {
   const rulesByResource: { [Name in ResourceName]?: WriteRule<Name>[] } = {
+    clients: [codeRevocationRule],
+    messages: [messageWriteRule],
     fees: FEE_WRITE_RULES,
     appointments: [appointmentOwnerRule],
     hearings: [hearingNotificationRule],
     cases: CASE_WRITE_RULES,
     documents: DOCUMENT_WRITE_RULES,
   };
-  return rulesByResource[resource] ?? [];
+  return [...(rulesByResource[resource] ?? []), ...listPortalSignalRules(resource)];
 }

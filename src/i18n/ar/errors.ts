@@ -1,7 +1,13 @@
 import { documentErrors } from './documents';
 import { amountErrors } from './fees';
+import { messageErrors } from './messages';
+import { portalErrors, portalFieldErrors } from './portal';
+import { profileErrors, profileFieldErrors } from './profiles';
 /** Keyed by the `code` of a problem. */
 export const errors = {
+  ...messageErrors,
+  ...portalErrors,
+  ...profileErrors,
   needs_connection: 'يحتاج إلى اتصال بالإنترنت. تحقق من الاتصال وحاول مرة أخرى.',
   device_failure: 'تعذّر إتمام العملية على الهاتف. تأكد من وجود مساحة خالية وحاول مرة أخرى.',
   internal_error: 'حدث خطأ في الخادم. حاول مرة أخرى بعد قليل.',
@@ -28,6 +34,8 @@ export const errors = {
 
 /** Keyed by the `code` of a field error. */
 export const fieldErrors = {
+  ...portalFieldErrors,
+  ...profileFieldErrors,
   ...amountErrors,
   required: 'هذا الحقل مطلوب.',
   invalid: 'هذه القيمة غير صحيحة.',

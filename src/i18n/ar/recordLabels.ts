@@ -7,6 +7,7 @@ export const resourceLabels = {
   litigants: 'خصم',
   notes: 'ملاحظة',
   hearings: 'جلسة',
+  messages: 'رسالة',
   appointments: 'موعد',
   documents: 'مستند',
   ...litigationResourceLabels,

@@ -8,6 +8,7 @@ import { FEE_RESOURCES } from '../fees/feeResources';
 import { HEARING_RESOURCES } from '../hearings/hearingResources';
 import { LITIGATION_RESOURCES } from '../litigation/litigationResources';
 import { MATTER_RESOURCES } from '../matters/matterResources';
+import { MESSAGE_RESOURCES } from '../messages/messageResources';
 import { TEMPLATE_RESOURCES } from '../templates/templateResources';
 import type { Fields, RecordMetadata, ResourceDefinition } from './resourceDefinition';
 
@@ -18,6 +19,7 @@ const RESOURCES = {
   ...HEARING_RESOURCES,
   ...APPOINTMENT_RESOURCES,
   ...DOCUMENT_RESOURCES,
+  ...MESSAGE_RESOURCES,
   ...DEADLINE_RESOURCES,
   ...LITIGATION_RESOURCES,
   ...TEMPLATE_RESOURCES,
