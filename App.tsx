@@ -4,12 +4,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppStoresContext } from './src/hooks/useAppStores';
 import { AppRoot } from './src/navigation/AppRoot';
+import { CrashBoundary } from './src/navigation/CrashBoundary';
 import type { AppServices } from './src/services/appServices';
+import { redactUncaughtErrors, reportError } from './src/services/crashReports';
 import { createAppStores } from './src/stores/appStores';
 import { registerBackgroundSync } from './src/stores/backgroundSync';
 
 /** Returns the root component of an app that reaches the phone and the network only through `services`. */
 export function createApp(services: AppServices): ComponentType {
+  redactUncaughtErrors(services);
   const stores = createAppStores(services);
   registerBackgroundSync(stores);
 
@@ -19,7 +22,9 @@ export function createApp(services: AppServices): ComponentType {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <AppStoresContext value={stores}>
             <QueryClientProvider client={stores.queryClient}>
-              <AppRoot />
+              <CrashBoundary onError={(error) => reportError(services, error)}>
+                <AppRoot />
+              </CrashBoundary>
             </QueryClientProvider>
           </AppStoresContext>
         </SafeAreaProvider>

@@ -9,8 +9,15 @@ const CAMERA_PERMISSIONS = {
   microphonePermission: false,
 };
 
-const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST }: Record<string, string | undefined> =
-  process.env;
+const {
+  API_URL,
+  OPERATOR_NAME,
+  OPERATOR_CONTACT,
+  DATA_PROTECTION_OFFICER,
+  HOSTING_COUNTRY,
+  GOOGLE_SERVICES_JSON,
+  GOOGLE_SERVICES_PLIST,
+}: Record<string, string | undefined> = process.env;
 
 // These plugins throw without the Google services files, which only a native build needs.
 const firebasePlugins =
@@ -54,9 +61,18 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_TEAL }],
     'expo-background-task',
+    ['expo-local-authentication', { faceIDPermission: 'يستخدم دوسيه بصمة الوجه لفتح قفل التطبيق.' }],
     ...firebasePlugins,
   ],
-  extra: { apiUrl: API_URL },
+  extra: {
+    apiUrl: API_URL,
+    operator: {
+      name: OPERATOR_NAME,
+      contact: OPERATOR_CONTACT,
+      dataProtectionOfficer: DATA_PROTECTION_OFFICER,
+      hostingCountry: HOSTING_COUNTRY,
+    },
+  },
 };
 
 export default config;

@@ -32,6 +32,7 @@ CREATE TABLE IF NOT EXISTS members (
   status VARCHAR(16) COLLATE ascii_bin NOT NULL,
   createdAt BIGINT NOT NULL,
   PRIMARY KEY (officeId, uid),
+  KEY membersByMobile (mobile),
   FOREIGN KEY (officeId) REFERENCES offices (officeId) ON DELETE CASCADE
 ) COLLATE utf8mb4_unicode_ci;
 
@@ -45,6 +46,7 @@ CREATE TABLE IF NOT EXISTS sessions (
   lastUsedAt BIGINT NOT NULL,
   revocationCode VARCHAR(32) COLLATE ascii_bin,
   PRIMARY KEY (id),
+  KEY sessionsByMobile (mobile),
   FOREIGN KEY (uid) REFERENCES users (uid) ON DELETE CASCADE
 ) COLLATE utf8mb4_unicode_ci;
 

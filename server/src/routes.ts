@@ -4,6 +4,7 @@ import { WHATSAPP_WEBHOOK_ROUTES } from './auth/whatsAppWebhookRoutes';
 import { DOCUMENT_ROUTES } from './documents/documentRoutes';
 import { HEALTH_ROUTES } from './health/healthRoutes';
 import type { Route } from './http/route';
+import { MEMBER_ROUTES } from './members/memberRoutes';
 import { NOTIFICATION_ROUTES } from './notifications/notificationRoutes';
 import { OFFICE_ROUTES } from './offices/officeRoutes';
 import { PORTAL_ROUTES } from './portal/portalRoutes';
@@ -18,6 +19,7 @@ export const ROUTES: readonly Route[] = [
   ...WHATSAPP_WEBHOOK_ROUTES,
   ...ACCOUNT_ROUTES,
   ...OFFICE_ROUTES,
+  ...MEMBER_ROUTES,
   ...PORTAL_ROUTES,
   ...DOCUMENT_ROUTES,
   ...RECORD_ROUTES,

@@ -27,8 +27,8 @@ export function createThemedStyles<Styles extends object>(
 }
 
 /** Returns the reading size times the system's font scale, up to the 200% that the layouts are built for. */
-export function useTextScale(): number {
-  const readingSizePercent = useSettingsStore((state) => state.settings.readingSizePercent);
+export function useTextScale(previewPercent?: number): number {
+  const readingSizePercent = useSettingsStore((state) => previewPercent ?? state.settings.readingSizePercent);
   return Math.min((readingSizePercent / 100) * useWindowDimensions().fontScale, MAX_TEXT_SCALE);
 }
 

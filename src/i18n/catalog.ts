@@ -11,17 +11,26 @@ import { hearings } from './ar/hearings';
 import { home } from './ar/home';
 import { attention, clientUpdate, conflicts, powers, roll, stages, tasks } from './ar/litigation';
 import { matters } from './ar/matters';
+import { members, subscription } from './ar/members';
 import { messages } from './ar/messages';
 import { more } from './ar/more';
 import { notes } from './ar/notes';
 import { notifications } from './ar/notifications';
 import { portal, portalAccess } from './ar/portal';
+import { privacy } from './ar/privacy';
 import { profiles } from './ar/profiles';
 import { fieldLabels, resourceLabels } from './ar/recordLabels';
+import { security } from './ar/security';
+import { settings } from './ar/settings';
 import { sync } from './ar/sync';
 
 /** Every string that the app shows. A message with plural forms is chosen by its `count` parameter. */
 export const CATALOG = {
+  members,
+  privacy,
+  security,
+  settings,
+  subscription,
   messages,
   portal,
   portalAccess,

@@ -11,6 +11,7 @@ import { useSessionStore, useSettingsStore } from '../hooks/useAppStores';
 import { useFormatter } from '../hooks/useFormatter';
 import { OfficeStoresContext } from '../hooks/useOfficeStores';
 import { useColors, useIsDark } from '../hooks/useTheme';
+import { AppLockGate } from '../screens/security/AppLockGate';
 import { AuthNavigator } from './AuthNavigator';
 import { MemberNavigator } from './MemberNavigator';
 
@@ -45,7 +46,9 @@ function SessionNavigator(): ReactElement {
     case 'member':
       return (
         <OfficeStoresContext value={session.officeStores}>
-          <MemberNavigator />
+          <AppLockGate>
+            <MemberNavigator />
+          </AppLockGate>
         </OfficeStoresContext>
       );
   }

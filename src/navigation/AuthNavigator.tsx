@@ -4,6 +4,7 @@ import { CreateOfficeScreen } from '../screens/auth/CreateOfficeScreen';
 import { PasswordSignInScreen } from '../screens/auth/PasswordSignInScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { VerificationCodeScreen } from '../screens/auth/VerificationCodeScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { Stack, STACK_OPTIONS } from './Stack';
 
 export function AuthNavigator({
@@ -22,6 +23,7 @@ export function AuthNavigator({
       )}
       {status === 'needsAccount' && <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />}
       {status === 'needsOffice' && <Stack.Screen name="CreateOffice" component={CreateOfficeScreen} />}
+      <Stack.Screen name="Privacy" component={PrivacyScreen} navigationKey={status} />
     </Stack.Navigator>
   );
 }

@@ -4,6 +4,12 @@ import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/cases/CaseFormScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
+import { CaseDistributionScreen } from '../screens/members/CaseDistributionScreen';
+import { MembersScreen } from '../screens/members/MembersScreen';
+import { AccountSecurityScreen } from '../screens/security/AccountSecurityScreen';
+import { DevicesScreen } from '../screens/security/DevicesScreen';
+import { DisplaySettingsScreen } from '../screens/settings/DisplaySettingsScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { MemberTabs } from './MemberTabs';
@@ -20,6 +26,12 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
       <Stack.Screen name="CaseForm" component={CaseFormScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Members" component={MembersScreen} />
+      <Stack.Screen name="CaseDistribution" component={CaseDistributionScreen} />
+      <Stack.Screen name="AccountSecurity" component={AccountSecurityScreen} />
+      <Stack.Screen name="Devices" component={DevicesScreen} />
+      <Stack.Screen name="DisplaySettings" component={DisplaySettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

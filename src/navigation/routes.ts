@@ -18,6 +18,8 @@ export type StackRoutes = {
   VerificationCode: { isPasswordReset: boolean };
   CreateAccount: undefined;
   CreateOffice: undefined;
+  Privacy: undefined;
+  DisplaySettings: undefined;
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ClientDetail: { clientId: string };
@@ -25,6 +27,10 @@ export type StackRoutes = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   CaseForm: { caseId?: string; clientId?: string };
   Sync: undefined;
+  Members: undefined;
+  CaseDistribution: undefined;
+  AccountSecurity: undefined;
+  Devices: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

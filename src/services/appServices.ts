@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 import type { ConnectLiveUpdates } from './api/liveConnection';
 import type { FileServices } from './fileServices';
+import type { AppInfo } from './native/appInfo';
 import type { BackgroundTask } from './native/backgroundTask';
 import type { Cipher } from './native/cipher';
 import type { CrashReporter } from './native/crashReporter';
@@ -12,12 +13,14 @@ import type { Dialogs } from './native/dialogs';
 import type { FileStore } from './native/fileStore';
 import type { NotificationCenter } from './native/notificationCenter';
 import type { PrintFonts } from './native/printFonts';
+import type { ScreenLock } from './native/screenLock';
 import type { SecureStore } from './native/secureStore';
 import type { SystemActions } from './native/systemActions';
 
 /** Everything outside JavaScript that the app uses. An entry point hands it to `createApp`. */
 export interface AppServices extends FileServices {
   apiUrl: string;
+  appInfo: AppInfo;
   httpAdapter: AxiosAdapter;
   connectLiveUpdates: ConnectLiveUpdates;
   clock: Clock;
@@ -31,6 +34,7 @@ export interface AppServices extends FileServices {
   fileStore: FileStore;
   printFonts: PrintFonts;
   notifications: NotificationCenter;
+  screenLock: ScreenLock;
   secureStore: SecureStore;
   systemActions: SystemActions;
   DateTimePicker: ComponentType<DateTimePickerProps>;

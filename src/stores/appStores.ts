@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 import { ApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
+import { setReportedUid } from '../services/crashReports';
 import { createAuthStore, type AuthState } from './authStore';
 import { createSessionStore, type SessionState } from './sessionStore';
 import { createSettingsStore, type SettingsState } from './settingsStore';
@@ -20,6 +21,9 @@ export interface AppStores {
 export function createAppStores(services: AppServices): AppStores {
   const api = new ApiClient(services);
   const sessionStore = createSessionStore(services, api);
+  sessionStore.subscribe(({ session }) =>
+    setReportedUid(services, session.status === 'member' ? session.account.uid : null),
+  );
   return {
     services,
     api,

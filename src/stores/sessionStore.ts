@@ -1,4 +1,4 @@
-import type { Account } from '@dosseh/domain';
+import { isErasureCode, type Account } from '@dosseh/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { endSession, getAccount } from '../services/api/accountApi';
 import { isRequestError, type ApiClient } from '../services/api/apiClient';
@@ -32,9 +32,6 @@ export interface SessionState {
   logOut: () => Promise<void>;
 }
 
-/** After a 401 with any other code, the copy and its queued changes wait for the same user's next sign-in. */
-const ERASING_CODES = ['member_removed'];
-
 export function createSessionStore(services: AppServices, api: ApiClient): StoreApi<SessionState> {
   return createStore<SessionState>((set, get) => {
     let lastTransition: Promise<void> = Promise.resolve();
@@ -53,7 +50,8 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
     function setToken(token: string): void {
       const onRejected = (code: string): void => {
         api.credentials = null;
-        runTransition(() => closeSession(code, ERASING_CODES.includes(code))).catch(reportUnexpectedError);
+        // After a 401 with any other code, the copy and its queued changes wait for the same user's next sign-in.
+        runTransition(() => closeSession(code, isErasureCode(code))).catch(reportUnexpectedError);
       };
       api.credentials = { token, onRejected };
     }

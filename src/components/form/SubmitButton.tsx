@@ -7,6 +7,7 @@ import type { IconName } from '../Icon';
 interface SubmitButtonProps {
   form: FormStatus;
   label: string;
+  variant?: 'filled' | 'danger';
   icon?: IconName;
   isDisabled?: boolean;
 }

@@ -1,10 +1,12 @@
 import { documentErrors } from './documents';
 import { amountErrors } from './fees';
+import { memberErrors } from './members';
 import { messageErrors } from './messages';
 import { portalErrors, portalFieldErrors } from './portal';
 import { profileErrors, profileFieldErrors } from './profiles';
 /** Keyed by the `code` of a problem. */
 export const errors = {
+  ...memberErrors,
   ...messageErrors,
   ...portalErrors,
   ...profileErrors,

@@ -17,6 +17,7 @@ import { useIsKeyboardVisible } from '../../hooks/useKeyboard';
 import { describeProblem } from '../../i18n/errorMessages';
 import { isolateLeftToRight } from '../../i18n/formatter';
 import type { ScreenProps } from '../../navigation/routes';
+import { PrivacyLink } from '../settings/SettingsLinks';
 
 const HEADER_HEIGHT_RATIO = 0.44;
 
@@ -80,6 +81,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           label={t('auth.usePassword')}
           onPress={() => navigation.navigate('PasswordSignIn', form.getValues())}
         />
+        <PrivacyLink />
       </ScreenContent>
     </Screen>
   );

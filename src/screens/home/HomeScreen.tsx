@@ -13,6 +13,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { listHearingsInDays, listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
 import { HearingCard } from '../hearings/HearingCard';
 import { HearingResultSheet } from '../hearings/HearingResultSheet';
+import { SubscriptionBanner } from '../members/SubscriptionBanner';
 import { HomeHeader } from './HomeHeader';
 
 const UPCOMING_DAY_COUNT = 7;
@@ -72,6 +73,7 @@ export function HomeScreen(): ReactElement {
         emptyState={<HomeEmptyState />}
       >
         <SyncBanner />
+        <SubscriptionBanner />
         {hearings.length > 0 && <SectionHeader title={t('home.todayHearings')} />}
       </ScreenList>
       {resultHearing && <HearingResultSheet hearing={resultHearing} onClose={() => setResultHearing(null)} />}

@@ -1,3 +1,4 @@
+import { canManageOffice } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
@@ -11,13 +12,15 @@ import { ScreenContent } from '../../components/ScreenList';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLogOut } from '../../hooks/useLogOut';
-import { useMember, useOffice } from '../../hooks/useOffice';
+import { useIsReadOnly, useMember, useOffice } from '../../hooks/useOffice';
 import { joinValues } from '../../i18n/formatter';
+import { DisplaySettingsRow, PrivacyRow } from '../settings/SettingsLinks';
 
 function AccountHeader(): ReactElement {
   const { t, formatDate } = useFormatter();
   const member = useMember();
   const office = useOffice();
+  const isReadOnly = useIsReadOnly();
   return (
     <GradientHeader>
       <Row>
@@ -29,7 +32,9 @@ function AccountHeader(): ReactElement {
             isCompact
           />
           <AppText size="xs" color="onPrimaryMuted">
-            {t('more.subscriptionUntil', { date: formatDate(office.subscriptionUntil) })}
+            {t(isReadOnly ? 'subscription.endedOn' : 'more.subscriptionUntil', {
+              date: formatDate(office.subscriptionUntil),
+            })}
           </AppText>
         </Expanded>
       </Row>
@@ -41,12 +46,29 @@ export function MoreScreen(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
   const logOut = useLogOut();
+  const isOwner = canManageOffice(useMember());
   return (
     <Screen>
       <ScreenContent header={<AccountHeader />}>
         <SyncBanner />
         <RowGroup>
+          {isOwner && (
+            <ListRow
+              icon="people-outline"
+              title={t('members.title')}
+              onPress={() => navigation.navigate('Members')}
+            />
+          )}
           <ListRow icon="sync-outline" title={t('sync.title')} onPress={() => navigation.navigate('Sync')} />
+        </RowGroup>
+        <RowGroup>
+          <DisplaySettingsRow />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('security.title')}
+            onPress={() => navigation.navigate('AccountSecurity')}
+          />
+          <PrivacyRow />
           <ListRow icon="log-out-outline" title={t('more.logOut')} onPress={logOut} />
         </RowGroup>
       </ScreenContent>

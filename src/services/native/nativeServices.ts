@@ -3,6 +3,7 @@ import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { connectLiveUpdates } from '../api/liveConnection';
 import type { AppServices } from '../appServices';
+import { nativeAppInfo } from './appInfo';
 import { nativeBackgroundTask } from './backgroundTask';
 import { nativeCipher } from './cipher';
 import { NativeDateTimePicker } from './DateTimePicker';
@@ -12,12 +13,14 @@ import { nativeFileStore } from './fileStore';
 import { NATIVE_FILE_SERVICES } from './nativeFileServices';
 import { nativeNotificationCenter } from './notificationCenter';
 import { nativePrintFonts } from './printFonts';
+import { nativeScreenLock } from './screenLock';
 import { nativeSecureStore } from './secureStore';
 import { nativeSystemActions } from './systemActions';
 
 /** The adapters that the release and the development build share. */
 export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
   ...NATIVE_FILE_SERVICES,
+  appInfo: nativeAppInfo,
   httpAdapter: axios.getAdapter('xhr'),
   connectLiveUpdates,
   clock: systemClock,
@@ -29,6 +32,7 @@ export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
   fileStore: nativeFileStore,
   printFonts: nativePrintFonts,
   notifications: nativeNotificationCenter,
+  screenLock: nativeScreenLock,
   secureStore: nativeSecureStore,
   systemActions: nativeSystemActions,
   DateTimePicker: NativeDateTimePicker,

@@ -9,6 +9,8 @@ const settingsSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   digits: z.enum(['arabic', 'western']).default('arabic'),
   readingSizePercent: z.int().min(100).max(200).default(100),
+  /** Survives logout on purpose: whoever holds the phone also receives its WhatsApp codes. */
+  isAppLockEnabled: z.boolean().default(false),
   remindsOfAllHearings: z.boolean().default(false),
 });
 export type Settings = z.infer<typeof settingsSchema>;
