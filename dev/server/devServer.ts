@@ -11,6 +11,7 @@ import {
   type PushGateway,
 } from '../../server/src/gateways/pushGateway';
 import { FakeClock } from '../standIns/FakeClock';
+import { FakeLanguageModelGateway } from '../standIns/server/FakeLanguageModelGateway';
 import { FakePushGateway } from '../standIns/server/FakePushGateway';
 import { FakeWhatsAppGateway } from '../standIns/server/FakeWhatsAppGateway';
 import { createDevFileStorage } from './devFileStorage';
@@ -21,6 +22,7 @@ export class ServerStandIns {
   readonly clock = new FakeClock();
   readonly fileStorage = createDevFileStorage();
   readonly whatsApp = new FakeWhatsAppGateway();
+  readonly languageModel = new FakeLanguageModelGateway();
   readonly push = new FakePushGateway();
   readonly createPushGateway = (context: PushContext): PushGateway =>
     this.push.forwardTo(new SelfHostedPushGateway(context));
@@ -55,6 +57,7 @@ export async function startDevServer({
     trialDays: 30,
     whatsAppAppSecret: 'development-app-secret',
     whatsAppVerifyToken: 'development-verify-token',
+    assistantDailyQuota: 100,
   };
   const transport = {
     httpServer,

@@ -3,6 +3,7 @@ import type { KeyObject } from 'node:crypto';
 import type { Logger } from 'pino';
 import type { Database } from './database/database';
 import type { FileStorage } from './gateways/fileStorage';
+import type { LanguageModelGateway } from './gateways/languageModelGateway';
 import type { PushContext, PushGateway } from './gateways/pushGateway';
 import type { WhatsAppGateway } from './gateways/whatsAppGateway';
 import type { LiveUpdates } from './sync/liveUpdates';
@@ -14,6 +15,8 @@ export interface ServerSettings {
   trialDays: number;
   whatsAppAppSecret: string;
   whatsAppVerifyToken: string;
+  /** Assistant runs per office and Cairo day. */
+  assistantDailyQuota: number;
 }
 
 /** What an entry point hands to `createServer`. */
@@ -24,6 +27,7 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   whatsApp: WhatsAppGateway;
+  languageModel: LanguageModelGateway;
   /** A factory, because the gateway signals through the server's own sockets. */
   createPushGateway: (context: PushContext) => PushGateway;
 }

@@ -1,3 +1,4 @@
+import { MAX_ASSISTANT_TIMEOUT_SECONDS } from '@dosseh/domain';
 import { z } from 'zod';
 import { OperatorError } from './command';
 import { fileStorageEnvironmentSchema } from './gateways/fileStorageSettings';
@@ -24,6 +25,11 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   WHATSAPP_TEMPLATE_LANGUAGE: z.string().default('ar'),
   WHATSAPP_APP_SECRET: z.string(),
   WHATSAPP_VERIFY_TOKEN: z.string(),
+  ASSISTANT_API_URL: z.url({ protocol: /^https?$/ }),
+  ASSISTANT_API_KEY: z.string(),
+  ASSISTANT_MODEL: z.string(),
+  ASSISTANT_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(MAX_ASSISTANT_TIMEOUT_SECONDS).default(90),
+  ASSISTANT_DAILY_QUOTA: z.coerce.number().int().min(0).default(100),
   TRIAL_DAYS: z.coerce.number().int().min(0).default(30),
 });
 export type ServerEnvironment = z.infer<typeof serverEnvironmentSchema>;

@@ -1,4 +1,4 @@
-import { systemClock } from '@dosseh/domain';
+import { SECOND_MS, systemClock } from '@dosseh/domain';
 import { createSecretKey } from 'node:crypto';
 import { once } from 'node:events';
 import { runCommand } from './command';
@@ -6,6 +6,7 @@ import { createServer } from './createServer';
 import { connectMysqlDatabase } from './database/mysqlDatabase';
 import { readEnvironment, serverEnvironmentSchema } from './environment';
 import { openFileStorage } from './gateways/fileStorageSettings';
+import { OpenAiCompatibleGateway } from './gateways/languageModelGateway';
 import { SelfHostedPushGateway } from './gateways/pushGateway';
 import { CloudApiWhatsAppGateway } from './gateways/whatsAppGateway';
 import { createHttpsTransport } from './http/httpsTransport';
@@ -23,12 +24,19 @@ async function startServer(): Promise<void> {
         trialDays: environment.TRIAL_DAYS,
         whatsAppAppSecret: environment.WHATSAPP_APP_SECRET,
         whatsAppVerifyToken: environment.WHATSAPP_VERIFY_TOKEN,
+        assistantDailyQuota: environment.ASSISTANT_DAILY_QUOTA,
       },
       database: await connectMysqlDatabase(environment.DATABASE_URL),
       fileStorage: openFileStorage(environment),
       clock: systemClock,
       logger,
       createPushGateway: (context) => new SelfHostedPushGateway(context),
+      languageModel: new OpenAiCompatibleGateway({
+        apiUrl: environment.ASSISTANT_API_URL,
+        apiKey: environment.ASSISTANT_API_KEY,
+        model: environment.ASSISTANT_MODEL,
+        timeoutMs: environment.ASSISTANT_TIMEOUT_SECONDS * SECOND_MS,
+      }),
       whatsApp: new CloudApiWhatsAppGateway({
         apiUrl: environment.WHATSAPP_API_URL,
         phoneNumberId: environment.WHATSAPP_PHONE_NUMBER_ID,

@@ -1,4 +1,5 @@
 import { ACCOUNT_ROUTES } from './accounts/accountRoutes';
+import { ASSISTANT_ROUTES } from './assistant/assistantRoutes';
 import { AUTH_ROUTES } from './auth/authRoutes';
 import { WHATSAPP_WEBHOOK_ROUTES } from './auth/whatsAppWebhookRoutes';
 import { DOCUMENT_ROUTES } from './documents/documentRoutes';
@@ -18,6 +19,7 @@ export const ROUTES: readonly Route[] = [
   ...AUTH_ROUTES,
   ...WHATSAPP_WEBHOOK_ROUTES,
   ...ACCOUNT_ROUTES,
+  ...ASSISTANT_ROUTES,
   ...OFFICE_ROUTES,
   ...MEMBER_ROUTES,
   ...PORTAL_ROUTES,

@@ -1,3 +1,4 @@
+import { assistant } from './ar/assistant';
 import { auth } from './ar/auth';
 import { calendar } from './ar/calendar';
 import { cases } from './ar/cases';
@@ -23,9 +24,11 @@ import { fieldLabels, resourceLabels } from './ar/recordLabels';
 import { security } from './ar/security';
 import { settings } from './ar/settings';
 import { sync } from './ar/sync';
+import { templates } from './ar/templates';
 
 /** Every string that the app shows. A message with plural forms is chosen by its `count` parameter. */
 export const CATALOG = {
+  assistant,
   members,
   privacy,
   security,
@@ -62,6 +65,7 @@ export const CATALOG = {
   notifications,
   resourceLabels,
   sync,
+  templates,
 };
 
 type MessagePath<Node> = {

@@ -28,6 +28,7 @@ type Method = (...args: unknown[]) => unknown;
 
 function createRepositories(tables: MemoryTables): SynchronousRepositories {
   return {
+    assistantRuns: { insertRun: (run) => tables.assistantRuns.saveRow(run) },
     attempts: createAttemptRepository(tables),
     changeLog: createChangeLogRepository(tables),
     contactRequests: createContactRequestRepository(tables),

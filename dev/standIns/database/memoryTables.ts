@@ -2,6 +2,7 @@ import type { Member, ResourceName } from '@dosseh/domain';
 import type { MemberNotification } from '@dosseh/domain';
 import type { ContactRequest } from '@dosseh/domain';
 import type { User } from '../../../server/src/accounts/userRepository';
+import type { AssistantRun } from '../../../server/src/assistant/assistantRunRepository';
 import type { Session } from '../../../server/src/auth/sessionRepository';
 import type { VerificationCode } from '../../../server/src/auth/verificationCodeRepository';
 import type { StoredImport } from '../../../server/src/imports/importRepository';
@@ -25,6 +26,7 @@ export type Synchronous<Repository> = {
 };
 
 export class MemoryTables {
+  readonly assistantRuns = new MemoryTable<AssistantRun>(['officeId', 'id']);
   readonly attemptCounters = new MemoryTable<AttemptCounter>(['counterKey']);
   readonly changeLog = new MemoryTable<InOffice<ChangeLogEntry>>(['officeId', 'changeId']);
   readonly contactRequests = new MemoryTable<ContactRequest & { uid: string }>(['uid', 'id']);

@@ -1,4 +1,5 @@
 import type { UserRepository } from '../accounts/userRepository';
+import type { AssistantRunRepository } from '../assistant/assistantRunRepository';
 import type { SessionRepository } from '../auth/sessionRepository';
 import type { VerificationCodeRepository } from '../auth/verificationCodeRepository';
 import type { ImportRepository } from '../imports/importRepository';
@@ -16,6 +17,7 @@ import type { RemovalRepository } from '../records/removalRepository';
 
 /** A repository only stores and fetches. Rules belong to the services. */
 export interface Repositories {
+  assistantRuns: AssistantRunRepository;
   attempts: AttemptRepository;
   changeLog: ChangeLogRepository;
   contactRequests: ContactRequestRepository;

@@ -1,5 +1,6 @@
 import { createConnection, createPool, type Connection, type ConnectionOptions } from 'mysql2/promise';
 import { createUserRepository } from '../accounts/userRepository';
+import { createAssistantRunRepository } from '../assistant/assistantRunRepository';
 import { createSessionRepository } from '../auth/sessionRepository';
 import { createVerificationCodeRepository } from '../auth/verificationCodeRepository';
 import { OperatorError } from '../command';
@@ -30,6 +31,7 @@ const CONNECTION_OPTIONS: ConnectionOptions = {
 
 function createRepositories(sql: SqlClient): Repositories {
   return {
+    assistantRuns: createAssistantRunRepository(sql),
     attempts: createAttemptRepository(sql),
     changeLog: createChangeLogRepository(sql),
     contactRequests: createContactRequestRepository(sql),

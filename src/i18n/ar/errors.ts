@@ -1,11 +1,14 @@
+import { assistantErrors, assistantFieldErrors } from './assistant';
 import { documentErrors } from './documents';
 import { amountErrors } from './fees';
 import { memberErrors } from './members';
 import { messageErrors } from './messages';
 import { portalErrors, portalFieldErrors } from './portal';
 import { profileErrors, profileFieldErrors } from './profiles';
+import { templateFieldErrors } from './templates';
 /** Keyed by the `code` of a problem. */
 export const errors = {
+  ...assistantErrors,
   ...memberErrors,
   ...messageErrors,
   ...portalErrors,
@@ -36,6 +39,8 @@ export const errors = {
 
 /** Keyed by the `code` of a field error. */
 export const fieldErrors = {
+  ...assistantFieldErrors,
+  ...templateFieldErrors,
   ...portalFieldErrors,
   ...profileFieldErrors,
   ...amountErrors,
