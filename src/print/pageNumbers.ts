@@ -2,14 +2,18 @@
 // UIPrintPageRenderer, and expo-print runs no script on Android. So the labels are printed as a second PDF,
 // one label a page, and each is drawn into the bottom margin of the page with the same index.
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { html } from './html';
+import { html } from '@dosseh/domain';
 import { buildFontFace, buildHtmlDocument } from './printPage';
 
 /** In points. The band is higher than a label, because each web view scales a page a little differently. */
 const LABEL_BAND_HEIGHT = 32;
 const LABEL_BAND_BOTTOM = 18;
 
-export function buildPageLabelsHtml(labels: readonly string[], base64Font: string): string {
+export function buildPageLabelsHtml(
+  labels: readonly string[],
+  base64Font: string,
+  isLandscape: boolean,
+): string {
   const style = html`<style>
     @page {
       margin: 0;
@@ -26,6 +30,7 @@ export function buildPageLabelsHtml(labels: readonly string[], base64Font: strin
   return buildHtmlDocument(
     html`${buildFontFace(base64Font, 'normal')}${style}`,
     html`${labels.map((label) => html`<div>${label}</div>`)}`,
+    isLandscape,
   );
 }
 

@@ -1,4 +1,4 @@
-import { html, type Html } from './html';
+import { html, type Html } from '@dosseh/domain';
 
 export interface PrintPage {
   /** The PDF's title. It is not printed, so `body` starts with its own `h1`. */
@@ -118,7 +118,7 @@ export function buildFontFace(base64Font: string, weight: 'normal' | 'bold'): Ht
 }
 
 /** The content security policy lets the page load nothing but its inline fonts. */
-export function buildHtmlDocument(head: Html, body: Html): string {
+export function buildHtmlDocument(head: Html, body: Html, isLandscape: boolean): string {
   return html`<!doctype html>
     <html lang="ar" dir="rtl">
       <head>
@@ -128,6 +128,9 @@ export function buildHtmlDocument(head: Html, body: Html): string {
           content="default-src 'none'; style-src 'unsafe-inline'; font-src data:"
         />
         <style>
+          @page {
+            size: A4 ${isLandscape ? 'landscape' : 'portrait'};
+          }
           body {
             margin: 0;
             color: #000;
@@ -144,7 +147,7 @@ export function buildHtmlDocument(head: Html, body: Html): string {
 }
 
 export function buildPageHtml(
-  { title, body }: PrintPage,
+  { title, body, isLandscape = false }: PrintPage,
   letterhead: Letterhead,
   fonts: InlineFonts,
 ): string {
@@ -155,5 +158,6 @@ export function buildPageHtml(
         <strong>${letterhead.officeName}</strong><span class="muted">${letterhead.details}</span>
       </header>
       ${body}`,
+    isLandscape,
   );
 }

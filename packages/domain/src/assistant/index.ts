@@ -1,1 +1,3 @@
 export * from './assistantSchemas';
+export * from './masking';
+export { buildNameKeys } from './nameMatching';

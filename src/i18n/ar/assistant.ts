@@ -1,0 +1,52 @@
+import { MAX_ASSISTANT_INPUT_LENGTH, MAX_ASSISTANT_PAGE_COUNT } from '@dosseh/domain';
+
+export const assistant = {
+  title: 'المساعد الذكي',
+  tasks: { draft: 'صياغة', summarize: 'تلخيص' },
+  run: { draft: 'بدء الصياغة', summarize: 'بدء التلخيص' },
+  prompt: 'المطلوب',
+  promptPlaceholders: { draft: 'مثال: إنذار بسداد أجرة متأخرة', summarize: 'مثال: سير الدعوى في ثلاث نقاط' },
+  sourcesTitle: 'ما سيُرسل إلى المساعد',
+  noSources: 'لا يُرسل من ملفات المكتب إلا ما تضيفه هنا.',
+  sources: { text: 'نص', case: 'قضية', document: 'مستند' },
+  addSource: 'إضافة {{source}}',
+  removeSource: 'إزالة {{source}}',
+  pastedText: 'النص المرفق',
+  caseParts: { details: 'بيانات القضية', hearings: 'قرارات الجلسات', notes: 'الملاحظات الداخلية' },
+  documentSection: 'نص المستند',
+  readingDocument: 'جارٍ قراءة المستند',
+  sentAsText: 'يُرسل نصه',
+  sentAsPages: {
+    one: 'تُرسل صورة صفحته دون إخفاء',
+    two: 'تُرسل صورتا صفحتيه دون إخفاء',
+    few: 'تُرسل صور {{count}} صفحات دون إخفاء',
+    other: 'تُرسل صور {{count}} صفحة دون إخفاء',
+  },
+  mask: 'إخفاء الأسماء والأرقام القومية',
+  maskHint: 'أسماء الموكلين والخصوم وأرقام الموبايل أيضًا، وتعود في المسودة',
+  showRequest: 'عرض النص',
+  emptyRequest: 'اكتب المطلوب أو أضف مصدرًا، وسيظهر هنا كما سيُرسل.',
+  confirmPagesTitle: 'إرسال صور الصفحات؟',
+  confirmPagesMessage:
+    'لا يمكن إخفاء الأسماء والأرقام داخل الصور. ستصل صفحات «{{title}}» كما هي إلى مزوّد الذكاء الاصطناعي.',
+  confirmPages: 'إرسال الصور',
+  draftBanner: 'مسودة — تلزم المراجعة',
+  disclaimer: 'هذا النص ليس استشارة قانونية. راجع وقائعه ومواده قبل الاعتماد عليه.',
+  incomplete: 'المسودة غير مكتملة: توقف المساعد قبل نهايتها.',
+  saveAsNote: 'حفظ كملاحظة',
+  saveAsTemplate: 'حفظ كصيغة',
+  noteSaved: 'حُفظت الملاحظة',
+  noteUnavailable: 'في المسودة بيانات أتعاب، فلا تُحفظ ملاحظةً قد يقرؤها من ليست له صلاحية الأتعاب.',
+};
+
+export const assistantErrors = {
+  assistant_quota_reached: 'استنفد المكتب مرات استخدام المساعد لهذا اليوم. تتجدد بعد منتصف الليل.',
+  assistant_input_too_long: `النص أطول مما يقبله المساعد، وحدّه الأقصى ${MAX_ASSISTANT_INPUT_LENGTH} حرف. احذف مصدرًا أو أرسل جزءًا منه.`,
+  assistant_too_many_pages: `هذا المستند لا يُقرأ إلا صورًا، والمساعد يقبل ${MAX_ASSISTANT_PAGE_COUNT} صفحة على الأكثر.`,
+  assistant_refused: 'لم يقبل المساعد هذا الطلب. غيّر صياغته أو مصادره وحاول مرة أخرى.',
+  document_unreadable: 'تعذّرت قراءة هذا الملف. اختر ملف PDF غير محمي، أو ملف Word فيه نص، أو صورة.',
+};
+
+export const assistantFieldErrors = {
+  source_required: 'اكتب النص المطلوب تلخيصه، أو أضف مصدرًا.',
+};
