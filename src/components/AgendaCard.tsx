@@ -66,7 +66,7 @@ export function AgendaCard({
         </View>
         {badge}
       </Touchable>
-      {trailing}
+      {trailing ? <View style={styles.row}>{trailing}</View> : null}
     </Card>
   );
 }

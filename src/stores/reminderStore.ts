@@ -25,7 +25,7 @@ export interface ReminderState {
 }
 
 export interface ReminderOptions {
-  /** The best estimate of the true time. */
+  /** The server's time as the device estimates it. */
   clock: Clock;
   /** Returns null while the data is incomplete, which leaves the scheduled notifications as they are. */
   listReminders: (now: number, settings: Settings) => Reminder[] | null;
@@ -48,9 +48,11 @@ export function createReminderStore(
     async function runPass(): Promise<void> {
       set({ permission: await services.notifications.getPermission() });
       const settings = await readNotificationSettings(services);
-      const now = clock.getTime();
+      const deviceTime = services.clock.getTime();
+      // Either clock may be wrong. Following the later one makes a reminder early rather than late.
+      const now = Math.max(clock.getTime(), deviceTime);
       // Rounded, so that network latency in the estimate does not reschedule everything after each pull.
-      const clockSkewMs = Math.round((services.clock.getTime() - now) / MINUTE_MS) * MINUTE_MS;
+      const clockSkewMs = Math.round((deviceTime - now) / MINUTE_MS) * MINUTE_MS;
       const reminders = listReminders(now, settings);
       if (reminders === null) return;
       const plan = planReminders(reminders, now, FORMATTERS[settings.digits]);

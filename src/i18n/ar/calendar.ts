@@ -19,8 +19,6 @@ export const calendar = {
   emptyWeekTitle: 'لا جلسات ولا مواعيد في هذا الأسبوع',
   emptyMessage: 'أضف موعدًا من هنا، أو جلسة من ملف القضية.',
   readOnlyEmptyMessage: 'اختر يومًا آخر لترى جلساته.',
-  hearing: 'جلسة',
-  appointment: 'موعد',
   addAppointment: 'إضافة موعد',
   newAppointment: 'موعد جديد',
   editAppointment: 'تعديل الموعد',
@@ -29,7 +27,17 @@ export const calendar = {
   appointmentTitle: 'عنوان الموعد',
   appointmentDate: 'التاريخ',
   appointmentClient: 'الموكل (اختياري)',
-  appointmentOwner: 'صاحب الموعد',
   fridayWarning: 'هذا اليوم جمعة، والمحاكم في عطلة. راجع التاريخ.',
   courtConflict: 'لدى {{name}} جلسات في أكثر من محكمة هذا الصباح: {{courts}}.',
 };
+
+/** Sunday first, as `getWeekday` counts. */
+export const SHORT_WEEKDAY_NAMES: readonly string[] = [
+  'أحد',
+  'اثنين',
+  'ثلاثاء',
+  'أربعاء',
+  'خميس',
+  'جمعة',
+  'سبت',
+];

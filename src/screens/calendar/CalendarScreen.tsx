@@ -1,49 +1,138 @@
-import { toCairoDate } from '@dosseh/domain';
-import type { ReactElement } from 'react';
+import { listMonthWeeks, listWeekDates, type CalendarDate } from '@dosseh/domain';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { AddButton } from '../../components/AddButton';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
-import { Column } from '../../components/Layout';
+import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
-import { SectionHeader } from '../../components/SectionHeader';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useEditAction, useMemberLabels, useOffice } from '../../hooks/useOffice';
+import { useOfficeStores } from '../../hooks/useOfficeStores';
 import { useRecords } from '../../hooks/useRecords';
-import { listHearingsInDays } from '../../stores/selectors/hearingSelectors';
-import { HearingCard } from '../hearings/HearingCard';
+import type { TabRoutes } from '../../navigation/routes';
+import { AppointmentSheet } from './AppointmentSheet';
+import { listCalendarItems } from './calendarItems';
+import { DayGrid } from './DayGrid';
+import { DayHeading } from './DayHeading';
+import { MemberLegend } from './MemberLegend';
+import { CALENDAR_MODES, PeriodNavigator, type CalendarMode } from './PeriodNavigator';
 
-const LISTED_DAY_COUNT = 366;
-
-export function CalendarScreen(): ReactElement {
-  const { t, formatDate } = useFormatter();
+export function CalendarScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
+  const { t } = useFormatter();
+  const { reminderStore } = useOfficeStores();
+  const getMemberLabel = useMemberLabels();
   const today = useToday();
-  const hearings = useRecords((records) => listHearingsInDays(records, today, LISTED_DAY_COUNT));
-  const dates = hearings.map((hearing) => toCairoDate(hearing.dateTime));
+  const { date = today, appointmentId } = route.params ?? {};
+  const [mode, setMode] = useState<CalendarMode>('month');
+  const [isWeekListed, setIsWeekListed] = useState(false);
+  const [filterUid, setFilterUid] = useState<string | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const addAppointment = useEditAction(t('calendar.addAppointment'), () => setIsAdding(true));
+
+  const filter = { members: useOffice().members, uid: filterUid };
+  const weekDates = listWeekDates(date);
+  // Each day that has items contributes its date, as a heading, and then the items.
+  const entries = useRecords((records) =>
+    (isWeekListed ? weekDates : [date]).flatMap((listedDate) => {
+      const items = listCalendarItems(records, listedDate, filter);
+      return items.length === 0 ? [] : [listedDate, ...items];
+    }),
+  );
+
+  /** Today is stored as no date, so that the selection moves on at midnight. */
+  function setDate(nextDate: CalendarDate): void {
+    navigation.setParams({ date: nextDate === today ? undefined : nextDate });
+  }
+
+  function selectMode(nextMode: CalendarMode): void {
+    setMode(nextMode);
+    setIsWeekListed(nextMode === 'week');
+  }
+
+  /** In week mode, a tap on the selected day returns to the whole week. */
+  function selectDay(day: CalendarDate): void {
+    setIsWeekListed(mode === 'week' && day === date && !isWeekListed);
+    setDate(day);
+  }
+
+  function closeSheet(): void {
+    setIsAdding(false);
+    navigation.setParams({ appointmentId: undefined });
+  }
 
   return (
     <Screen>
-      <Header title={t('common.tabs.calendar')} isRoot />
+      <Header
+        title={t('common.tabs.calendar')}
+        isRoot
+        actions={CALENDAR_MODES.map((option) => (
+          <Chip
+            key={option}
+            label={t(`calendar.modes.${option}`)}
+            isSelected={option === mode}
+            onPress={() => selectMode(option)}
+            isOnHeader
+          />
+        ))}
+      />
       <ScreenList
-        items={hearings}
-        renderItem={(hearing, index) => (
-          <Column>
-            {dates[index] !== dates[index - 1] && (
-              <SectionHeader title={formatDate(toCairoDate(hearing.dateTime), { hasWeekday: true })} />
-            )}
-            <HearingCard hearing={hearing} />
-          </Column>
-        )}
+        hasAddButton
+        items={entries.map((entry) => ({ id: typeof entry === 'string' ? entry : entry.id, entry }))}
+        renderItem={({ entry }) =>
+          typeof entry === 'string' ? <DayHeading date={entry} filter={filter} /> : entry.renderCard()
+        }
         emptyState={
           <EmptyState
             icon="calendar-outline"
-            title={t('cases.noHearings')}
-            message={t('cases.emptyMessage')}
+            title={t(isWeekListed ? 'calendar.emptyWeekTitle' : 'calendar.emptyDayTitle')}
+            message={t(addAppointment ? 'calendar.emptyMessage' : 'calendar.readOnlyEmptyMessage')}
+            action={addAppointment}
           />
         }
       >
         <SyncBanner />
+        <NotificationPermissionBanner reminderStore={reminderStore} />
+        <Card style={styles.card}>
+          <PeriodNavigator date={date} mode={mode} onChange={setDate} />
+          <DayGrid
+            weeks={mode === 'week' ? [weekDates] : listMonthWeeks(date)}
+            selectedDate={isWeekListed ? null : date}
+            filter={filter}
+            onSelect={selectDay}
+          />
+          <MemberLegend filter={filter} onFilter={setFilterUid} />
+        </Card>
+        {filterUid !== null && (
+          <Banner
+            tone="info"
+            icon="funnel-outline"
+            message={t('calendar.activeFilter', { name: getMemberLabel(filterUid).shortName })}
+            onPress={() => setFilterUid(null)}
+          />
+        )}
       </ScreenList>
+      {addAppointment && <AddButton {...addAppointment} />}
+      {(isAdding || appointmentId !== undefined) && (
+        <AppointmentSheet
+          appointmentId={appointmentId}
+          defaultDate={date}
+          onSaved={setDate}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingHorizontal: 0, paddingVertical: 0 } });

@@ -12,7 +12,7 @@ export class ReminderReconciler {
 
   constructor(private readonly notificationCenter: NotificationCenter) {}
 
-  /** `clockSkewMs` is how far the device's clock, which fires the notifications, is ahead of the plan's. */
+  /** `clockSkewMs` is the time on the device, which fires the notifications, minus the plan's time. */
   async applyPlan({ notifications, overdueIdentifiers }: ReminderPlan, clockSkewMs: number): Promise<void> {
     const listedIdentifiers = await this.notificationCenter.listScheduledIdentifiers();
     const validIdentifiers = new Set([

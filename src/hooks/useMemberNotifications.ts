@@ -1,0 +1,66 @@
+import { toCairoDate, type MemberNotification, type PushPayload } from '@dosseh/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { TabRoutes } from '../navigation/routes';
+import type { NotificationContent, NotificationTarget } from '../services/notifications/localNotification';
+import { listUnreadNotifications } from '../services/notifications/notificationInbox';
+import { describePayload } from '../services/notifications/pushContent';
+import type { NotificationState } from '../stores/notificationStore';
+import { useFormatter } from './useFormatter';
+import { useNotificationPermissionRequest, useNotificationTaps } from './useNotificationCenter';
+import { useOfficeStores } from './useOfficeStores';
+import { useRecordCache } from './useRecords';
+
+/** Compares the slice one level deep. */
+export function useNotificationStore<Slice>(selector: (state: NotificationState) => Slice): Slice {
+  return useStore(useOfficeStores().notificationStore, useShallow(selector));
+}
+
+export function useUnreadNotifications(): MemberNotification[] {
+  return useNotificationStore((state) => listUnreadNotifications(state.inbox));
+}
+
+/** Renders again after any record changes. */
+export function usePayloadContent(payload: PushPayload): NotificationContent {
+  return describePayload(useFormatter(), useStore(useOfficeStores().recordStore).records, payload);
+}
+
+export function useOpenTarget(): (target: NotificationTarget) => void {
+  const navigation = useNavigation();
+  const records = useRecordCache();
+
+  function openCalendar(params: TabRoutes['Calendar']): void {
+    navigation.navigate('Tabs', { screen: 'Calendar', params }, { pop: true });
+  }
+
+  return (target) => {
+    switch (target.kind) {
+      case 'app':
+        return;
+      case 'case':
+        return navigation.navigate('CaseDetail', { caseId: target.caseId });
+      case 'appointment': {
+        const appointment = records.getRecord('appointments', target.appointmentId);
+        return openCalendar(
+          appointment && { date: toCairoDate(appointment.dateTime), appointmentId: appointment.id },
+        );
+      }
+      case 'calendar':
+        return openCalendar({ date: target.date });
+      case 'messages':
+        return navigation.navigate('MessageThread', { clientId: target.clientId });
+      case 'contactRequests':
+        return navigation.navigate('ContactRequests');
+      case 'notifications':
+        return navigation.navigate('Notifications');
+    }
+  };
+}
+
+/** Opens tapped notifications and requests the permission. Call it once, from the navigator's first screen. */
+export function useMemberNotifications(): void {
+  useNotificationTaps(useOpenTarget());
+  const hasNotifications = useNotificationStore((state) => state.inbox.items.length > 0);
+  useNotificationPermissionRequest(useOfficeStores().reminderStore, hasNotifications);
+}
