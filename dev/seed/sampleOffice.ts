@@ -1,6 +1,7 @@
 import { toCairoDate } from '@dosseh/domain';
 import type { ServerContext } from '../../server/src/context';
 import { insertMember, insertOffice } from './officeFixtures';
+import { seedCalendar } from './seedCalendar';
 import { seedCases } from './seedCases';
 import type { SeedContext } from './seedContext';
 import { TEST_LOGINS } from './testLogins';
@@ -18,5 +19,6 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   };
   const seed = { context, members, today: toCairoDate(context.clock.getTime()) };
   await seedCases(seed);
+  await seedCalendar(seed);
   return seed;
 }

@@ -6,6 +6,7 @@ import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
 import { CaseDistributionScreen } from '../screens/members/CaseDistributionScreen';
 import { MembersScreen } from '../screens/members/MembersScreen';
+import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
 import { AccountSecurityScreen } from '../screens/security/AccountSecurityScreen';
 import { DevicesScreen } from '../screens/security/DevicesScreen';
 import { DisplaySettingsScreen } from '../screens/settings/DisplaySettingsScreen';
@@ -32,6 +33,7 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="Devices" component={DevicesScreen} />
       <Stack.Screen name="DisplaySettings" component={DisplaySettingsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useFormatter } from '../hooks/useFormatter';
+import { useMemberNotifications } from '../hooks/useMemberNotifications';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { CaseListScreen } from '../screens/cases/CaseListScreen';
 import { ClientListScreen } from '../screens/clients/ClientListScreen';
@@ -13,6 +14,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MemberTabs(): ReactElement {
   const { t } = useFormatter();
+  useMemberNotifications();
   return (
     <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />}>
       <Tab.Screen

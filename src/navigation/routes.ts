@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@dosseh/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -5,7 +6,7 @@ export type CaseTab = 'hearings' | 'notes';
 
 export type TabRoutes = {
   Home: undefined;
-  Calendar: undefined;
+  Calendar: { date?: CalendarDate; appointmentId?: string } | undefined;
   Clients: undefined;
   Cases: undefined;
   More: undefined;
@@ -27,6 +28,7 @@ export type StackRoutes = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   CaseForm: { caseId?: string; clientId?: string };
   Sync: undefined;
+  Notifications: undefined;
   Members: undefined;
   CaseDistribution: undefined;
   AccountSecurity: undefined;

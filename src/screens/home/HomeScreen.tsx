@@ -14,6 +14,7 @@ import { listHearingsInDays, listHearingsOnDate } from '../../stores/selectors/h
 import { HearingCard } from '../hearings/HearingCard';
 import { HearingResultSheet } from '../hearings/HearingResultSheet';
 import { SubscriptionBanner } from '../members/SubscriptionBanner';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { HomeHeader } from './HomeHeader';
 
 const UPCOMING_DAY_COUNT = 7;
@@ -67,7 +68,7 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen>
       <ScreenList
-        header={<HomeHeader statistics={statistics} />}
+        header={<HomeHeader statistics={statistics} actions={<NotificationBell />} />}
         items={hearings}
         renderItem={(hearing) => <HearingCard hearing={hearing} onEnterResult={setResultHearing} />}
         emptyState={<HomeEmptyState />}

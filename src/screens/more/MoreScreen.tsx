@@ -59,6 +59,11 @@ export function MoreScreen(): ReactElement {
               onPress={() => navigation.navigate('Members')}
             />
           )}
+          <ListRow
+            icon="notifications-outline"
+            title={t('notifications.title')}
+            onPress={() => navigation.navigate('Notifications')}
+          />
           <ListRow icon="sync-outline" title={t('sync.title')} onPress={() => navigation.navigate('Sync')} />
         </RowGroup>
         <RowGroup>
