@@ -6,7 +6,7 @@ export const PIASTRES_PER_POUND = 100;
 const MAX_AMOUNT = 999_999_999.99;
 
 const CURRENCY_SUFFIX = /\s*(ج\.?\s?م\.?|ج|جنيه|EGP)$/i;
-const GROUPED_INTEGER_PART = /^-?[1-9]\d{0,2}([,\s]\d{3})+(?=\.|$|,\d{1,2}$)/;
+const GROUPED_INTEGER_PART = /^-?[1-9]\d{0,2}((,\d{3})+(?=\.|$)|([٬\s]\d{3})+(?=[.,]|$))/;
 
 export function toPiastres(amount: number): number {
   return Math.round(amount * PIASTRES_PER_POUND);
@@ -30,9 +30,9 @@ function normalizeAmountText(text: string): string {
   return toWesternDigits(removeDirectionMarks(text))
     .trim()
     .replace(CURRENCY_SUFFIX, '')
-    .replace(/[٬،]/g, ',')
+    .replace(/،/g, ',')
     .replace('٫', '.')
-    .replace(GROUPED_INTEGER_PART, (integerPart) => integerPart.replace(/[,\s]/g, ''))
+    .replace(GROUPED_INTEGER_PART, (integerPart) => integerPart.replace(/[,٬\s]/g, ''))
     .replace(',', '.');
 }
 

@@ -45,3 +45,12 @@ export function sumFeeSummaries(summaries: readonly FeeSummary[]): FeeSummary {
     expenses: sumField('expenses'),
   };
 }
+
+/** Returns the settled part of `agreed`, rounded down so that 100 means that nothing remains. */
+export function calculatePaidPercent({
+  agreed,
+  remaining,
+}: Pick<FeeSummary, 'agreed' | 'remaining'>): number {
+  if (agreed === 0) return 0;
+  return Math.floor((100 * (toPiastres(agreed) - toPiastres(remaining))) / toPiastres(agreed));
+}
