@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Column, Expanded, Row, SpreadRow } from '../../components/Layout';
+import { RADIUS, SPACING } from '../../constants/theme';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useColors, useIsLargeText } from '../../hooks/useTheme';
+import { formatAmount } from '../../i18n/amounts';
+import type { EarningsTotals } from '../../stores/selectors/earningsSelectors';
+import { AmountText } from './AmountText';
+import { FeeChart } from './FeeChart';
+
+interface TotalRowProps {
+  name: keyof EarningsTotals;
+  amount: number;
+  /** The colour of the matching part of the chart. */
+  legendColor?: string;
+}
+
+function TotalRow({ name, amount, legendColor }: TotalRowProps): ReactElement {
+  const formatter = useFormatter();
+  const label = formatter.t(`fees.totals.${name}`);
+  return (
+    <SpreadRow accessible aria-label={`${label} ${formatAmount(formatter, amount)}`} gap="sm">
+      <Row gap="sm">
+        <View style={[styles.legendMarker, { backgroundColor: legendColor }]} />
+        <AppText color="textSecondary">{label}</AppText>
+      </Row>
+      <AmountText amount={amount} />
+    </SpreadRow>
+  );
+}
+
+/** The chart and the four totals of a case or of the office. */
+export function FeeTotals({ totals }: { totals: EarningsTotals }): ReactElement {
+  const colors = useColors();
+  const [Container, RowsContainer] = useIsLargeText() ? [Column, View] : [Row, Expanded];
+  return (
+    <Container>
+      <FeeChart summary={totals} />
+      <RowsContainer>
+        <TotalRow name="agreed" amount={totals.agreed} />
+        <TotalRow name="paid" amount={totals.paid} legendColor={colors.primaryText} />
+        <TotalRow name="remaining" amount={totals.remaining} legendColor={colors.accent} />
+        <TotalRow name="expenses" amount={totals.expenses} />
+      </RowsContainer>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  legendMarker: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.full },
+});
