@@ -14,6 +14,7 @@ import {
 } from '@dosseh/domain';
 import type { ServerContext } from '../../server/src/context';
 import { insertMember, insertOffice, writeEdits, type OfficeMember } from '../seed/officeFixtures';
+import { generateCaseFees } from './caseFees';
 import { RandomSource } from './RandomSource';
 
 const CLIENTS_PER_SCALE = 2000;
@@ -33,7 +34,7 @@ const FAMILY_NAMES =
 
 export interface GeneratorOptions {
   seed: number;
-  /** 1 is 2,000 clients, 5,000 cases and 40,000 hearings. Above 1, the further cases are closed and older. */
+  /** 1 is 2,000 clients, 5,000 cases, 40,000 hearings and 15,000 payments. Above 1, the further cases are closed and older. */
   scale: number;
 }
 
@@ -119,6 +120,7 @@ export function* generateOfficeEdits(
       fields: { caseId, name: createName(random), capacity: 'defendant' },
     };
     yield* generateHearings(random, caseId, lastDate, isActive);
+    yield* generateCaseFees(random, caseId, lastDate);
   }
 }
 

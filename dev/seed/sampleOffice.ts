@@ -4,6 +4,8 @@ import { insertMember, insertOffice } from './officeFixtures';
 import { seedCalendar } from './seedCalendar';
 import { seedCases } from './seedCases';
 import type { SeedContext } from './seedContext';
+import { seedFees } from './seedFees';
+import { seedMatters } from './seedMatters';
 import { TEST_LOGINS } from './testLogins';
 
 const ASSOCIATE = { ...TEST_LOGINS.lawyer, name: 'سلمى يوسف', mobile: '+201099900004', canSeeFees: false };
@@ -19,6 +21,8 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   };
   const seed = { context, members, today: toCairoDate(context.clock.getTime()) };
   await seedCases(seed);
+  await seedFees(seed);
+  await seedMatters(seed);
   await seedCalendar(seed);
   return seed;
 }

@@ -4,6 +4,10 @@ import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/cases/CaseFormScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
+import { EarningsReportScreen } from '../screens/fees/EarningsReportScreen';
+import { MatterDetailScreen } from '../screens/matters/MatterDetailScreen';
+import { MatterFormScreen } from '../screens/matters/MatterFormScreen';
+import { MatterListScreen } from '../screens/matters/MatterListScreen';
 import { CaseDistributionScreen } from '../screens/members/CaseDistributionScreen';
 import { MembersScreen } from '../screens/members/MembersScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
@@ -34,6 +38,10 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="DisplaySettings" component={DisplaySettingsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="EarningsReport" component={EarningsReportScreen} />
+      <Stack.Screen name="MatterList" component={MatterListScreen} />
+      <Stack.Screen name="MatterDetail" component={MatterDetailScreen} />
+      <Stack.Screen name="MatterForm" component={MatterFormScreen} />
     </Stack.Navigator>
   );
 }

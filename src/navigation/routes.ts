@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@dosseh/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { MatterStatus } from '../stores/selectors/matterSelectors';
 
 export type CaseTab = 'hearings' | 'notes';
 
@@ -28,6 +29,10 @@ export type StackRoutes = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   CaseForm: { caseId?: string; clientId?: string };
   Sync: undefined;
+  EarningsReport: undefined;
+  MatterList: { status: MatterStatus } | undefined;
+  MatterDetail: { matterId: string };
+  MatterForm: { matterId?: string; clientId?: string };
   Notifications: undefined;
   Members: undefined;
   CaseDistribution: undefined;

@@ -14,6 +14,7 @@ import { useRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { sortCases } from '../../stores/selectors/caseSelectors';
 import { CaseCard } from '../cases/CaseCard';
+import { ClientMatters } from '../matters/ClientMatters';
 import { ClientHeader } from './ClientHeader';
 
 function ContactDetails({
@@ -57,6 +58,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
         items={cases}
         renderItem={(courtCase) => <CaseCard courtCase={courtCase} />}
         emptyState={<AppText color="textMuted">{t('clients.noCases')}</AppText>}
+        footer={<ClientMatters clientId={clientId} />}
       >
         <SyncBanner />
         <ContactDetails client={client} />

@@ -11,8 +11,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
 import { useRecords } from '../../hooks/useRecords';
 import { listHearingsInDays, listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
+import { EarningsCard } from '../fees/EarningsCard';
 import { HearingCard } from '../hearings/HearingCard';
 import { HearingResultSheet } from '../hearings/HearingResultSheet';
+import { OverdueSteps, useOverdueStepStatistic } from '../matters/OverdueSteps';
 import { SubscriptionBanner } from '../members/SubscriptionBanner';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { HomeHeader } from './HomeHeader';
@@ -63,6 +65,7 @@ export function HomeScreen(): ReactElement {
       count: upcomingCount,
       onPress: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
     },
+    useOverdueStepStatistic(),
   ];
 
   return (
@@ -72,6 +75,12 @@ export function HomeScreen(): ReactElement {
         items={hearings}
         renderItem={(hearing) => <HearingCard hearing={hearing} onEnterResult={setResultHearing} />}
         emptyState={<HomeEmptyState />}
+        footer={
+          <>
+            <OverdueSteps />
+            <EarningsCard />
+          </>
+        }
       >
         <SyncBanner />
         <SubscriptionBanner />

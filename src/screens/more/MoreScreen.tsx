@@ -52,6 +52,13 @@ export function MoreScreen(): ReactElement {
       <ScreenContent header={<AccountHeader />}>
         <SyncBanner />
         <RowGroup>
+          <ListRow
+            icon="list-outline"
+            title={t('matters.title')}
+            onPress={() => navigation.navigate('MatterList')}
+          />
+        </RowGroup>
+        <RowGroup>
           {isOwner && (
             <ListRow
               icon="people-outline"
