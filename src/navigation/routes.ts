@@ -3,7 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MatterStatus } from '../stores/selectors/matterSelectors';
 
-export type CaseTab = 'hearings' | 'notes';
+export type CaseTab = 'hearings' | 'fees' | 'notes';
 
 export type TabRoutes = {
   Home: undefined;

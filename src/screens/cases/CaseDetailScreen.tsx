@@ -11,6 +11,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useMember } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 import type { CaseTab, ScreenProps } from '../../navigation/routes';
+import { FeesTab } from '../fees/FeesTab';
 import { HearingsTab } from '../hearings/HearingsTab';
 import { NotesTab } from '../notes/NotesTab';
 import { CaseHeader } from './CaseHeader';
@@ -25,7 +26,11 @@ interface TabDefinition {
 
 const HEARINGS_TAB: TabDefinition = { name: 'hearings', resource: 'hearings', Content: HearingsTab };
 
-const TABS: TabDefinition[] = [HEARINGS_TAB, { name: 'notes', resource: 'notes', Content: NotesTab }];
+const TABS: TabDefinition[] = [
+  HEARINGS_TAB,
+  { name: 'fees', resource: 'fees', Content: FeesTab },
+  { name: 'notes', resource: 'notes', Content: NotesTab },
+];
 
 export function CaseDetailScreen({ route, navigation }: ScreenProps<'CaseDetail'>): ReactElement {
   const { t } = useFormatter();

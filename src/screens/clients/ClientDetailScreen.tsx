@@ -14,6 +14,7 @@ import { useRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { sortCases } from '../../stores/selectors/caseSelectors';
 import { CaseCard } from '../cases/CaseCard';
+import { ClientStatement } from '../fees/ClientStatement';
 import { ClientMatters } from '../matters/ClientMatters';
 import { ClientHeader } from './ClientHeader';
 
@@ -62,6 +63,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
       >
         <SyncBanner />
         <ContactDetails client={client} />
+        <ClientStatement client={client} />
         <SectionHeader title={t('common.tabs.cases')} action={addCase} />
       </ScreenList>
     </Screen>
