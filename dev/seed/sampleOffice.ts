@@ -5,6 +5,7 @@ import { seedCalendar } from './seedCalendar';
 import { seedCases } from './seedCases';
 import type { SeedContext } from './seedContext';
 import { seedFees } from './seedFees';
+import { seedInvitation } from './seedInvitation';
 import { seedMatters } from './seedMatters';
 import { TEST_LOGINS } from './testLogins';
 
@@ -21,6 +22,7 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   };
   const seed = { context, members, today: toCairoDate(context.clock.getTime()) };
   await seedCases(seed);
+  await seedInvitation(seed);
   await seedFees(seed);
   await seedMatters(seed);
   await seedCalendar(seed);
