@@ -5,37 +5,6 @@ const JUDGMENT = 'يوم صدور الحكم.';
 const LAST_STEP = 'يوم آخر إجراء صحيح في الدعوى.';
 const ORDER = 'يوم صدور الأمر.';
 
-export const deadlineNames = {
-  civil_appeal: 'استئناف',
-  urgent_appeal: 'استئناف مستعجل',
-  civil_cassation: 'نقض مدني',
-  cassation_defense: 'مذكرة دفاع في النقض',
-  reconsideration: 'التماس إعادة النظر',
-  claim_service: 'إعلان الصحيفة',
-  strike_out_renewal: 'تجديد من الشطب',
-  penal_stay_resumption: 'تعجيل من الوقف الجزائي',
-  agreed_stay_resumption: 'تعجيل من الوقف الاتفاقي',
-  proceedings_lapse: 'سقوط الخصومة',
-  proceedings_expiry: 'انقضاء الخصومة',
-  petition_order_grievance: 'تظلم من أمر على عريضة',
-  petition_order_execution: 'تنفيذ أمر على عريضة',
-  payment_order_service: 'إعلان أمر الأداء',
-  payment_order_grievance: 'تظلم من أمر الأداء',
-  payment_order_appeal: 'استئناف أمر الأداء',
-  misdemeanor_objection: 'معارضة',
-  misdemeanor_appeal: 'استئناف جنحة',
-  felony_appeal: 'استئناف جناية',
-  criminal_cassation: 'نقض جنائي',
-  admin_annulment: 'دعوى إلغاء',
-  admin_implied_rejection: 'دعوى إلغاء بعد رفض ضمني',
-  admin_appeal: 'طعن أمام القضاء الإداري',
-  supreme_admin_appeal: 'طعن أمام الإدارية العليا',
-  economic_appeal: 'استئناف اقتصادي',
-  family_appeal: 'استئناف أسرة',
-  obedience_objection: 'اعتراض على إنذار الطاعة',
-  labor_settlement: 'تسوية ودية عمالية',
-} satisfies Record<DeadlineRuleId, string>;
-
 /** The event from which each period runs. */
 export const deadlineTriggers = {
   civil_appeal: PRONOUNCEMENT,

@@ -1,7 +1,8 @@
-import { deadlineNames, deadlineTriggers } from './deadlineRules';
+import { DEADLINE_RULE_LABELS } from '@dosseh/domain';
+import { deadlineTriggers } from './deadlineRules';
 
 export const deadlines = {
-  names: deadlineNames,
+  names: DEADLINE_RULE_LABELS,
   triggers: deadlineTriggers,
   laws: {
     civilProcedure: 'قانون المرافعات',
@@ -59,10 +60,11 @@ export const deadlines = {
   stayEndHint: 'إذا تُرك فارغًا حُسبت أقصى مدة للوقف. حدده إن كانت المدة أقصر.',
   overrideHint: 'اختياري. يحل محل التاريخ المحسوب في الأجندة والتذكير.',
   lastDay: 'آخر يوم: {{date}}',
+  lastDayPill: 'آخر يوم',
   steps: {
     trigger: 'تاريخ البدء {{date}}، ولا يدخل في العدّ.',
     stay: 'ينتهي الوقف {{date}}.',
-    longestStay: 'ينتهي الوقف {{date}} إن كان لأقصى مدته.',
+    longestStay: 'ينتهي الوقف {{date}}، بأقصى مدته.',
     silence: 'تنتهي مهلة الرد على التظلم {{date}}.',
     period: 'المدة {{period}}، وتنتهي {{date}}.',
     distance: 'ميعاد المسافة {{period}}، وينتهي {{date}}.',
@@ -70,6 +72,7 @@ export const deadlines = {
     override: 'حُدد آخر يوم يدويًا بدل هذا الحساب.',
   },
   serviceWarning: 'يجب أن يتم إعلان الخصم خلال الميعاد، ولا يكفي الإيداع.',
+  stayWarning: 'حُسب الميعاد على أقصى مدة للوقف. إن كانت أقصر فعدّل آخر يوم في الوقف.',
   estimatedHolidayWarning: 'قد يصادف آخر يوم عطلة {{name}}. لن يمتد الميعاد حتى يؤكدها المكتب.',
   lateOverrideWarning: 'التاريخ المحدد يدويًا يأتي بعد آخر يوم محسوب.',
   disclaimer: 'القواعد مأخوذة من نصوص غير رسمية ولم يراجعها محامٍ. تحقق من الميعاد قبل الاعتماد عليه.',
@@ -77,6 +80,7 @@ export const deadlines = {
   addToCase: 'إضافة إلى قضية',
   added: 'أُضيف الميعاد إلى القضية',
   proposals: 'المواعيد المترتبة على القرار',
+  runsFrom: 'يبدأ من {{trigger}}',
   adjustProposal: 'تعديل تاريخ البدء أو آخر يوم',
   confirmProposal: 'تأكيد الميعاد',
   exclusions: {

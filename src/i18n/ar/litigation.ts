@@ -1,3 +1,5 @@
+import { POWER_KIND_LABELS, SERVICE_OUTCOME_LABELS, TASK_KIND_LABELS } from '@dosseh/domain';
+
 export const attention = {
   title: 'يحتاج إلى متابعة',
   emptyTitle: 'لا شيء ينتظرك',
@@ -82,7 +84,6 @@ export const clientUpdate = {
   hearing: 'نُظرت قضيتكم ({{citation}}) أمام {{court}} بجلسة {{date}}.',
   result: 'القرار: {{result}}',
   nextHearing: 'الجلسة القادمة: {{date}}.',
-  deadline: '{{title}} ينتهي {{date}}.',
   sendByWhatsApp: 'إرسال من واتساب',
   sendByPortal: 'إرسال في بوابة الموكل',
   portalSaved: 'أُضيفت الرسالة إلى محادثة الموكل',
@@ -105,8 +106,8 @@ export const conflicts = {
 
 export const powers = {
   title: 'التوكيلات',
-  kinds: { litigation: 'عام قضايا', general: 'رسمي عام', special: 'خاص' },
-  citation: 'توكيل {{kind}} {{citation}}',
+  kinds: POWER_KIND_LABELS,
+  citation: '{{kind}} رقم {{citation}}',
   add: 'إضافة توكيل',
   newTitle: 'توكيل جديد',
   editTitle: 'تعديل التوكيل',
@@ -131,8 +132,8 @@ export const stages = {
 
 export const tasks = {
   title: 'المهام وأوراق المحضرين',
-  kinds: { administrative: 'عمل إداري', bailiff_paper: 'ورقة محضرين', expert_session: 'جلسة خبير' },
-  outcomes: { served: 'أُعلنت', addressee_not_found: 'لم يُستدل عليه', serve_again: 'يُعاد الإعلان' },
+  kinds: TASK_KIND_LABELS,
+  outcomes: SERVICE_OUTCOME_LABELS,
   notReturned: 'لم ترجع',
   subject: 'المطلوب',
   dueDates: {

@@ -1,4 +1,4 @@
-import { deadlineNames } from './deadlineRules';
+import { deadlines } from './deadlines';
 import { powers, tasks } from './litigation';
 
 export const litigationResourceLabels = {
@@ -35,8 +35,13 @@ export const litigationFieldLabels = {
 };
 
 export const litigationValueLabels = {
-  ruleId: deadlineNames,
+  ruleId: deadlines.names,
   powerKind: powers.kinds,
   taskKind: tasks.kinds,
   serviceOutcome: tasks.outcomes,
+};
+
+export const litigationFieldErrors = {
+  before_trigger_date: 'آخر يوم لا يمكن أن يسبق تاريخ البدء.',
+  invalid_power_year: 'اكتب السنة بأربعة أرقام، مثل 2026.',
 };

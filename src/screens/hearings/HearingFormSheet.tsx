@@ -10,6 +10,7 @@ import {
   toCairoTime,
 } from '@dosseh/domain';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/form/DateField';
@@ -20,9 +21,11 @@ import { EqualColumns } from '../../components/Layout';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useDraft, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
+import { useDraft, useRecord, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
+import { describeCase } from '../../i18n/recordDescriptions';
 import { planScheduleEdits } from '../../stores/hearingEdits';
 import { createIntegerInput } from '../../utils/formFields';
+import { ScheduleWarnings } from '../calendar/ScheduleWarnings';
 
 const formSchema = hearingSchema.pick({ requiredAction: true, reminderMinutes: true }).extend({
   date: z.string().nullable().pipe(dateField),
@@ -38,7 +41,9 @@ interface HearingFormSheetProps {
 }
 
 export function HearingFormSheet({ caseId, hearingId, onClose }: HearingFormSheetProps): ReactElement {
-  const { t } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
+  const courtCase = useRecord('cases', caseId);
   const records = useRecordCache();
   const saveEdits = useSaveEdits();
   const deleteRecord = useDeleteRecord();
@@ -66,11 +71,18 @@ export function HearingFormSheet({ caseId, hearingId, onClose }: HearingFormShee
       );
     },
   });
+  const [date, time] = useWatch({ control: form.control, name: ['date', 'time'] });
 
   return (
-    <FormSheet title={t(original ? 'hearings.editTitle' : 'hearings.newTitle')} form={form} onClose={onClose}>
+    <FormSheet
+      title={t(original ? 'hearings.editTitle' : 'hearings.newTitle')}
+      subtitle={courtCase && describeCase(formatter, courtCase)}
+      form={form}
+      onClose={onClose}
+    >
       <DateField control={form.control} name="date" label={t('hearings.date')} />
       <DateField control={form.control} name="time" mode="time" label={t('hearings.time')} />
+      <ScheduleWarnings caseId={caseId} date={date} time={time} />
       <EqualColumns>
         <TextField control={form.control} name="requiredAction" label={t('fieldLabels.requiredAction')} />
         <TextField

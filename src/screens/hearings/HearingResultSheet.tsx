@@ -3,9 +3,11 @@ import {
   hasResult,
   pickChangedFields,
   toCairoDate,
+  type DeadlineTerms,
   type Hearing,
   type HearingResult,
 } from '@dosseh/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button } from '../../components/Button';
@@ -18,10 +20,14 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useOfficeStores } from '../../hooks/useOfficeStores';
 import { useRecord, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
 import { describeCase } from '../../i18n/recordDescriptions';
+import { planDeadlineEdits } from '../../stores/deadlineEdits';
 import { planResultEdits } from '../../stores/hearingEdits';
+import { showToast } from '../../utils/toast';
+import { DeadlineProposalFields } from './DeadlineProposalFields';
 import { DecisionFields } from './DecisionFields';
 import { NextDateFields } from './NextDateFields';
-import { getResultValues, resultFormSchema, toHearingResult } from './resultForm';
+import { getResultValues, resultFormSchema, toHearingResult, type ResultValues } from './resultForm';
+import { useDeadlineChoices } from './useDeadlineChoices';
 
 interface HearingResultSheetProps {
   /** The hearing as it was when the sheet opened. */
@@ -32,6 +38,7 @@ interface HearingResultSheetProps {
 export function HearingResultSheet({ hearing, onClose }: HearingResultSheetProps): ReactElement {
   const formatter = useFormatter();
   const { t, formatDate } = formatter;
+  const navigation = useNavigation();
   const { clock } = useOfficeStores();
   const records = useRecordCache();
   const saveEdits = useSaveEdits();
@@ -40,15 +47,28 @@ export function HearingResultSheet({ hearing, onClose }: HearingResultSheetProps
   const courtCase = useRecord('cases', hearing.caseId);
   const hearingDate = toCairoDate(hearing.dateTime);
 
-  async function saveResult(result: HearingResult): Promise<void> {
-    await saveEdits(planResultEdits(records, hearing, pickChangedFields(hearing, result), clock.getTime()));
+  async function saveResult(result: HearingResult, accepted: readonly DeadlineTerms[]): Promise<void> {
+    const now = clock.getTime();
+    await saveEdits([
+      ...planResultEdits(records, hearing, pickChangedFields(hearing, result), now),
+      ...planDeadlineEdits(records, { hearing, originals: deadlines.originals, accepted, now }),
+    ]);
     haptic.start();
+  }
+
+  async function submitResult(values: ResultValues): Promise<void> {
+    const accepted = deadlines.choices.filter(({ isAccepted }) => isAccepted).map(({ terms }) => terms);
+    await saveResult(toHearingResult(values), accepted);
+    showToast(t('clientUpdate.resultSaved'), {
+      label: t('clientUpdate.title'),
+      onPress: () => navigation.navigate('ClientUpdate', { hearingId: hearing.id }),
+    });
   }
 
   const form = useAppForm({
     schema: resultFormSchema,
     defaultValues: getResultValues(hearing),
-    onSubmit: (values) => saveResult(toHearingResult(values)),
+    onSubmit: submitResult,
   });
   const clearing = useAction(async () => {
     const title = t('hearings.clearResult');
@@ -60,11 +80,15 @@ export function HearingResultSheet({ hearing, onClose }: HearingResultSheetProps
       }))
     )
       return;
-    await saveResult({ decision: null, result: '', nextDate: null });
+    await saveResult({ decision: null, result: '', nextDate: null }, []);
     onClose();
   });
 
-  const [decision, nextDate] = useWatch({ control: form.control, name: ['decision', 'nextDate'] });
+  const [decision, result, nextDate, nextTime] = useWatch({
+    control: form.control,
+    name: ['decision', 'result', 'nextDate', 'nextTime'],
+  });
+  const deadlines = useDeadlineChoices(hearing, toHearingResult({ decision, result, nextDate, nextTime }));
   const hasNextDateField = decision === null || getDecisionDefinition(decision).hasNextDate;
 
   function getSubmitLabel(): string {
@@ -85,7 +109,8 @@ export function HearingResultSheet({ hearing, onClose }: HearingResultSheetProps
       onClose={onClose}
     >
       <DecisionFields form={form} />
-      {hasNextDateField && <NextDateFields form={form} hearingDate={hearingDate} />}
+      {hasNextDateField && <NextDateFields form={form} caseId={hearing.caseId} hearingDate={hearingDate} />}
+      <DeadlineProposalFields {...deadlines} />
       {hasResult(hearing) && (
         <Button variant="danger" label={t('hearings.clearResult')} onPress={clearing.start} />
       )}

@@ -1,4 +1,5 @@
 import { hasResult, toCairoDate, type Hearing } from '@dosseh/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -15,6 +16,9 @@ import { useRecords } from '../../hooks/useRecords';
 import { describeResult } from '../../i18n/recordDescriptions';
 import { listCaseHearings } from '../../stores/selectors/hearingSelectors';
 import type { CaseTabProps } from '../cases/caseTabProps';
+import { CaseStages } from '../stages/CaseStages';
+import { CaseDueItems } from './CaseDueItems';
+import { CaseFollowUp } from './CaseFollowUp';
 import { HearingFormSheet } from './HearingFormSheet';
 import { HearingResultSheet } from './HearingResultSheet';
 import { OpenHearingCard } from './OpenHearingCard';
@@ -37,6 +41,7 @@ function PastHearingCard({ hearing, onPress }: { hearing: Hearing; onPress: () =
 
 export function HearingsTab({ courtCase, header }: CaseTabProps): ReactElement {
   const { t, formatDateTime } = useFormatter();
+  const navigation = useNavigation();
   const hearings = useRecords((records) => listCaseHearings(records, courtCase.id));
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const addHearing = useEditAction(t('hearings.add'), () => setSheet({ kind: 'form' }));
@@ -50,6 +55,7 @@ export function HearingsTab({ courtCase, header }: CaseTabProps): ReactElement {
         renderItem={(hearing) => (
           <PastHearingCard hearing={hearing} onPress={() => setSheet({ kind: 'menu', hearing })} />
         )}
+        footer={<CaseFollowUp courtCase={courtCase} />}
         emptyState={
           hearings.length === 0 ? (
             <EmptyState
@@ -73,6 +79,8 @@ export function HearingsTab({ courtCase, header }: CaseTabProps): ReactElement {
               onEnterResult={() => setSheet({ kind: 'result', hearing })}
             />
           ))}
+        <CaseDueItems caseId={courtCase.id} done={false} />
+        <CaseStages courtCase={courtCase} />
         {hearings.length > 0 && <SectionHeader title={t('hearings.previous')} action={addHearing} />}
       </ScreenList>
       {sheet?.kind === 'form' && (
@@ -92,6 +100,11 @@ export function HearingsTab({ courtCase, header }: CaseTabProps): ReactElement {
               icon: 'calendar-outline',
               label: t('hearings.editTitle'),
               onPress: () => setSheet({ ...sheet, kind: 'form' }),
+            },
+            {
+              icon: 'chatbubble-outline',
+              label: t('clientUpdate.title'),
+              onPress: () => navigation.navigate('ClientUpdate', { hearingId: sheet.hearing.id }),
             },
           ]}
           onClose={closeSheet}

@@ -5,6 +5,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { DateField } from '../../components/form/DateField';
 import { AS_USER_INPUT } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
+import { ScheduleWarnings } from '../calendar/ScheduleWarnings';
 import type { ResultForm } from './resultForm';
 
 // A circuit sits on a fixed weekday, so adjournments are whole weeks.
@@ -12,13 +13,15 @@ const USUAL_WEEK_COUNTS = [1, 2, 3, 4];
 
 export function NextDateFields({
   form,
+  caseId,
   hearingDate,
 }: {
   form: ResultForm;
+  caseId: string;
   hearingDate: CalendarDate;
 }): ReactElement {
   const { t } = useFormatter();
-  const nextDate = useWatch({ control: form.control, name: 'nextDate' });
+  const [nextDate, nextTime] = useWatch({ control: form.control, name: ['nextDate', 'nextTime'] });
   return (
     <>
       <DateField control={form.control} name="nextDate" label={t('fieldLabels.nextDate')} isClearable>
@@ -36,6 +39,7 @@ export function NextDateFields({
           })}
         </ChipRow>
       </DateField>
+      <ScheduleWarnings caseId={caseId} date={nextDate} time={nextTime} />
       {nextDate !== null && (
         <DateField control={form.control} name="nextTime" mode="time" label={t('hearings.time')} />
       )}

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from 'react';
+import { AddButton } from '../../components/AddButton';
+import { Button } from '../../components/Button';
+import { RowGroup } from '../../components/Card';
+import { Chip, ScrollingChipRow } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { EqualColumns } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useRecords } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { listDoneDeadlines, listOpenDeadlines } from '../../stores/selectors/deadlineSelectors';
+import { DeadlineFormSheet } from './DeadlineFormSheet';
+import { DeadlineRow } from './DeadlineRow';
+import { DeadlineSheet } from './DeadlineSheet';
+
+export function DeadlineListScreen({ navigation }: ScreenProps<'DeadlineList'>): ReactElement {
+  const { t } = useFormatter();
+  const [showsDone, setShowsDone] = useState(false);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isAdding, setIsAdding] = useState(false);
+  const deadlines = useRecords(showsDone ? listDoneDeadlines : listOpenDeadlines);
+
+  return (
+    <Screen>
+      <Header title={t('deadlines.title')}>
+        <ScrollingChipRow>
+          <Chip
+            isOnHeader
+            label={t('deadlines.openFilter')}
+            isSelected={!showsDone}
+            onPress={() => setShowsDone(false)}
+          />
+          <Chip
+            isOnHeader
+            label={t('deadlines.doneFilter')}
+            isSelected={showsDone}
+            onPress={() => setShowsDone(true)}
+          />
+        </ScrollingChipRow>
+      </Header>
+      <ScreenList
+        hasAddButton
+        items={showsDone ? [...deadlines].reverse() : deadlines}
+        renderItem={(deadline) => (
+          <RowGroup>
+            <DeadlineRow deadline={deadline} showsCase onPress={() => setSelectedId(deadline.id)} />
+          </RowGroup>
+        )}
+        emptyState={
+          <EmptyState
+            icon="alarm-outline"
+            title={t('deadlines.emptyTitle')}
+            message={t('deadlines.emptyMessage')}
+          />
+        }
+      >
+        <SyncBanner />
+        <EqualColumns gap="sm">
+          <Button
+            variant="tinted"
+            icon="calculator-outline"
+            label={t('deadlines.calculator')}
+            onPress={() => navigation.navigate('DeadlineCalculator')}
+          />
+          <Button
+            variant="tinted"
+            icon="flag-outline"
+            label={t('holidays.title')}
+            onPress={() => navigation.navigate('Holidays')}
+          />
+        </EqualColumns>
+      </ScreenList>
+      <AddButton label={t('deadlines.add')} onPress={() => setIsAdding(true)} />
+      {isAdding && <DeadlineFormSheet onClose={() => setIsAdding(false)} />}
+      {selectedId !== null && (
+        <DeadlineSheet key={selectedId} deadlineId={selectedId} onClose={() => setSelectedId(null)} />
+      )}
+    </Screen>
+  );
+}

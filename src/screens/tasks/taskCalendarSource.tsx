@@ -1,0 +1,46 @@
+import { fromCairoTime, listTaskAssigneeUids, type Task } from '@dosseh/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { AgendaCard } from '../../components/AgendaCard';
+import { IconTile } from '../../components/Icon';
+import { PendingBadge } from '../../components/PendingBadge';
+import { Pill } from '../../components/Pill';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useOffice } from '../../hooks/useOffice';
+import { useRecord } from '../../hooks/useRecords';
+import { joinValues } from '../../i18n/formatter';
+import { describeCase } from '../../i18n/recordDescriptions';
+import { listOpenTasksOnDate } from '../../stores/selectors/taskSelectors';
+import { defineCalendarSource } from '../calendar/calendarSource';
+import { TASK_ICONS } from './TaskRow';
+
+function getDateTime({ dueDate, sessionTime }: Task): number | null {
+  return sessionTime === null ? null : fromCairoTime(dueDate, sessionTime);
+}
+
+function TaskCard({ task }: { task: Task }): ReactElement {
+  const formatter = useFormatter();
+  const navigation = useNavigation();
+  const { members } = useOffice();
+  const courtCase = useRecord('cases', task.caseId);
+  return (
+    <AgendaCard
+      dateTime={getDateTime(task)}
+      leading={<IconTile name={TASK_ICONS[task.taskKind]} />}
+      uid={listTaskAssigneeUids(task, courtCase, members)[0]}
+      title={task.title}
+      subtitle={joinValues(courtCase && describeCase(formatter, courtCase), task.venue)}
+      badge={<PendingBadge resource="tasks" id={task.id} />}
+      trailing={<Pill tone="neutral" label={formatter.t(`tasks.kinds.${task.taskKind}`)} />}
+      onPress={() => navigation.navigate('TaskForm', { taskId: task.id })}
+    />
+  );
+}
+
+export const TASK_SOURCE = defineCalendarSource<Task>({
+  listOnDate: listOpenTasksOnDate,
+  getDateTime,
+  listUids: (task, members, records) =>
+    listTaskAssigneeUids(task, records.getRecord('cases', task.caseId), members),
+  renderCard: (task) => <TaskCard task={task} />,
+});
