@@ -6,6 +6,7 @@ import { seedCases } from './seedCases';
 import type { SeedContext } from './seedContext';
 import { seedFees } from './seedFees';
 import { seedInvitation } from './seedInvitation';
+import { seedLitigation } from './seedLitigation';
 import { seedMatters } from './seedMatters';
 import { TEST_LOGINS } from './testLogins';
 
@@ -22,6 +23,7 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   };
   const seed = { context, members, today: toCairoDate(context.clock.getTime()) };
   await seedCases(seed);
+  await seedLitigation(seed);
   await seedInvitation(seed);
   await seedFees(seed);
   await seedMatters(seed);

@@ -2,6 +2,7 @@ import { ACCOUNT_ROUTES } from './accounts/accountRoutes';
 import { ASSISTANT_ROUTES } from './assistant/assistantRoutes';
 import { AUTH_ROUTES } from './auth/authRoutes';
 import { WHATSAPP_WEBHOOK_ROUTES } from './auth/whatsAppWebhookRoutes';
+import { CONFLICT_ROUTES } from './conflicts/conflictRoutes';
 import { DOCUMENT_ROUTES } from './documents/documentRoutes';
 import { HEALTH_ROUTES } from './health/healthRoutes';
 import type { Route } from './http/route';
@@ -24,5 +25,6 @@ export const ROUTES: readonly Route[] = [
   ...MEMBER_ROUTES,
   ...PORTAL_ROUTES,
   ...DOCUMENT_ROUTES,
+  ...CONFLICT_ROUTES,
   ...RECORD_ROUTES,
 ];

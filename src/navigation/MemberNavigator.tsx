@@ -1,22 +1,31 @@
 import type { ReactElement } from 'react';
 import { useRecordStore } from '../hooks/useOfficeStores';
+import { AttentionScreen } from '../screens/attention/AttentionScreen';
 import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/cases/CaseFormScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
 import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
+import { DeadlineCalculatorScreen } from '../screens/deadlines/DeadlineCalculatorScreen';
+import { DeadlineListScreen } from '../screens/deadlines/DeadlineListScreen';
+import { HolidaysScreen } from '../screens/deadlines/HolidaysScreen';
 import { EarningsReportScreen } from '../screens/fees/EarningsReportScreen';
+import { ClientUpdateScreen } from '../screens/hearings/ClientUpdateScreen';
 import { MatterDetailScreen } from '../screens/matters/MatterDetailScreen';
 import { MatterFormScreen } from '../screens/matters/MatterFormScreen';
 import { MatterListScreen } from '../screens/matters/MatterListScreen';
 import { CaseDistributionScreen } from '../screens/members/CaseDistributionScreen';
 import { MembersScreen } from '../screens/members/MembersScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { RollScreen } from '../screens/roll/RollScreen';
 import { AccountSecurityScreen } from '../screens/security/AccountSecurityScreen';
 import { DevicesScreen } from '../screens/security/DevicesScreen';
 import { DisplaySettingsScreen } from '../screens/settings/DisplaySettingsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { AppealFormScreen } from '../screens/stages/AppealFormScreen';
 import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
+import { TaskFormScreen } from '../screens/tasks/TaskFormScreen';
+import { TaskListScreen } from '../screens/tasks/TaskListScreen';
 import { MemberTabs } from './MemberTabs';
 import { Stack, STACK_OPTIONS } from './Stack';
 
@@ -42,6 +51,15 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="MatterList" component={MatterListScreen} />
       <Stack.Screen name="MatterDetail" component={MatterDetailScreen} />
       <Stack.Screen name="MatterForm" component={MatterFormScreen} />
+      <Stack.Screen name="Attention" component={AttentionScreen} />
+      <Stack.Screen name="DeadlineList" component={DeadlineListScreen} />
+      <Stack.Screen name="DeadlineCalculator" component={DeadlineCalculatorScreen} />
+      <Stack.Screen name="Holidays" component={HolidaysScreen} />
+      <Stack.Screen name="Roll" component={RollScreen} />
+      <Stack.Screen name="ClientUpdate" component={ClientUpdateScreen} />
+      <Stack.Screen name="AppealForm" component={AppealFormScreen} />
+      <Stack.Screen name="TaskList" component={TaskListScreen} />
+      <Stack.Screen name="TaskForm" component={TaskFormScreen} />
     </Stack.Navigator>
   );
 }

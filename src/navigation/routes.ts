@@ -29,6 +29,15 @@ export type StackRoutes = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   CaseForm: { caseId?: string; clientId?: string };
   Sync: undefined;
+  Attention: undefined;
+  DeadlineList: undefined;
+  DeadlineCalculator: undefined;
+  Holidays: undefined;
+  Roll: { date: string };
+  ClientUpdate: { hearingId: string };
+  AppealForm: { caseId: string };
+  TaskList: undefined;
+  TaskForm: { taskId?: string; caseId?: string };
   EarningsReport: undefined;
   MatterList: { status: MatterStatus } | undefined;
   MatterDetail: { matterId: string };

@@ -1,6 +1,7 @@
 import { assistantErrors, assistantFieldErrors } from './assistant';
 import { documentErrors } from './documents';
 import { amountErrors } from './fees';
+import { litigationFieldErrors } from './litigationLabels';
 import { memberErrors } from './members';
 import { messageErrors } from './messages';
 import { portalErrors, portalFieldErrors } from './portal';
@@ -63,4 +64,5 @@ export const fieldErrors = {
   wrong_password: 'كلمة المرور غير صحيحة.',
   not_after_hearing: 'الجلسة القادمة يجب أن تكون بعد هذه الجلسة.',
   not_before_next_date: 'هذه الجلسة يجب أن تكون قبل الجلسة التي أُجِّلت إليها.',
+  ...litigationFieldErrors,
 };

@@ -7,6 +7,7 @@ import { ChipField } from '../../components/form/ChipField';
 import { TextField } from '../../components/form/TextField';
 import { useServices } from '../../hooks/useAppStores';
 import { useFormatter } from '../../hooks/useFormatter';
+import { LitigantConflictWarning } from '../conflicts/LitigantConflictWarning';
 import type { CaseForm } from './caseForm';
 
 /** The client's capacity and the other litigants. */
@@ -46,6 +47,7 @@ export function PartyFields({ form: { control } }: { form: CaseForm }): ReactEle
             name={`litigants.${index}.name`}
             label={t('cases.litigantName', { number: index + 1 })}
           />
+          <LitigantConflictWarning control={control} index={index} />
           <ChipField
             control={control}
             name={`litigants.${index}.capacity`}

@@ -16,6 +16,7 @@ import { sortCases } from '../../stores/selectors/caseSelectors';
 import { CaseCard } from '../cases/CaseCard';
 import { ClientStatement } from '../fees/ClientStatement';
 import { ClientMatters } from '../matters/ClientMatters';
+import { ClientPowers } from '../powers/ClientPowers';
 import { ClientHeader } from './ClientHeader';
 
 function ContactDetails({
@@ -59,7 +60,12 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
         items={cases}
         renderItem={(courtCase) => <CaseCard courtCase={courtCase} />}
         emptyState={<AppText color="textMuted">{t('clients.noCases')}</AppText>}
-        footer={<ClientMatters clientId={clientId} />}
+        footer={
+          <>
+            <ClientPowers clientId={clientId} />
+            <ClientMatters clientId={clientId} />
+          </>
+        }
       >
         <SyncBanner />
         <ContactDetails client={client} />

@@ -8,6 +8,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDraft, useRecords, useSaveEdits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
+import { ConflictWarning } from '../conflicts/ConflictWarning';
 
 const formSchema = clientSchema.omit({ portalEnabled: true });
 
@@ -50,7 +51,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
     onSubmit: (values) =>
       saveEdits([{ resource: 'clients', id, fields: pickChangedFields(original, values) }]),
   });
-  const typedId = useWatch({ control: form.control, name: 'nationalId' });
+  const [typedName, typedId] = useWatch({ control: form.control, name: ['name', 'nationalId'] });
 
   return (
     <FormScreen
@@ -59,6 +60,7 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
       onSubmitted={original ? undefined : () => navigation.replace('ClientDetail', { clientId: id })}
     >
       <TextField control={form.control} name="name" label={t('fieldLabels.name')} autoFocus={!original} />
+      {typedName !== original?.name && <ConflictWarning party="client" name={typedName} />}
       <TextField control={form.control} name="mobile" kind="mobile" label={t('fieldLabels.mobile')} />
       <TextField
         control={form.control}

@@ -11,6 +11,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
 import { useRecords } from '../../hooks/useRecords';
 import { listHearingsInDays, listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
+import { AttentionCard } from '../attention/AttentionCard';
 import { EarningsCard } from '../fees/EarningsCard';
 import { HearingCard } from '../hearings/HearingCard';
 import { HearingResultSheet } from '../hearings/HearingResultSheet';
@@ -84,7 +85,13 @@ export function HomeScreen(): ReactElement {
       >
         <SyncBanner />
         <SubscriptionBanner />
-        {hearings.length > 0 && <SectionHeader title={t('home.todayHearings')} />}
+        <AttentionCard />
+        {hearings.length > 0 && (
+          <SectionHeader
+            title={t('home.todayHearings')}
+            action={{ label: t('roll.today'), onPress: () => navigation.navigate('Roll', { date: today }) }}
+          />
+        )}
       </ScreenList>
       {resultHearing && <HearingResultSheet hearing={resultHearing} onClose={() => setResultHearing(null)} />}
     </Screen>

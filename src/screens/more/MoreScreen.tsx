@@ -57,6 +57,16 @@ export function MoreScreen(): ReactElement {
             title={t('matters.title')}
             onPress={() => navigation.navigate('MatterList')}
           />
+          <ListRow
+            icon="alarm-outline"
+            title={t('deadlines.title')}
+            onPress={() => navigation.navigate('DeadlineList')}
+          />
+          <ListRow
+            icon="checkbox-outline"
+            title={t('tasks.title')}
+            onPress={() => navigation.navigate('TaskList')}
+          />
         </RowGroup>
         <RowGroup>
           {isOwner && (
