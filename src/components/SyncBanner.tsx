@@ -4,6 +4,7 @@ import { useFormatter } from '../hooks/useFormatter';
 import { useIsReadOnly } from '../hooks/useOffice';
 import { useRecordStore, useSyncStore } from '../hooks/useOfficeStores';
 import { Banner } from './Banner';
+import { RefusedUploadsBanner } from './RefusedUploadsBanner';
 
 /** Shows the read-only, "not saved" and offline states of a member's screen. */
 export function SyncBanner(): ReactElement {
@@ -23,6 +24,7 @@ export function SyncBanner(): ReactElement {
       {rejectedCount > 0 && (
         <Banner tone="error" message={t('sync.rejectedCount', { count: rejectedCount })} onPress={openSync} />
       )}
+      <RefusedUploadsBanner />
       {failure !== null && (
         <Banner
           tone="warning"

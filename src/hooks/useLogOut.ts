@@ -1,6 +1,8 @@
+import { joinValues } from '../i18n/formatter';
 import { useAction } from './useAction';
 import { useSessionStore } from './useAppStores';
 import { useConfirm } from './useConfirm';
+import { useUnsentDocumentCount } from './useDocuments';
 import { useFormatter } from './useFormatter';
 import { useOfficeStores } from './useOfficeStores';
 
@@ -10,10 +12,15 @@ export function useLogOut(): () => void {
   const confirm = useConfirm();
   const logOut = useSessionStore((state) => state.logOut);
   const { recordStore } = useOfficeStores();
+  const documentCount = useUnsentDocumentCount();
 
   function getWarning(): string {
     const { pendingSaveCount: count, rejections } = recordStore.getState();
-    if (count > 0) return t('more.logOutWithPendingMessage', { pending: t('sync.pendingCount', { count }) });
+    const pending = joinValues(
+      count > 0 && t('sync.pendingCount', { count }),
+      documentCount > 0 && t('documents.unsentCount', { count: documentCount }),
+    );
+    if (pending !== '') return t('more.logOutWithPendingMessage', { pending });
     return t(rejections.length > 0 ? 'more.logOutWithRejectedMessage' : 'more.logOutMessage');
   }
 

@@ -8,6 +8,11 @@ import { ClientFormScreen } from '../screens/clients/ClientFormScreen';
 import { DeadlineCalculatorScreen } from '../screens/deadlines/DeadlineCalculatorScreen';
 import { DeadlineListScreen } from '../screens/deadlines/DeadlineListScreen';
 import { HolidaysScreen } from '../screens/deadlines/HolidaysScreen';
+import { ClientDocumentsScreen } from '../screens/documents/ClientDocumentsScreen';
+import { DocumentCameraScreen } from '../screens/documents/DocumentCameraScreen';
+import { DocumentCaptureScreen } from '../screens/documents/DocumentCaptureScreen';
+import { DocumentScreen } from '../screens/documents/DocumentScreen';
+import { UnsentDocumentsScreen } from '../screens/documents/UnsentDocumentsScreen';
 import { EarningsReportScreen } from '../screens/fees/EarningsReportScreen';
 import { ClientUpdateScreen } from '../screens/hearings/ClientUpdateScreen';
 import { MatterDetailScreen } from '../screens/matters/MatterDetailScreen';
@@ -60,6 +65,11 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="AppealForm" component={AppealFormScreen} />
       <Stack.Screen name="TaskList" component={TaskListScreen} />
       <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+      <Stack.Screen name="Document" component={DocumentScreen} />
+      <Stack.Screen name="DocumentCamera" component={DocumentCameraScreen} />
+      <Stack.Screen name="DocumentCapture" component={DocumentCaptureScreen} />
+      <Stack.Screen name="ClientDocuments" component={ClientDocumentsScreen} />
+      <Stack.Screen name="UnsentDocuments" component={UnsentDocumentsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,9 +1,10 @@
 import type { CalendarDate } from '@dosseh/domain';
+import type { Filing } from '@dosseh/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MatterStatus } from '../stores/selectors/matterSelectors';
 
-export type CaseTab = 'hearings' | 'fees' | 'notes';
+export type CaseTab = 'hearings' | 'fees' | 'documents' | 'notes';
 
 export type TabRoutes = {
   Home: undefined;
@@ -29,6 +30,11 @@ export type StackRoutes = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   CaseForm: { caseId?: string; clientId?: string };
   Sync: undefined;
+  Document: { documentId: string };
+  DocumentCamera: Filing;
+  DocumentCapture: Filing;
+  ClientDocuments: { clientId: string };
+  UnsentDocuments: undefined;
   Attention: undefined;
   DeadlineList: undefined;
   DeadlineCalculator: undefined;

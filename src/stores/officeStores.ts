@@ -2,10 +2,13 @@ import type { Clock } from '@dosseh/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
+import { openDocumentStorage } from '../services/documents/documentStorage';
 import { listOfficeReminders } from '../services/reminders/officeReminders';
 import type { EncryptedDirectory } from '../services/storage/encryptedDirectory';
 import { openReplica } from '../services/sync/replica';
 import { syncReplica } from '../services/sync/syncReplica';
+import { createCaptureStore, type CaptureState } from './captureStore';
+import { createDocumentStore, type DocumentState } from './documentStore';
 import { createNotificationStore, type NotificationState } from './notificationStore';
 import { createRecordStore, type RecordState } from './recordStore';
 import { createReminderStore, type ReminderState } from './reminderStore';
@@ -18,6 +21,8 @@ export interface OfficeStores {
   clock: Clock;
   recordStore: StoreApi<RecordState>;
   syncStore: StoreApi<SyncState>;
+  documentStore: StoreApi<DocumentState>;
+  captureStore: StoreApi<CaptureState>;
   reminderStore: StoreApi<ReminderState>;
   notificationStore: StoreApi<NotificationState>;
   /** Resolves when nothing writes to the local copy any more. */
@@ -31,6 +36,7 @@ export async function openOfficeStores(
   uid: string,
 ): Promise<OfficeStores> {
   const replica = await openReplica(services, directory, uid);
+  const documentStorage = await openDocumentStorage(services, api, directory);
   const { checkpoint } = replica.confirmed;
 
   const recordStore = createRecordStore(replica, () => void syncStore.getState().requestSync());
@@ -59,15 +65,25 @@ export async function openOfficeStores(
     syncStore,
   });
 
+  const documentStore = createDocumentStore(
+    { services, api, clock: replica.clock, recordStore, syncStore },
+    documentStorage,
+  );
+  const captureStore = createCaptureStore(services, documentStorage, documentStore.getState());
+
   return {
     uid,
     clock: replica.clock,
     recordStore,
     syncStore,
+    documentStore,
+    captureStore,
     reminderStore,
     notificationStore,
     close: async () => {
-      await syncStore.getState().stopSync();
+      // Together, because an upload may be waiting for a round of sync.
+      await Promise.all([documentStore.getState().stopTransfers(), syncStore.getState().stopSync()]);
+      await captureStore.getState().waitForWrites();
       await notificationStore.getState().stopNotifications();
       await reminderStore.getState().stopReminders();
       await replica.queue.waitForAppends();

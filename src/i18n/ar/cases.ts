@@ -39,7 +39,7 @@ export const cases = {
   addLitigant: 'إضافة خصم',
   litigantName: 'اسم الخصم {{number}}',
   removeLitigant: 'حذف الخصم {{number}}',
-  tabs: { hearings: 'الجلسات', fees: 'الأتعاب', notes: 'الملاحظات' },
+  tabs: { hearings: 'الجلسات', fees: 'الأتعاب', documents: 'المستندات', notes: 'الملاحظات' },
   delete: 'حذف القضية',
   deleteMessage: 'ستُحذف القضية مع جلساتها وكل ما في ملفها من أجهزة المكتب كلها.',
   deleted: 'حُذفت القضية',

@@ -11,6 +11,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useMember } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 import type { CaseTab, ScreenProps } from '../../navigation/routes';
+import { DocumentsTab } from '../documents/DocumentsTab';
 import { FeesTab } from '../fees/FeesTab';
 import { HearingsTab } from '../hearings/HearingsTab';
 import { NotesTab } from '../notes/NotesTab';
@@ -29,6 +30,7 @@ const HEARINGS_TAB: TabDefinition = { name: 'hearings', resource: 'hearings', Co
 const TABS: TabDefinition[] = [
   HEARINGS_TAB,
   { name: 'fees', resource: 'fees', Content: FeesTab },
+  { name: 'documents', resource: 'documents', Content: DocumentsTab },
   { name: 'notes', resource: 'notes', Content: NotesTab },
 ];
 

@@ -14,6 +14,7 @@ import { useRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { sortCases } from '../../stores/selectors/caseSelectors';
 import { CaseCard } from '../cases/CaseCard';
+import { ClientDocumentsSection } from '../documents/ClientDocumentsSection';
 import { ClientStatement } from '../fees/ClientStatement';
 import { ClientMatters } from '../matters/ClientMatters';
 import { ClientPowers } from '../powers/ClientPowers';
@@ -64,6 +65,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
           <>
             <ClientPowers clientId={clientId} />
             <ClientMatters clientId={clientId} />
+            <ClientDocumentsSection clientId={clientId} />
           </>
         }
       >

@@ -12,6 +12,7 @@ import { useEditAction } from '../../hooks/useOffice';
 import { useRecords } from '../../hooks/useRecords';
 import { listHearingsInDays, listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
 import { AttentionCard } from '../attention/AttentionCard';
+import { CaptureDraftBanners } from '../documents/CaptureDraftBanners';
 import { EarningsCard } from '../fees/EarningsCard';
 import { HearingCard } from '../hearings/HearingCard';
 import { HearingResultSheet } from '../hearings/HearingResultSheet';
@@ -84,6 +85,7 @@ export function HomeScreen(): ReactElement {
         }
       >
         <SyncBanner />
+        <CaptureDraftBanners />
         <SubscriptionBanner />
         <AttentionCard />
         {hearings.length > 0 && (

@@ -10,6 +10,7 @@ import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecordStore, useSyncStore } from '../../hooks/useOfficeStores';
+import { UnsentDocumentsRow } from '../documents/UnsentDocumentsScreen';
 import { RejectionCard } from './RejectionCard';
 
 export function SyncScreen(): ReactElement {
@@ -38,6 +39,7 @@ export function SyncScreen(): ReactElement {
             }
           />
           <ListRow icon="cloud-upload-outline" title={t('sync.pendingCount', { count: pendingSaveCount })} />
+          <UnsentDocumentsRow />
         </RowGroup>
         <Button
           label={t('sync.syncNow')}

@@ -7,7 +7,7 @@ import type { Replica } from './replica';
 const MAX_BATCH_JSON_LENGTH = 400_000;
 
 /** A change with any other status, such as 402 or a 5xx, stays queued. */
-const REJECTION_STATUSES = [403, 404, 409, 413, 422];
+export const REJECTION_STATUSES = [403, 404, 409, 413, 422];
 
 function splitIntoBatches(changes: readonly Change[]): Change[][] {
   const batches: Change[][] = [];
