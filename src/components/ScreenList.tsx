@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ADD_BUTTON_SIZE, SPACING } from '../constants/theme';
@@ -76,12 +76,12 @@ export function ScreenList<Item extends { id: string }>({
 }
 
 /** Like `ScreenList`, for content of a fixed length. */
-export function ScreenContent(props: ScrollingProps): ReactElement {
+export function ScreenContent({ ref, ...props }: ScrollingProps & { ref?: Ref<ScrollView> }): ReactElement {
   const styles = useStyles();
   const { scrollProps, statusBarCover } = useScrolling(props);
   return (
     <>
-      <ScrollView {...scrollProps}>
+      <ScrollView ref={ref} {...scrollProps}>
         {props.header}
         <View style={styles.content}>{props.children}</View>
       </ScrollView>

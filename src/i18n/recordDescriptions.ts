@@ -1,4 +1,11 @@
-import { formatCaseCitation, toCairoDate, type Case, type CaseCitation, type Hearing } from '@dosseh/domain';
+import {
+  formatCaseCitation,
+  getCircuitName,
+  toCairoDate,
+  type Case,
+  type CaseCitation,
+  type Hearing,
+} from '@dosseh/domain';
 import { joinValues, type Formatter } from './formatter';
 
 const MINUTES_PER_HOUR = 60;
@@ -12,7 +19,7 @@ export function describeCourt(
   { t, formatDigits }: Formatter,
   { court, circuit }: Pick<Case, 'court' | 'circuit'>,
 ): string {
-  const circuitNumber = circuit.replace(/^(ال)?دائرة\s*/, '');
+  const circuitNumber = getCircuitName({ circuit });
   return formatDigits(joinValues(court, circuitNumber && t('cases.circuit', { circuit: circuitNumber })));
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useRecordStore } from '../hooks/useOfficeStores';
+import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { AttentionScreen } from '../screens/attention/AttentionScreen';
 import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/cases/CaseFormScreen';
@@ -31,6 +32,9 @@ import { FirstSyncScreen } from '../screens/sync/FirstSyncScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
 import { TaskFormScreen } from '../screens/tasks/TaskFormScreen';
 import { TaskListScreen } from '../screens/tasks/TaskListScreen';
+import { TemplateFillScreen } from '../screens/templates/TemplateFillScreen';
+import { TemplateFormScreen } from '../screens/templates/TemplateFormScreen';
+import { TemplateListScreen } from '../screens/templates/TemplateListScreen';
 import { MemberTabs } from './MemberTabs';
 import { Stack, STACK_OPTIONS } from './Stack';
 
@@ -70,6 +74,10 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="DocumentCapture" component={DocumentCaptureScreen} />
       <Stack.Screen name="ClientDocuments" component={ClientDocumentsScreen} />
       <Stack.Screen name="UnsentDocuments" component={UnsentDocumentsScreen} />
+      <Stack.Screen name="TemplateList" component={TemplateListScreen} />
+      <Stack.Screen name="TemplateFill" component={TemplateFillScreen} />
+      <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
+      <Stack.Screen name="Assistant" component={AssistantScreen} />
     </Stack.Navigator>
   );
 }

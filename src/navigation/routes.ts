@@ -1,5 +1,6 @@
 import type { CalendarDate } from '@dosseh/domain';
 import type { Filing } from '@dosseh/domain';
+import type { TemplateFields } from '@dosseh/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MatterStatus } from '../stores/selectors/matterSelectors';
@@ -30,6 +31,10 @@ export type StackRoutes = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   CaseForm: { caseId?: string; clientId?: string };
   Sync: undefined;
+  TemplateList: { clientId?: string; caseId?: string };
+  TemplateFill: { templateId: string; clientId?: string; caseId?: string };
+  TemplateForm: { templateId?: string; initialFields?: TemplateFields };
+  Assistant: undefined;
   Document: { documentId: string };
   DocumentCamera: Filing;
   DocumentCapture: Filing;

@@ -61,6 +61,12 @@ function CaseMenu({ courtCase }: { courtCase: Case }): ReactElement {
     <OptionsMenu
       title={describeCase(formatter, courtCase)}
       items={[
+        {
+          icon: 'documents-outline',
+          label: t('templates.fillForm'),
+          onPress: () =>
+            navigation.navigate('TemplateList', { clientId: courtCase.clientId, caseId: courtCase.id }),
+        },
         canEdit && {
           icon: 'create-outline',
           label: t('cases.editTitle'),

@@ -43,6 +43,11 @@ export function ClientHeader({ client, caseCount }: { client: Client; caseCount:
           <OptionsMenu
             title={name}
             items={[
+              {
+                icon: 'documents-outline',
+                label: t('templates.fillForm'),
+                onPress: () => navigation.navigate('TemplateList', { clientId: id }),
+              },
               canEdit && {
                 icon: 'create-outline',
                 label: t('clients.editTitle'),

@@ -67,6 +67,16 @@ export function MoreScreen(): ReactElement {
             title={t('tasks.title')}
             onPress={() => navigation.navigate('TaskList')}
           />
+          <ListRow
+            icon="documents-outline"
+            title={t('templates.title')}
+            onPress={() => navigation.navigate('TemplateList', {})}
+          />
+          <ListRow
+            icon="sparkles-outline"
+            title={t('assistant.title')}
+            onPress={() => navigation.navigate('Assistant')}
+          />
         </RowGroup>
         <RowGroup>
           {isOwner && (

@@ -42,3 +42,8 @@ export function isOpponent(
 ): boolean {
   return litigant.capacity === 'other' || litigant.capacity !== courtCase.clientCapacity;
 }
+
+/** Returns the circuit without the word «دائرة», which users may or may not type. */
+export function getCircuitName({ circuit }: Pick<Case, 'circuit'>): string {
+  return circuit.replace(/^(ال)?دائرة\s*/, '');
+}
