@@ -1,7 +1,6 @@
 import {
   addCalendarDays,
   fromCairoTime,
-  isSubscriptionExpired,
   ProblemError,
   toCairoDate,
   type AssistantReply,
@@ -15,6 +14,7 @@ import type { ServerContext } from '../context';
 import { LanguageModelError, type FailureReason } from '../gateways/languageModelGateway';
 import { consumeAttempt, refundAttempt, type AttemptLimit } from '../limits/attemptService';
 import { getVisibleRecord } from '../records/readService';
+import { requireSubscription } from '../records/writeService';
 import {
   checkInputLength,
   readDocumentContent,
@@ -88,10 +88,9 @@ export async function runAssistant(
   caller: Membership,
   request: AssistantRequest,
 ): Promise<AssistantReply> {
-  const { officeId, subscriptionUntil } = caller.office;
+  const { officeId } = caller.office;
   const createdAt = context.clock.getTime();
-  if (isSubscriptionExpired(subscriptionUntil, createdAt))
-    throw new ProblemError(402, 'subscription_expired');
+  requireSubscription({ office: caller.office, now: createdAt });
   checkInputLength(request.text);
 
   const quota = createDailyQuota(context);

@@ -5,14 +5,18 @@ export const assistant = {
   tasks: { draft: 'صياغة', summarize: 'تلخيص' },
   run: { draft: 'بدء الصياغة', summarize: 'بدء التلخيص' },
   prompt: 'المطلوب',
-  promptPlaceholders: { draft: 'مثال: إنذار بسداد أجرة متأخرة', summarize: 'مثال: سير الدعوى في ثلاث نقاط' },
+  promptHints: { draft: 'مثال: إنذار بسداد أجرة متأخرة', summarize: 'مثال: سير الدعوى في ثلاث نقاط' },
   sourcesTitle: 'ما سيُرسل إلى المساعد',
   noSources: 'لا يُرسل من ملفات المكتب إلا ما تضيفه هنا.',
-  sources: { text: 'نص', case: 'قضية', document: 'مستند' },
+  sources: { pastedText: 'نص', caseId: 'قضية', documentId: 'مستند' },
+  casePartsLabel: 'ما يُرسل منها',
+  uploadedDocuments: 'المستندات المرفوعة',
+  documentNotRead: 'لم يُقرأ المستند بعد، فلا يظهر نصه هنا.',
   addSource: 'إضافة {{source}}',
   removeSource: 'إزالة {{source}}',
   pastedText: 'النص المرفق',
   caseParts: { details: 'بيانات القضية', hearings: 'قرارات الجلسات', notes: 'الملاحظات الداخلية' },
+  noResult: 'لم يُسجَّل لها قرار',
   documentSection: 'نص المستند',
   readingDocument: 'جارٍ قراءة المستند',
   sentAsText: 'يُرسل نصه',
@@ -25,10 +29,9 @@ export const assistant = {
   mask: 'إخفاء الأسماء والأرقام القومية',
   maskHint: 'أسماء الموكلين والخصوم وأرقام الموبايل أيضًا، وتعود في المسودة',
   showRequest: 'عرض النص',
-  emptyRequest: 'اكتب المطلوب أو أضف مصدرًا، وسيظهر هنا كما سيُرسل.',
   confirmPagesTitle: 'إرسال صور الصفحات؟',
   confirmPagesMessage:
-    'لا يمكن إخفاء الأسماء والأرقام داخل الصور. ستصل صفحات «{{title}}» كما هي إلى مزوّد الذكاء الاصطناعي.',
+    'لا يمكن إخفاء الأسماء والأرقام داخل الصور. ستصل صفحات المستند كما هي إلى مزوّد الذكاء الاصطناعي.',
   confirmPages: 'إرسال الصور',
   draftBanner: 'مسودة — تلزم المراجعة',
   disclaimer: 'هذا النص ليس استشارة قانونية. راجع وقائعه ومواده قبل الاعتماد عليه.',
@@ -48,5 +51,6 @@ export const assistantErrors = {
 };
 
 export const assistantFieldErrors = {
+  case_part_required: 'اختر ما يُرسل من القضية.',
   source_required: 'اكتب النص المطلوب تلخيصه، أو أضف مصدرًا.',
 };
