@@ -8,6 +8,7 @@ import { seedFees } from './seedFees';
 import { seedInvitation } from './seedInvitation';
 import { seedLitigation } from './seedLitigation';
 import { seedMatters } from './seedMatters';
+import { seedPortal } from './seedPortal';
 import { TEST_LOGINS } from './testLogins';
 
 const ASSOCIATE = { ...TEST_LOGINS.lawyer, name: 'سلمى يوسف', mobile: '+201099900004', canSeeFees: false };
@@ -28,5 +29,6 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   await seedFees(seed);
   await seedMatters(seed);
   await seedCalendar(seed);
+  await seedPortal(seed);
   return seed;
 }

@@ -5,6 +5,7 @@ import { connectMysqlDatabase } from '../../server/src/database/mysqlDatabase';
 import { readEnvironment } from '../../server/src/environment';
 import { createLogger } from '../../server/src/logging';
 import { seedSampleOffice } from '../seed/sampleOffice';
+import { PORTAL_LOGIN } from '../seed/seedPortal';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/testLogins';
 import { createMigratedDatabase, getDatabaseUrl } from './databaseSetup';
 import { openPersistentFileStorage } from './devFileStorage';
@@ -36,6 +37,9 @@ async function startDevelopment(): Promise<void> {
   console.log(`\nTest logins, each with the password ${TEST_PASSWORD}:`);
   for (const { role, mobile } of Object.values(TEST_LOGINS))
     console.log(`  ${role.padEnd(10)} ${toLocalMobile(mobile)}`);
+  console.log(
+    `Client portal: ${toLocalMobile(PORTAL_LOGIN.mobile)} with the access code ${PORTAL_LOGIN.accessCode}`,
+  );
   console.log(`\nAPI              ${url}`);
   if (process.argv.includes('--with-app')) await runExpoServers(PORT);
 }

@@ -10,6 +10,8 @@ import { MEMBER_ROUTES } from './members/memberRoutes';
 import { NOTIFICATION_ROUTES } from './notifications/notificationRoutes';
 import { OFFICE_ROUTES } from './offices/officeRoutes';
 import { PORTAL_ROUTES } from './portal/portalRoutes';
+import { CONTACT_REQUEST_ROUTES } from './profiles/contactRequestRoutes';
+import { PROFILE_ROUTES } from './profiles/profileRoutes';
 import { RECORD_ROUTES } from './records/recordRoutes';
 import { SYNC_ROUTES } from './sync/syncRoutes';
 
@@ -24,6 +26,8 @@ export const ROUTES: readonly Route[] = [
   ...OFFICE_ROUTES,
   ...MEMBER_ROUTES,
   ...PORTAL_ROUTES,
+  ...PROFILE_ROUTES,
+  ...CONTACT_REQUEST_ROUTES,
   ...DOCUMENT_ROUTES,
   ...CONFLICT_ROUTES,
   ...RECORD_ROUTES,

@@ -10,10 +10,13 @@ import { FONT_SOURCES } from '../constants/fonts';
 import { useSessionStore, useSettingsStore } from '../hooks/useAppStores';
 import { useFormatter } from '../hooks/useFormatter';
 import { OfficeStoresContext } from '../hooks/useOfficeStores';
+import { PortalStoresContext } from '../hooks/usePortalStores';
 import { useColors, useIsDark } from '../hooks/useTheme';
 import { AppLockGate } from '../screens/security/AppLockGate';
 import { AuthNavigator } from './AuthNavigator';
 import { MemberNavigator } from './MemberNavigator';
+import { PortalNavigator } from './PortalNavigator';
+import { ProfileLinkProvider } from './ProfileLinks';
 
 function SessionNavigator(): ReactElement {
   const { t } = useFormatter();
@@ -43,6 +46,12 @@ function SessionNavigator(): ReactElement {
     case 'needsAccount':
     case 'needsOffice':
       return <AuthNavigator status={session.status} />;
+    case 'portal':
+      return (
+        <PortalStoresContext value={session.portalStores}>
+          <PortalNavigator />
+        </PortalStoresContext>
+      );
     case 'member':
       return (
         <OfficeStoresContext value={session.officeStores}>
@@ -79,7 +88,9 @@ export function AppRoot(): ReactElement | null {
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
     >
       <StatusBar style="light" />
-      <SessionNavigator />
+      <ProfileLinkProvider>
+        <SessionNavigator />
+      </ProfileLinkProvider>
       <ToastHost />
     </NavigationContainer>
   );

@@ -21,7 +21,13 @@ import { MatterFormScreen } from '../screens/matters/MatterFormScreen';
 import { MatterListScreen } from '../screens/matters/MatterListScreen';
 import { CaseDistributionScreen } from '../screens/members/CaseDistributionScreen';
 import { MembersScreen } from '../screens/members/MembersScreen';
+import { InboxScreen } from '../screens/messages/InboxScreen';
+import { MessageThreadScreen } from '../screens/messages/MessageThreadScreen';
 import { NotificationsScreen } from '../screens/notifications/NotificationsScreen';
+import { PortalPreviewScreen } from '../screens/portal/PortalPreviewScreen';
+import { ContactRequestsScreen } from '../screens/profiles/ContactRequestsScreen';
+import { ProfileEditorScreen } from '../screens/profiles/ProfileEditorScreen';
+import { PublicProfileScreen } from '../screens/profiles/PublicProfileScreen';
 import { RollScreen } from '../screens/roll/RollScreen';
 import { AccountSecurityScreen } from '../screens/security/AccountSecurityScreen';
 import { DevicesScreen } from '../screens/security/DevicesScreen';
@@ -36,13 +42,14 @@ import { TemplateFillScreen } from '../screens/templates/TemplateFillScreen';
 import { TemplateFormScreen } from '../screens/templates/TemplateFormScreen';
 import { TemplateListScreen } from '../screens/templates/TemplateListScreen';
 import { MemberTabs } from './MemberTabs';
+import { renderWithProfileLinks } from './ProfileLinks';
 import { Stack, STACK_OPTIONS } from './Stack';
 
 export function MemberNavigator(): ReactElement {
   const hasCompleteCopy = useRecordStore((state) => state.office !== null);
   if (!hasCompleteCopy) return <FirstSyncScreen />;
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} layout={renderWithProfileLinks}>
       <Stack.Screen name="Tabs" component={MemberTabs} />
       <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
       <Stack.Screen name="ClientForm" component={ClientFormScreen} />
@@ -78,6 +85,16 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="TemplateFill" component={TemplateFillScreen} />
       <Stack.Screen name="TemplateForm" component={TemplateFormScreen} />
       <Stack.Screen name="Assistant" component={AssistantScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+      <Stack.Screen
+        name="MessageThread"
+        component={MessageThreadScreen}
+        getId={({ params }) => params.clientId}
+      />
+      <Stack.Screen name="PortalPreview" component={PortalPreviewScreen} />
+      <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
+      <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />
+      <Stack.Screen name="ContactRequests" component={ContactRequestsScreen} />
     </Stack.Navigator>
   );
 }

@@ -15,6 +15,12 @@ export type TabRoutes = {
   More: undefined;
 };
 
+export type PortalTabRoutes = {
+  PortalHome: undefined;
+  PortalDocuments: undefined;
+  PortalMessages: undefined;
+  PortalMore: undefined;
+};
 /** The parameters of every stack screen. Each kind of user has a navigator with its own subset. */
 export type StackRoutes = {
   SignIn: undefined;
@@ -24,6 +30,12 @@ export type StackRoutes = {
   CreateOffice: undefined;
   Privacy: undefined;
   DisplaySettings: undefined;
+  PublicProfile: { uid: string };
+
+  PortalSignIn: { mobile: string };
+  PortalTabs: NavigatorScreenParams<PortalTabRoutes> | undefined;
+  PortalCase: { caseId: string };
+  PortalDocument: { documentId: string };
 
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ClientDetail: { clientId: string };
@@ -58,6 +70,11 @@ export type StackRoutes = {
   CaseDistribution: undefined;
   AccountSecurity: undefined;
   Devices: undefined;
+  Inbox: undefined;
+  MessageThread: { clientId: string };
+  PortalPreview: { clientId: string; caseId?: string };
+  ProfileEditor: undefined;
+  ContactRequests: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

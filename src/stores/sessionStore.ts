@@ -1,4 +1,4 @@
-import { isErasureCode, type Account } from '@dosseh/domain';
+import { isErasureCode, type Account, type PortalSignInResponse } from '@dosseh/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { endSession, getAccount } from '../services/api/accountApi';
 import { isRequestError, type ApiClient } from '../services/api/apiClient';
@@ -6,8 +6,14 @@ import type { AppServices } from '../services/appServices';
 import { reportError } from '../services/crashReports';
 import { clearPlaintextFiles } from '../services/documents/plaintextFiles';
 import { eraseLocalCopy, listLocalCopies, openLocalCopy } from '../services/storage/localCopy';
-import { deleteSession, readSession, writeSession } from '../services/storage/storedSession';
+import {
+  deleteSession,
+  readSession,
+  writeSession,
+  type StoredSession,
+} from '../services/storage/storedSession';
 import { openOfficeStores, type OfficeStores } from './officeStores';
+import { openPortalStores, type PortalStores } from './portalStores';
 
 export type Session =
   | { status: 'loading' }
@@ -16,6 +22,7 @@ export type Session =
   /** `endCode` is the code of the 401 that ended the previous session. */
   | { status: 'signedOut'; endCode: string | null }
   | { status: 'needsAccount' | 'needsOffice'; account: Account }
+  | { status: 'portal'; portalStores: PortalStores }
   | { status: 'member'; account: Account; officeStores: OfficeStores };
 
 export interface SessionState {
@@ -28,6 +35,7 @@ export interface SessionState {
   releaseSession: () => Promise<void>;
   /** Continues under a token from sign-in, sign-up or a change of office. */
   openSession: (token: string) => Promise<void>;
+  openPortalSession: (signIn: PortalSignInResponse) => Promise<void>;
   /** Erases the local copy and its key. It works offline. */
   logOut: () => Promise<void>;
 }
@@ -62,7 +70,13 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
       }
     }
 
-    async function loadSession(account: Account): Promise<Session> {
+    async function loadSession(storedSession: StoredSession): Promise<Session> {
+      if ('client' in storedSession)
+        return {
+          status: 'portal',
+          portalStores: await openPortalStores(services, api, storedSession.client),
+        };
+      const { account } = storedSession;
       const { uid, officeId } = account;
       if (uid === null) return { status: 'needsAccount', account };
       // A copy of an office that the user has left must not stay on the phone.
@@ -80,6 +94,7 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
       const { session } = get();
       set({ session: nextSession });
       if (session.status === 'member') await session.officeStores.close();
+      if (session.status === 'portal') await session.portalStores.close();
       return session;
     }
 
@@ -89,9 +104,7 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
         const storedSession = await readSession(services.secureStore);
         if (storedSession !== null) setToken(storedSession.token);
         set({
-          session: storedSession
-            ? await loadSession(storedSession.account)
-            : { status: 'signedOut', endCode: null },
+          session: storedSession ? await loadSession(storedSession) : { status: 'signedOut', endCode: null },
         });
       } catch (error) {
         reportError(services, error);
@@ -104,6 +117,8 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
       try {
         if (shouldErase && session.status === 'member')
           await eraseLocalCopy(services, formatCopyName(session.account));
+        if (session.status === 'portal')
+          await session.portalStores.eraseCopy({ keepsUnsentMessages: !shouldErase });
         await deleteSession(services.secureStore);
       } finally {
         clearPlaintextFiles(services);
@@ -132,6 +147,11 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
           setToken(token);
           await writeSession(services.secureStore, { token, account: await getAccount(api) });
           if (get().session.status === 'member') await leaveSession({ status: 'loading' });
+          await enterStoredSession();
+        }),
+      openPortalSession: (signIn) =>
+        runTransition(async () => {
+          await writeSession(services.secureStore, signIn);
           await enterStoredSession();
         }),
       logOut: () => {

@@ -1,4 +1,5 @@
 import type { AppServices } from '../../../src/services/appServices';
+import { FakeAppLinks } from './FakeAppLinks';
 import { FakeCamera } from './FakeCamera';
 import { FakeDateTimePicker } from './FakeDateTimePicker';
 import { FakeDialogs } from './FakeDialogs';
@@ -12,6 +13,7 @@ import { SAMPLE_APP_INFO } from './sampleAppInfo';
 export class FakeServices extends FakeFileServices implements AppServices {
   readonly camera = new FakeCamera(this.temporaryFiles);
   readonly appInfo = SAMPLE_APP_INFO;
+  readonly appLinks = new FakeAppLinks();
   readonly dialogs = new FakeDialogs();
   readonly screenLock = new FakeScreenLock();
   readonly systemActions = new FakeSystemActions();

@@ -1,8 +1,7 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { useAction } from '../../hooks/useAction';
 import type { FormStatus } from '../../hooks/useAppForm';
-import { useConfirmDiscard } from '../../hooks/useConfirm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Banner } from '../Banner';
 import { BottomBar } from '../BottomBar';
@@ -32,12 +31,7 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
-
-  const discarding = useAction(async (action: NavigationAction) => {
-    if (await confirmDiscard()) navigation.dispatch(action);
-  });
-  usePreventRemove(form.isDirty && !form.isSubmitted, ({ data }) => discarding.start(data.action));
+  useDiscardGuard(form.isDirty && !form.isSubmitted);
 
   const leaveScreen = useEffectEvent(onSubmitted ?? (() => navigation.goBack()));
   useEffect(() => {

@@ -81,6 +81,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
           label={t('auth.usePassword')}
           onPress={() => navigation.navigate('PasswordSignIn', form.getValues())}
         />
+        <Button
+          variant="outlined"
+          icon="person-outline"
+          label={t('portal.signInTitle')}
+          onPress={() => navigation.navigate('PortalSignIn', form.getValues())}
+        />
         <PrivacyLink />
       </ScreenContent>
     </Screen>

@@ -17,6 +17,7 @@ import { CaseCard } from '../cases/CaseCard';
 import { ClientDocumentsSection } from '../documents/ClientDocumentsSection';
 import { ClientStatement } from '../fees/ClientStatement';
 import { ClientMatters } from '../matters/ClientMatters';
+import { ClientPortalRows } from '../portal/ClientPortalRows';
 import { ClientPowers } from '../powers/ClientPowers';
 import { ClientHeader } from './ClientHeader';
 
@@ -63,6 +64,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
         emptyState={<AppText color="textMuted">{t('clients.noCases')}</AppText>}
         footer={
           <>
+            <ClientPortalRows client={client} />
             <ClientPowers clientId={clientId} />
             <ClientMatters clientId={clientId} />
             <ClientDocumentsSection clientId={clientId} />

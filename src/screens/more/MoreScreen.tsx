@@ -1,4 +1,4 @@
-import { canManageOffice } from '@dosseh/domain';
+import { canHaveProfile, canManageOffice } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
@@ -14,6 +14,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLogOut } from '../../hooks/useLogOut';
 import { useIsReadOnly, useMember, useOffice } from '../../hooks/useOffice';
 import { joinValues } from '../../i18n/formatter';
+import { InboxRow } from '../messages/InboxRow';
+import { OwnProfileRow } from '../profiles/OwnProfileRow';
 import { DisplaySettingsRow, PrivacyRow } from '../settings/SettingsLinks';
 
 function AccountHeader(): ReactElement {
@@ -47,11 +49,13 @@ export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
   const logOut = useLogOut();
   const isOwner = canManageOffice(useMember());
+  const hasProfile = canHaveProfile(useMember().role);
   return (
     <Screen>
       <ScreenContent header={<AccountHeader />}>
         <SyncBanner />
         <RowGroup>
+          <InboxRow />
           <ListRow
             icon="list-outline"
             title={t('matters.title')}
@@ -86,6 +90,7 @@ export function MoreScreen(): ReactElement {
               onPress={() => navigation.navigate('Members')}
             />
           )}
+          {hasProfile && <OwnProfileRow />}
           <ListRow
             icon="notifications-outline"
             title={t('notifications.title')}

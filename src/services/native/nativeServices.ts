@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { connectLiveUpdates } from '../api/liveConnection';
 import type { AppServices } from '../appServices';
 import { nativeAppInfo } from './appInfo';
+import { nativeAppLinks } from './appLinks';
 import { nativeBackgroundTask } from './backgroundTask';
 import { nativeCipher } from './cipher';
 import { NativeDateTimePicker } from './DateTimePicker';
@@ -21,6 +22,7 @@ import { nativeSystemActions } from './systemActions';
 export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
   ...NATIVE_FILE_SERVICES,
   appInfo: nativeAppInfo,
+  appLinks: nativeAppLinks,
   httpAdapter: axios.getAdapter('xhr'),
   connectLiveUpdates,
   clock: systemClock,
