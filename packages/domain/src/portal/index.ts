@@ -1,0 +1,3 @@
+export * from './accessCode';
+export * from './sharing';
+export * from './snapshot';
