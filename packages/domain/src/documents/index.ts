@@ -1,0 +1,2 @@
+export * from './documentResources';
+export * from './fileTypes';

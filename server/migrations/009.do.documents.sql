@@ -1,0 +1,23 @@
+CREATE TABLE IF NOT EXISTS documents (
+  officeId CHAR(36) COLLATE ascii_bin NOT NULL,
+  id CHAR(36) COLLATE ascii_bin NOT NULL,
+  clientId CHAR(36) COLLATE ascii_bin NOT NULL,
+  caseId CHAR(36) COLLATE ascii_bin,
+  title VARCHAR(200) NOT NULL,
+  pages SMALLINT,
+  sharedWithClient BOOLEAN NOT NULL,
+  containsFees BOOLEAN NOT NULL,
+  containsNotes BOOLEAN NOT NULL,
+  mime VARCHAR(100) COLLATE ascii_bin NOT NULL,
+  byteCount INT NOT NULL,
+  storagePath VARCHAR(200) COLLATE ascii_bin NOT NULL,
+  createdAt BIGINT NOT NULL,
+  createdBy CHAR(36) COLLATE ascii_bin NOT NULL,
+  deletedAt BIGINT,
+  fieldTimestamps JSON NOT NULL,
+  version BIGINT NOT NULL,
+  PRIMARY KEY (officeId, id),
+  KEY documentsByVersion (officeId, version),
+  FOREIGN KEY (officeId, clientId) REFERENCES clients (officeId, id) ON DELETE CASCADE,
+  FOREIGN KEY (officeId, caseId) REFERENCES cases (officeId, id) ON DELETE CASCADE
+) COLLATE utf8mb4_unicode_ci;

@@ -1,0 +1,48 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+export interface PickedFile {
+  /** A temporary copy, which the caller deletes. */
+  uri: string;
+  name: string;
+  /** What the system derives from the name, or the empty string. */
+  mimeType: string;
+  byteCount: number;
+}
+
+export interface FilePickerOptions {
+  mimeTypes: readonly string[];
+  allowsMultiple: boolean;
+}
+
+/** The system's pickers, which need no permission. Each resolves with an empty array when the user cancels. */
+export interface Pickers {
+  pickFiles: (options: FilePickerOptions) => Promise<PickedFile[]>;
+  /** Resolves with the URIs of temporary copies, in the order of selection. */
+  pickPhotos: (maxCount: number) => Promise<string[]>;
+}
+
+export const nativePickers: Pickers = {
+  pickFiles: async ({ mimeTypes, allowsMultiple }) => {
+    const options = { type: [...mimeTypes], multiple: allowsMultiple, copyToCacheDirectory: true };
+    const { assets } = await getDocumentAsync(options);
+    return (assets ?? []).map(({ uri, name, mimeType }) => ({
+      uri,
+      name,
+      mimeType: mimeType ?? '',
+      byteCount: new File(uri).size,
+    }));
+  },
+  pickPhotos: async (maxCount) => {
+    const { assets } = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+      orderedSelection: true,
+      // At full quality the picker copies each file without decoding it.
+      quality: 1,
+    });
+    return (assets ?? []).map(({ uri }) => uri);
+  },
+};

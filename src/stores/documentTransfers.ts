@@ -1,0 +1,96 @@
+import { isSubscriptionExpired, ProblemError, toCairoDate, type Clock } from '@dosseh/domain';
+import type { StoreApi } from 'zustand/vanilla';
+import { isRequestError, type ApiClient } from '../services/api/apiClient';
+import type { AppServices } from '../services/appServices';
+import { reportError } from '../services/crashReports';
+import type { DocumentCache } from '../services/documents/documentCache';
+import type { UploadQueue } from '../services/documents/uploadQueue';
+import { sendUploads } from '../services/documents/uploadSender';
+import { TaskScheduler, type ScheduledTask } from '../services/sync/taskScheduler';
+import type { RecordState } from './recordStore';
+import { listUpcomingHearingDocuments } from './selectors/documentSelectors';
+import type { SyncState } from './syncStore';
+
+export interface DocumentDependencies {
+  services: AppServices;
+  api: ApiClient;
+  clock: Clock;
+  recordStore: StoreApi<RecordState>;
+  syncStore: StoreApi<SyncState>;
+}
+
+export interface DocumentTransfers {
+  uploader: TaskScheduler;
+  prefetcher: TaskScheduler;
+  stopTransfers: () => Promise<void>;
+}
+
+/** Uploads on reconnect, on foreground and on request, and prefetches after each sync. Both retry with backoff. */
+export function startDocumentTransfers(
+  { services, api, clock, recordStore, syncStore }: DocumentDependencies,
+  queue: UploadQueue,
+  cache: DocumentCache,
+): DocumentTransfers {
+  const { records, saveEdits } = recordStore.getState();
+
+  function createScheduler(task: ScheduledTask): TaskScheduler {
+    return new TaskScheduler((signal) =>
+      task(signal).catch((error: unknown) => {
+        if (!isRequestError(error)) reportError(services, error);
+        return false;
+      }),
+    );
+  }
+
+  async function syncRecords(): Promise<boolean> {
+    await syncStore.getState().requestSync();
+    const { office } = recordStore.getState();
+    // The server would refuse each file only after the phone had sent all of it.
+    const isWritable = office !== null && !isSubscriptionExpired(office.subscriptionUntil, clock.getTime());
+    return syncStore.getState().failure === null && isWritable;
+  }
+
+  async function prefetchDocuments(): Promise<boolean> {
+    if (recordStore.getState().office === null) return true;
+    cache.retainDocuments((id) =>
+      Boolean(records.getStoredRecord('documents', id) ?? queue.uploads.getItem(id)),
+    );
+    let isDone = true;
+    for (const document of cache.pinDocuments(
+      listUpcomingHearingDocuments(records, toCairoDate(clock.getTime())),
+    )) {
+      try {
+        if (!cache.hasDocument(document.id) && !queue.uploads.getItem(document.id))
+          await cache.readDocument(document);
+      } catch (error) {
+        if (!isRequestError(error)) throw error;
+        isDone &&= error instanceof ProblemError && error.problem.status < 500;
+      }
+    }
+    return isDone;
+  }
+
+  const uploadContext = { services, api, queue, cache, records, saveEdits, syncRecords };
+  const uploader = createScheduler((signal) => sendUploads(uploadContext, signal));
+  const prefetcher = createScheduler(prefetchDocuments);
+  const uploadIf = (condition: boolean): void => {
+    if (condition) void uploader.requestRun();
+  };
+  const subscriptions = [
+    services.deviceStatus.watchConnection(uploadIf),
+    services.deviceStatus.watchForeground(uploadIf),
+    syncStore.subscribe(({ isSyncing, failure }) => {
+      if (!isSyncing && failure === null) void prefetcher.requestRun();
+    }),
+  ];
+
+  return {
+    uploader,
+    prefetcher,
+    stopTransfers: async () => {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      await Promise.all([uploader.stop(), prefetcher.stop(), cache.close()]);
+      await queue.uploads.waitForUpdates();
+    },
+  };
+}
