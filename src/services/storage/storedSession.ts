@@ -1,15 +1,16 @@
-import { accountSchema } from '@dosseh/domain';
+import { accountSchema, portalSignInResponseSchema } from '@dosseh/domain';
 import { z } from 'zod';
 import type { SecureStore } from '../native/secureStore';
 
 const SESSION_KEY = 'session';
 
-const storedSessionSchema = z.object({
-  formatVersion: z.literal(1),
-  token: z.string(),
-  account: accountSchema,
-});
-export type StoredSession = Omit<z.infer<typeof storedSessionSchema>, 'formatVersion'>;
+const sessionSchema = z.union([
+  z.object({ token: z.string(), account: accountSchema }),
+  portalSignInResponseSchema,
+]);
+export type StoredSession = z.infer<typeof sessionSchema>;
+
+const storedSessionSchema = z.object({ formatVersion: z.literal(1) }).and(sessionSchema);
 
 export async function readSession(secureStore: SecureStore): Promise<StoredSession | null> {
   const json = await secureStore.getItem(SESSION_KEY);

@@ -1,0 +1,61 @@
+export const profiles = {
+  title: 'صفحتي العامة',
+  on: 'منشورة',
+  off: 'متوقفة',
+  enabled: 'نشر الصفحة',
+  enabledHint: 'يراها كل من معه رابطها. أنت وحدك من يعدّلها أو يوقفها.',
+  lawNotice: 'يحظر قانون المحاماة (المادة 71) الدعاية، فاكتب بيانات فقط، بلا أرقام هواتف أو مناصب سابقة.',
+  displayName: 'الاسم على الصفحة',
+  bio: 'نبذة',
+  specialties: 'التخصصات',
+  courts: 'المحاكم',
+  addSpecialty: 'إضافة تخصص',
+  addCourt: 'إضافة محكمة',
+  removeItem: 'حذف {{name}}',
+  choosePhoto: 'اختيار صورة',
+  deletePhoto: 'حذف الصورة',
+  deletePhotoMessage: 'ستُحذف الصورة من صفحتك الآن.',
+  photoSaved: 'حُفظت الصورة',
+  saved: 'حُفظت الصفحة',
+  view: 'عرض الصفحة',
+  shareLink: 'مشاركة الرابط',
+  pageTitle: 'صفحة المحامي',
+  missingTitle: 'هذه الصفحة غير متاحة',
+  missingMessage: 'ربما أوقفها صاحبها، أو الرابط غير صحيح.',
+  contact: 'طلب تواصل',
+  contactMobileHint: 'يراه هذا المحامي وحده ليتصل بك.',
+  contactText: 'موضوع الطلب',
+  contactTextHint: 'باختصار، ودون تفاصيل سرية.',
+  sendRequest: 'إرسال الطلب',
+  requestSent: 'وصل طلبك إلى المحامي',
+  requests: 'طلبات التواصل',
+  requestsHint: 'من زوار صفحتك العامة',
+  newRequest: 'جديد',
+  noRequestsTitle: 'لا توجد طلبات',
+  noRequestsMessage: 'تصل هنا طلبات من يزورون صفحتك العامة.',
+  deleteRequest: 'حذف الطلب',
+  deleteRequestMessage: 'سيُحذف طلب {{name}} ورقمه نهائيًا.',
+};
+
+export const SPECIALTIES = [
+  'مدني',
+  'جنائي',
+  'أحوال شخصية',
+  'تجاري وشركات',
+  'عمالي',
+  'إداري',
+  'عقارات وإيجارات',
+  'ضرائب',
+  'تحكيم',
+  'ملكية فكرية',
+];
+
+export const profileErrors = {
+  profile_not_found: 'هذه الصفحة غير متاحة.',
+  lawyer_required: 'الصفحة العامة للمحامين فقط.',
+};
+
+export const profileFieldErrors = {
+  contains_mobile: 'لا تكتب رقم موبايل هنا. يتواصل الزوار معك من داخل التطبيق.',
+  too_many_profile_items: 'الحد الأقصى 20.',
+};
