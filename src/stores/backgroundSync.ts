@@ -4,11 +4,15 @@ import type { Session } from './sessionStore';
 
 /** Resolves with whether the sync succeeded. Reminders are reconciled even offline, so that their window advances. */
 async function syncSession(session: Session): Promise<boolean> {
-  if (session.status !== 'member') return session.status !== 'unavailable';
-  const { syncStore, reminderStore, notificationStore } = session.officeStores;
+  if (session.status !== 'member' && session.status !== 'portal') return session.status !== 'unavailable';
+  const { syncStore, reminderStore } =
+    session.status === 'member' ? session.officeStores : session.portalStores;
+  const officeStores = session.status === 'member' ? session.officeStores : undefined;
   await syncStore.getState().requestSync();
-  await notificationStore.getState().refreshNotifications();
+  await officeStores?.notificationStore.getState().refreshNotifications();
   await reminderStore.getState().reconcileReminders();
+  // Transfers come last, because the system may end the task at any time.
+  await officeStores?.documentStore.getState().runTransfers();
   return syncStore.getState().failure === null;
 }
 

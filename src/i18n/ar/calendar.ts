@@ -4,7 +4,7 @@ export const calendar = {
   next: { week: 'الأسبوع التالي', month: 'الشهر التالي' },
   goToToday: 'الانتقال إلى اليوم',
   weekRange: '{{start}} إلى {{end}}',
-  showWholeWeek: 'عرض الأسبوع كله',
+  printRoll: 'طباعة الرول',
   filterByMember: 'أجندة {{name}}',
   activeFilter: 'تظهر أجندة {{name}} فقط. اضغط لعرض الجميع.',
   itemCount: {

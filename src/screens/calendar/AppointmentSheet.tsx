@@ -30,7 +30,7 @@ const DEFAULT_APPOINTMENT_TIME = '18:00';
 
 const formSchema = appointmentSchema
   .omit({ dateTime: true })
-  .extend({ date: z.string().nullable().pipe(dateField), time: z.string() });
+  .extend({ date: z.string().nullable().pipe(dateField), time: z.string(), ownerUid: z.string() });
 
 interface AppointmentSheetProps {
   /** Undefined adds an appointment on `defaultDate`. */

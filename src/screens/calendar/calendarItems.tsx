@@ -9,7 +9,9 @@ import {
 import type { RecordCache } from '../../services/records/recordCache';
 import { listAppointmentsOnDate } from '../../stores/selectors/calendarSelectors';
 import { listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
+import { DEADLINE_SOURCE } from '../deadlines/deadlineCalendarSource';
 import { HearingCard } from '../hearings/HearingCard';
+import { TASK_SOURCE } from '../tasks/taskCalendarSource';
 import { AppointmentCard } from './AppointmentCard';
 import { defineCalendarSource, type CalendarItem, type CalendarSource } from './calendarSource';
 
@@ -27,6 +29,8 @@ const CALENDAR_SOURCES: readonly CalendarSource[] = [
     listUids: (appointment, members) => listResponsibleUids([appointment.ownerUid], members),
     renderCard: (appointment) => <AppointmentCard appointment={appointment} />,
   }),
+  DEADLINE_SOURCE,
+  TASK_SOURCE,
 ];
 
 export interface CalendarFilter {

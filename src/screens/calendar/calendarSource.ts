@@ -17,8 +17,8 @@ export type CalendarSource = (records: RecordCache, date: CalendarDate) => Calen
 interface CalendarSourceDefinition<Entry> {
   /** Runs for every visible day after each change, so it must read an index and return the cache's own objects. */
   listOnDate: (records: RecordCache, date: CalendarDate) => readonly Entry[];
-  /** Omit it for a record that has a date and no time. */
-  getDateTime?: (entry: Entry) => number;
+  /** Omit it, or return null, for a record that has a date and no time. */
+  getDateTime?: (entry: Entry) => number | null;
   /** Returns the responsible members, for the day's markers and the filter. */
   listUids: (entry: Entry, members: readonly Member[], records: RecordCache) => readonly string[];
   renderCard: (entry: Entry) => ReactNode;

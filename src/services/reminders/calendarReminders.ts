@@ -4,6 +4,7 @@ import {
   listResponsibleUids,
   type Appointment,
   type Case,
+  type CaseCitation,
   type Hearing,
 } from '@dosseh/domain';
 import { describeEventTime, describeHearing } from '../../i18n/notificationDescriptions';
@@ -18,7 +19,11 @@ const OPEN_HEARINGS: RecordIndex<'hearings'> = {
   getKey: (hearing) => (hasResult(hearing) ? null : OPEN_KEY),
 };
 
-function createHearingReminder(hearing: Hearing, courtCase: Case, now: number): Reminder {
+export function createHearingReminder(
+  hearing: Pick<Hearing, 'id' | 'dateTime' | 'reminderMinutes'>,
+  courtCase: CaseCitation & Pick<Case, 'id' | 'court' | 'circuit'>,
+  now: number,
+): Reminder {
   return {
     id: hearing.id,
     fireAt: getReminderTime(hearing, now),
