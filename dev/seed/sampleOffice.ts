@@ -9,6 +9,7 @@ import { seedInvitation } from './seedInvitation';
 import { seedLitigation } from './seedLitigation';
 import { seedMatters } from './seedMatters';
 import { seedPortal } from './seedPortal';
+import { seedTemplates } from './seedTemplates';
 import { TEST_LOGINS } from './testLogins';
 
 const ASSOCIATE = { ...TEST_LOGINS.lawyer, name: 'سلمى يوسف', mobile: '+201099900004', canSeeFees: false };
@@ -30,5 +31,6 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   await seedMatters(seed);
   await seedCalendar(seed);
   await seedPortal(seed);
+  await seedTemplates(seed);
   return seed;
 }
