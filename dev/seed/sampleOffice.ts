@@ -5,6 +5,7 @@ import { seedCalendar } from './seedCalendar';
 import { seedCases } from './seedCases';
 import type { SeedContext } from './seedContext';
 import { seedFees } from './seedFees';
+import { seedImport } from './seedImport';
 import { seedInvitation } from './seedInvitation';
 import { seedLitigation } from './seedLitigation';
 import { seedMatters } from './seedMatters';
@@ -31,6 +32,7 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   await seedMatters(seed);
   await seedCalendar(seed);
   await seedPortal(seed);
+  await seedImport(seed);
   await seedTemplates(seed);
   return seed;
 }

@@ -4,8 +4,10 @@ import { AUTH_ROUTES } from './auth/authRoutes';
 import { WHATSAPP_WEBHOOK_ROUTES } from './auth/whatsAppWebhookRoutes';
 import { CONFLICT_ROUTES } from './conflicts/conflictRoutes';
 import { DOCUMENT_ROUTES } from './documents/documentRoutes';
+import { EXPORT_ROUTES } from './exports/exportRoutes';
 import { HEALTH_ROUTES } from './health/healthRoutes';
 import type { Route } from './http/route';
+import { IMPORT_ROUTES } from './imports/importRoutes';
 import { MEMBER_ROUTES } from './members/memberRoutes';
 import { NOTIFICATION_ROUTES } from './notifications/notificationRoutes';
 import { OFFICE_ROUTES } from './offices/officeRoutes';
@@ -24,6 +26,8 @@ export const ROUTES: readonly Route[] = [
   ...ACCOUNT_ROUTES,
   ...ASSISTANT_ROUTES,
   ...OFFICE_ROUTES,
+  ...IMPORT_ROUTES,
+  ...EXPORT_ROUTES,
   ...MEMBER_ROUTES,
   ...PORTAL_ROUTES,
   ...PROFILE_ROUTES,

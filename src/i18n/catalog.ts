@@ -25,6 +25,7 @@ import { security } from './ar/security';
 import { settings } from './ar/settings';
 import { sync } from './ar/sync';
 import { templates } from './ar/templates';
+import { transfer } from './ar/transfer';
 
 /** Every string that the app shows. A message with plural forms is chosen by its `count` parameter. */
 export const CATALOG = {
@@ -65,6 +66,7 @@ export const CATALOG = {
   notifications,
   resourceLabels,
   sync,
+  transfer,
   templates,
 };
 

@@ -41,6 +41,8 @@ import { TaskListScreen } from '../screens/tasks/TaskListScreen';
 import { TemplateFillScreen } from '../screens/templates/TemplateFillScreen';
 import { TemplateFormScreen } from '../screens/templates/TemplateFormScreen';
 import { TemplateListScreen } from '../screens/templates/TemplateListScreen';
+import { ImportScreen } from '../screens/transfer/ImportScreen';
+import { TransferScreen } from '../screens/transfer/TransferScreen';
 import { MemberTabs } from './MemberTabs';
 import { renderWithProfileLinks } from './ProfileLinks';
 import { Stack, STACK_OPTIONS } from './Stack';
@@ -95,6 +97,8 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} />
       <Stack.Screen name="PublicProfile" component={PublicProfileScreen} />
       <Stack.Screen name="ContactRequests" component={ContactRequestsScreen} />
+      <Stack.Screen name="Transfer" component={TransferScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
     </Stack.Navigator>
   );
 }

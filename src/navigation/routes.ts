@@ -69,6 +69,9 @@ export type StackRoutes = {
   Members: undefined;
   CaseDistribution: undefined;
   AccountSecurity: undefined;
+  Transfer: undefined;
+  /** `uri` is a temporary file, which the screen deletes. */
+  Import: { uri: string; fileName: string };
   Devices: undefined;
   Inbox: undefined;
   MessageThread: { clientId: string };

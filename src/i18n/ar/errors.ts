@@ -7,6 +7,7 @@ import { messageErrors } from './messages';
 import { portalErrors, portalFieldErrors } from './portal';
 import { profileErrors, profileFieldErrors } from './profiles';
 import { templateFieldErrors } from './templates';
+import { transferErrors } from './transfer';
 /** Keyed by the `code` of a problem. */
 export const errors = {
   ...assistantErrors,
@@ -36,6 +37,7 @@ export const errors = {
   not_found: 'هذا الملف لم يعد موجودًا.',
   request_too_large: 'حجم البيانات أكبر من المسموح.',
   ...documentErrors,
+  ...transferErrors,
 };
 
 /** Keyed by the `code` of a field error. */

@@ -91,6 +91,13 @@ export function MoreScreen(): ReactElement {
             />
           )}
           {hasProfile && <OwnProfileRow />}
+          {isOwner && (
+            <ListRow
+              icon="swap-vertical-outline"
+              title={t('transfer.title')}
+              onPress={() => navigation.navigate('Transfer')}
+            />
+          )}
           <ListRow
             icon="notifications-outline"
             title={t('notifications.title')}
