@@ -31,6 +31,7 @@ CREATE TABLE IF NOT EXISTS members (
   canSeeNotes BOOLEAN NOT NULL,
   status VARCHAR(16) COLLATE ascii_bin NOT NULL,
   createdAt BIGINT NOT NULL,
+  accessVersion BIGINT NOT NULL DEFAULT 0,
   PRIMARY KEY (officeId, uid),
   KEY membersByMobile (mobile),
   FOREIGN KEY (officeId) REFERENCES offices (officeId) ON DELETE CASCADE
