@@ -5,10 +5,19 @@ import type { VerificationCodeRepository } from '../../../server/src/auth/verifi
 import type { AttemptRepository } from '../../../server/src/limits/attemptRepository';
 import type { MemberRepository } from '../../../server/src/members/memberRepository';
 import type { OfficeRepository } from '../../../server/src/offices/officeRepository';
+import type { MemoryTable } from './MemoryTable';
 import type { InOffice, MemoryTables, Synchronous } from './memoryTables';
 
 function toMember({ officeId, ...member }: InOffice<Member>): Member {
   return member;
+}
+
+/** Stands in for `ON DELETE CASCADE`. */
+function deleteRowsFromTables(
+  tables: Partial<MemoryTables>,
+  where: { officeId?: string; uid?: string },
+): void {
+  for (const table of Object.values(tables) as MemoryTable<object>[]) table.deleteRows(where);
 }
 
 export function createAttemptRepository({ attemptCounters }: MemoryTables): Synchronous<AttemptRepository> {
@@ -20,7 +29,8 @@ export function createAttemptRepository({ attemptCounters }: MemoryTables): Sync
   };
 }
 
-export function createUserRepository({ users }: MemoryTables): Synchronous<UserRepository> {
+export function createUserRepository(tables: MemoryTables): Synchronous<UserRepository> {
+  const { users } = tables;
   return {
     findByMobile: (mobile) => users.findRow({ mobile }),
     insertUser: (user) => {
@@ -30,6 +40,15 @@ export function createUserRepository({ users }: MemoryTables): Synchronous<UserR
     },
     setPasswordHash: (uid, passwordHash) => users.updateRows({ uid }, { passwordHash }),
     joinOffice: (uid, officeId) => users.updateRows({ uid, officeId: null }, { officeId }) === 1,
+    leaveOffice: (uid) => users.updateRows({ uid }, { officeId: null }),
+    setName: (uid, name) => users.updateRows({ uid }, { name }),
+    deleteUser: (uid) => {
+      if (!users.findRow({ uid, officeId: null })) return false;
+      users.deleteRows({ uid });
+      // A row that belongs to an office has no foreign key to `users`.
+      deleteRowsFromTables(tables, { uid, officeId: undefined });
+      return true;
+    },
   };
 }
 
@@ -58,6 +77,11 @@ export function createSessionRepository({
         if (id !== keptSessionId) sessions.updateRows({ id }, { revocationCode });
       }
     },
+    listSessions: (uid) =>
+      sessions.listRows({ uid }).sort((first, second) => second.lastUsedAt - first.lastUsedAt),
+    orderErasure: (id, revocationCode) => sessions.updateRows({ id }, { revocationCode }),
+    anonymizeSessions: (mobile, revocationCode) =>
+      sessions.updateRows({ mobile }, { uid: null, mobile: '', deviceName: '', revocationCode }),
     deleteSession: (id) => sessions.deleteRows({ id }),
   };
 }
@@ -69,24 +93,47 @@ export function createVerificationCodeRepository({
     findCode: (column, value) => verificationCodes.findRow({ [column]: value }),
     replaceCode: (code) => verificationCodes.saveRow(code),
     closeCode: ({ id }, status) => verificationCodes.updateRows({ id, status: 'pending' }, { status }) === 1,
+    deleteCode: (mobile) => verificationCodes.deleteRows({ mobile }),
   };
 }
 
 export function createMemberRepository({ members }: MemoryTables): Synchronous<MemberRepository> {
+  function listOldestFirst(where: Partial<InOffice<Member>>): InOffice<Member>[] {
+    return members
+      .listRows(where)
+      .sort((first, second) => first.createdAt - second.createdAt || first.uid.localeCompare(second.uid));
+  }
+
   return {
-    listMembers: (officeId) =>
-      members
-        .listRows({ officeId })
-        .sort((first, second) => first.createdAt - second.createdAt || first.uid.localeCompare(second.uid))
-        .map(toMember),
+    listMembers: (officeId) => listOldestFirst({ officeId }).map(toMember),
+    listByMobile: (mobile) =>
+      listOldestFirst({ mobile }).map((row) => ({ officeId: row.officeId, member: toMember(row) })),
     saveMember: (officeId, member) => members.saveRow({ officeId, ...member }),
+    deleteMember: (officeId, uid) => members.deleteRows({ officeId, uid }),
   };
 }
 
-export function createOfficeRepository({ offices }: MemoryTables): Synchronous<OfficeRepository> {
+export function createOfficeRepository({
+  users,
+  ...officeTables
+}: MemoryTables): Synchronous<OfficeRepository> {
+  const { offices, members } = officeTables;
   return {
     findOffice: (officeId) => offices.findRow({ officeId }),
     lockOffice: (officeId) => offices.findRow({ officeId }),
     saveOffice: (office) => offices.saveRow(office),
+    listSummaries: () =>
+      offices
+        .listRows()
+        .sort((first, second) => first.subscriptionUntil.localeCompare(second.subscriptionUntil))
+        .flatMap(({ officeId, name, subscriptionUntil }) =>
+          members
+            .listRows({ officeId, role: 'owner' })
+            .map((owner) => ({ officeId, name, subscriptionUntil, ownerMobile: owner.mobile })),
+        ),
+    deleteOffice: (officeId) => {
+      users.updateRows({ officeId }, { officeId: null });
+      deleteRowsFromTables(officeTables, { officeId });
+    },
   };
 }

@@ -1,7 +1,18 @@
-import { accountSchema, newAccountSchema, passwordChangeSchema, tokenResponseSchema } from '@dosseh/domain';
+import {
+  accountSchema,
+  deviceSessionListSchema,
+  nameSchema,
+  newAccountSchema,
+  passwordChangeSchema,
+  passwordConfirmationSchema,
+  tokenResponseSchema,
+} from '@dosseh/domain';
 import { ANY_SESSION, ANY_USER } from '../auth/guards';
 import { defineRoute, type Route } from '../http/route';
-import { changePassword, createAccount, getAccount } from './accountService';
+import { idParamsSchema } from '../records/recordRoutes';
+import { deleteAccount } from './accountDeletionService';
+import { changePassword, createAccount, getAccount, renameAccount } from './accountService';
+import { eraseDevice, listDevices } from './deviceService';
 
 export const ACCOUNT_ROUTES: Route[] = [
   defineRoute({
@@ -31,5 +42,42 @@ export const ACCOUNT_ROUTES: Route[] = [
     body: passwordChangeSchema,
     successStatus: 204,
     handle: (context, { caller, body }) => changePassword(context, caller, body),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/account',
+    summary: "Change the caller's name",
+    guard: ANY_USER,
+    body: nameSchema,
+    successStatus: 204,
+    handle: (context, { caller, body }) => renameAccount(context, caller, body.name),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/account',
+    summary: "Delete the caller's account",
+    guard: ANY_USER,
+    body: passwordConfirmationSchema,
+    successStatus: 204,
+    handle: (context, { caller, body }) => deleteAccount(context, caller, body.password),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/account/sessions',
+    summary: "List the devices that may hold the caller's local copy",
+    guard: ANY_USER,
+    successStatus: 200,
+    response: deviceSessionListSchema,
+    handle: async (context, { caller }) => ({ items: await listDevices(context, caller) }),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/account/sessions/:id',
+    summary: "End a device's session and order it to erase its local copy",
+    guard: ANY_USER,
+    params: idParamsSchema,
+    body: passwordConfirmationSchema,
+    successStatus: 204,
+    handle: (context, { caller, params, body }) => eraseDevice(context, caller, params.id, body.password),
   }),
 ];

@@ -13,6 +13,8 @@ import { confirmPassword, hashPassword, unlockPassword } from '../auth/passwordS
 import type { Caller } from '../auth/sessionRepository';
 import { issueToken } from '../auth/sessionService';
 import type { ServerContext } from '../context';
+import { requireMember, saveMember } from '../members/membership';
+import { runOfficeTransaction } from '../records/officeTransaction';
 
 const PASSWORD_RESET_WINDOW_MS = 10 * MINUTE_MS;
 
@@ -49,6 +51,18 @@ export async function getAccount(
     officeId: membership?.office.officeId ?? null,
     role: membership?.member.role ?? null,
   };
+}
+
+export async function renameAccount(
+  context: ServerContext,
+  { uid, membership }: UserCaller,
+  name: string,
+): Promise<void> {
+  await context.database.users.setName(uid, name);
+  if (membership === null) return;
+  await runOfficeTransaction(context, membership.office.officeId, async (transaction) => {
+    await saveMember(transaction, { ...(await requireMember(transaction, uid)), name });
+  });
 }
 
 export async function changePassword(

@@ -17,6 +17,10 @@ export interface UserRepository {
   setPasswordHash: (uid: string, passwordHash: string) => Promise<void>;
   /** Returns false, and changes nothing, when the user already has an office. */
   joinOffice: (uid: string, officeId: string) => Promise<boolean>;
+  leaveOffice: (uid: string) => Promise<void>;
+  setName: (uid: string, name: string) => Promise<void>;
+  /** Returns false, and deletes nothing, while the user has an office. */
+  deleteUser: (uid: string) => Promise<boolean>;
 }
 
 export function createUserRepository(sql: SqlClient): UserRepository {
@@ -34,5 +38,13 @@ export function createUserRepository(sql: SqlClient): UserRepository {
         officeId,
         uid,
       ])) === 1,
+    leaveOffice: async (uid) => {
+      await sql.runStatement('UPDATE users SET officeId = NULL WHERE uid = ?', [uid]);
+    },
+    setName: async (uid, name) => {
+      await sql.runStatement('UPDATE users SET name = ? WHERE uid = ?', [name, uid]);
+    },
+    deleteUser: async (uid) =>
+      (await sql.runStatement('DELETE FROM users WHERE uid = ? AND officeId IS NULL', [uid])) === 1,
   };
 }

@@ -10,7 +10,9 @@ import {
 } from '@dosseh/domain';
 import { z } from 'zod';
 import { ANYONE, defineRoute, type Route } from '../http/route';
-import { ANY_SESSION, ANYONE_RATE_LIMITED } from './guards';
+import { SESSION_OR_CLIENT } from '../portal/portalGuards';
+import { endPortalSession } from '../portal/portalSessionService';
+import { ANYONE_RATE_LIMITED } from './guards';
 import { signInWithPassword } from './passwordService';
 import { endSession } from './sessionService';
 import { hasDeliveryFailed, requestCode, signInWithCode } from './verificationCodeService';
@@ -62,8 +64,9 @@ export const AUTH_ROUTES: Route[] = [
     method: 'post',
     path: '/auth/logout',
     summary: "End the caller's session",
-    guard: ANY_SESSION,
+    guard: SESSION_OR_CLIENT,
     successStatus: 204,
-    handle: (context, { caller }) => endSession(context, caller.session.id),
+    handle: (context, { caller }) =>
+      'clientId' in caller ? endPortalSession(context, caller.id) : endSession(context, caller.session.id),
   }),
 ];

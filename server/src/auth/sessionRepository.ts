@@ -1,4 +1,4 @@
-import type { Member } from '@dosseh/domain';
+import type { ErasureCode, Member } from '@dosseh/domain';
 import type { SqlClient } from '../database/sqlClient';
 import { toMember, type MemberRow } from '../members/memberRepository';
 import type { Office } from '../offices/officeRepository';
@@ -34,6 +34,12 @@ export interface SessionRepository {
   setLastUsedAt: (sessionId: string, lastUsedAt: number) => Promise<void>;
   /** A session that is already revoked keeps its code. */
   revokeOtherSessions: (uid: string, keptSessionId: string, revocationCode: string) => Promise<void>;
+  /** Returns revoked sessions too, most recently used first. */
+  listSessions: (uid: string) => Promise<Session[]>;
+  /** Replaces any earlier `revocationCode`. */
+  orderErasure: (sessionId: string, revocationCode: ErasureCode) => Promise<void>;
+  /** Revokes the sessions of `mobile` and clears their personal data, so that they outlive their user's row. */
+  anonymizeSessions: (mobile: string, revocationCode: ErasureCode) => Promise<void>;
   deleteSession: (sessionId: string) => Promise<void>;
 }
 
@@ -71,6 +77,20 @@ export function createSessionRepository(sql: SqlClient): SessionRepository {
       await sql.runStatement(
         'UPDATE sessions SET revocationCode = ? WHERE uid = ? AND id <> ? AND revocationCode IS NULL',
         [revocationCode, uid, keptSessionId],
+      );
+    },
+    listSessions: (uid) =>
+      sql.selectRows('SELECT * FROM sessions WHERE uid = ? ORDER BY lastUsedAt DESC', [uid]),
+    orderErasure: async (sessionId, revocationCode) => {
+      await sql.runStatement('UPDATE sessions SET revocationCode = ? WHERE id = ?', [
+        revocationCode,
+        sessionId,
+      ]);
+    },
+    anonymizeSessions: async (mobile, revocationCode) => {
+      await sql.runStatement(
+        "UPDATE sessions SET uid = NULL, mobile = '', deviceName = '', revocationCode = ? WHERE mobile = ?",
+        [revocationCode, mobile],
       );
     },
     deleteSession: async (sessionId) => {

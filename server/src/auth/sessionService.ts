@@ -32,17 +32,24 @@ export async function startSession(
   return issueToken(context, session.id);
 }
 
+/** Returns the code of the 401 that `session` receives, or null while it is valid. */
+export function getEndCode(session: Session, now: number): string | null {
+  return (
+    session.revocationCode ?? (now - session.lastUsedAt > SESSION_IDLE_TIMEOUT_MS ? 'session_expired' : null)
+  );
+}
+
 export async function authenticateToken(
   { database, settings, clock }: ServerContext,
   token: string,
 ): Promise<Caller> {
   const caller = await database.sessions.findCaller(readSessionId(settings.tokenSecret, token));
   if (caller === undefined) throw new ProblemError(401, 'session_invalid');
-  const { id, revocationCode, lastUsedAt } = caller.session;
-  if (revocationCode !== null) throw new ProblemError(401, revocationCode);
-
   const now = clock.getTime();
-  if (now - lastUsedAt > SESSION_IDLE_TIMEOUT_MS) throw new ProblemError(401, 'session_expired');
+  const endCode = getEndCode(caller.session, now);
+  if (endCode !== null) throw new ProblemError(401, endCode);
+
+  const { id, lastUsedAt } = caller.session;
   if (now - lastUsedAt > LAST_USE_RESOLUTION_MS) await database.sessions.setLastUsedAt(id, now);
   return caller;
 }

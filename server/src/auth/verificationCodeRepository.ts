@@ -16,6 +16,7 @@ export interface VerificationCodeRepository {
   replaceCode: (code: VerificationCode) => Promise<void>;
   /** Returns false when the code was not pending, so that only one of two concurrent calls succeeds. */
   closeCode: (code: VerificationCode, status: 'used' | 'undelivered') => Promise<boolean>;
+  deleteCode: (mobile: string) => Promise<void>;
 }
 
 export function createVerificationCodeRepository(sql: SqlClient): VerificationCodeRepository {
@@ -29,6 +30,9 @@ export function createVerificationCodeRepository(sql: SqlClient): VerificationCo
         [status, mobile, id],
       );
       return rowCount === 1;
+    },
+    deleteCode: async (mobile) => {
+      await sql.runStatement('DELETE FROM verificationCodes WHERE mobile = ?', [mobile]);
     },
   };
 }

@@ -1,8 +1,20 @@
-import { addCalendarDays, ProblemError, toCairoDate, type TokenResponse } from '@dosseh/domain';
+import {
+  addCalendarDays,
+  ProblemError,
+  toCairoDate,
+  type OfficeTransfer,
+  type TokenResponse,
+} from '@dosseh/domain';
 import { randomUUID } from 'node:crypto';
-import type { UserCaller } from '../auth/guards';
+import type { MemberCaller, UserCaller } from '../auth/guards';
+import { confirmPassword } from '../auth/passwordService';
 import { issueToken } from '../auth/sessionService';
 import type { ServerContext } from '../context';
+import { formatOfficePrefix, formatProfilePrefix } from '../gateways/fileStorage';
+import { requireMember, revokeMemberSessions, runOwnerTransaction, saveMember } from '../members/membership';
+import { requireSubscription } from '../records/writeService';
+
+const OWNER_PERMISSIONS = { role: 'owner', canSeeFees: true, canSeeNotes: true } as const;
 
 /** Creates an office with a trial subscription, owned by the caller. */
 export async function createOffice(
@@ -31,12 +43,54 @@ export async function createOffice(
       uid,
       name: user.name,
       mobile: user.mobile,
-      role: 'owner',
-      canSeeFees: true,
-      canSeeNotes: true,
+      ...OWNER_PERMISSIONS,
       status: 'active',
       createdAt,
     });
   });
   return issueToken(context, session.id);
+}
+
+export function renameOffice(context: ServerContext, caller: MemberCaller, name: string): Promise<void> {
+  return runOwnerTransaction(context, caller, (transaction) => {
+    requireSubscription(transaction);
+    transaction.office.name = name;
+    transaction.markDetailsChanged();
+  });
+}
+
+/** The caller stays in the office as a lawyer with both flags. */
+export async function transferOffice(
+  context: ServerContext,
+  caller: MemberCaller,
+  { uid, password }: OfficeTransfer,
+): Promise<TokenResponse> {
+  await confirmPassword(context, caller, password);
+  await runOwnerTransaction(context, caller, async (transaction) => {
+    const successor = await requireMember(transaction, uid);
+    if (successor.status !== 'active' || successor.role === 'owner')
+      throw new ProblemError(409, 'successor_invalid');
+    await saveMember(transaction, { ...caller.member, role: 'lawyer' });
+    await saveMember(transaction, { ...successor, ...OWNER_PERMISSIONS });
+  });
+  return issueToken(context, caller.session.id);
+}
+
+/** Every member keeps their account. Only the caller's session stays valid. */
+export async function deleteOffice(
+  context: ServerContext,
+  caller: MemberCaller,
+  password: string,
+): Promise<void> {
+  await confirmPassword(context, caller, password);
+  const { officeId } = caller.office;
+  await runOwnerTransaction(context, caller, async (transaction) => {
+    const members = (await transaction.listMembers()).filter(({ status }) => status === 'active');
+    for (const { uid } of members) await revokeMemberSessions(transaction, uid, caller.session.id);
+    await transaction.repositories.offices.deleteOffice(officeId);
+    // Before the commit, so that a storage failure leaves an office whose deletion can be retried.
+    await context.fileStorage.deleteFiles(formatOfficePrefix(officeId));
+    for (const { uid } of members) await context.fileStorage.deleteFiles(formatProfilePrefix(uid));
+  });
+  context.liveUpdates.disconnectOffice(officeId);
 }

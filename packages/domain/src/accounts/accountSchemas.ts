@@ -60,7 +60,10 @@ export const passwordChangeSchema = z.object({
 });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
-export const newOfficeSchema = z.object({ name: createRequiredTextField(MAX_NAME_LENGTH) });
+export const passwordConfirmationSchema = z.object({ password: passwordField });
+
+/** The name of a user or of an office. */
+export const nameSchema = newAccountSchema.pick({ name: true });
 
 export const tokenResponseSchema = z.object({ token: z.string() });
 export type TokenResponse = z.infer<typeof tokenResponseSchema>;
@@ -77,3 +80,24 @@ export const accountSchema = z.object({
   role: z.enum(ROLES).nullable(),
 });
 export type Account = z.infer<typeof accountSchema>;
+
+const deviceSessionSchema = z.object({
+  id: z.string(),
+  deviceName: z.string(),
+  createdAt: z.int(),
+  lastUsedAt: z.int(),
+  /** A `signedOut` device has no access, but may still hold its local copy. */
+  status: z.enum(['current', 'signedIn', 'signedOut']),
+});
+export type DeviceSession = z.infer<typeof deviceSessionSchema>;
+
+export const deviceSessionListSchema = z.object({ items: z.array(deviceSessionSchema) });
+
+const ERASURE_CODES = ['member_removed', 'device_erased', 'account_deleted'] as const;
+
+/** The code of a 401 that orders the device to erase its local copy. */
+export type ErasureCode = (typeof ERASURE_CODES)[number];
+
+export function isErasureCode(code: string | null): code is ErasureCode {
+  return ERASURE_CODES.some((erasureCode) => erasureCode === code);
+}

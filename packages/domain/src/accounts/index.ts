@@ -1,2 +1,3 @@
 export * from './accountSchemas';
+export * from './memberSchemas';
 export * from './office';

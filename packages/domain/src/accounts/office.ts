@@ -13,6 +13,8 @@ export const memberSchema = z.object({
   canSeeNotes: z.boolean(),
   status: z.enum(['invited', 'active', 'removed']),
   createdAt: z.int(),
+  /** The office's version at the last change of the role, a flag or the status. Absent means 0. */
+  accessVersion: z.int().optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
 
