@@ -1,13 +1,26 @@
 import type { AppServices } from './appServices';
 
-/** Reports an unexpected error by its name and stack frames alone, because a message can hold case data. */
-export function reportError({ crashReporter }: Pick<AppServices, 'crashReporter'>, error: unknown): void {
-  const cause = error instanceof Error ? error : new Error();
-  const frames = (cause.stack ?? '')
-    .replace(cause.message, '')
+type CrashServices = Pick<AppServices, 'crashReporter'>;
+
+/** Returns an error with only the name and the stack frames of `error`, because a message can hold case data. */
+function redactError(error: unknown): Error {
+  const { name, message, stack = '' } = error instanceof Error ? error : new Error();
+  const frames = stack
+    .replace(message, '')
     .split('\n')
     .filter((line) => /^\s+at /.test(line));
-  crashReporter.recordError(
-    Object.assign(new Error(cause.name), { name: cause.name, stack: [cause.name, ...frames].join('\n') }),
-  );
+  return Object.assign(new Error(name), { name, stack: [name, ...frames].join('\n') });
+}
+
+export function reportError({ crashReporter }: CrashServices, error: unknown): void {
+  crashReporter.recordError(redactError(error));
+}
+
+export function redactUncaughtErrors({ crashReporter }: CrashServices): void {
+  crashReporter.mapUncaughtErrors(redactError);
+}
+
+/** Labels later reports with `uid`, or with no user when it is null. */
+export function setReportedUid(services: CrashServices, uid: string | null): void {
+  services.crashReporter.setUid(uid ?? '').catch((error: unknown) => reportError(services, error));
 }

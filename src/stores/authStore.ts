@@ -2,6 +2,7 @@ import { ProblemError, type CodeReceipt, type NewAccount, type TokenResponse } f
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import * as accountApi from '../services/api/accountApi';
 import { ApiClient } from '../services/api/apiClient';
+import * as officeApi from '../services/api/officeApi';
 import type { AppServices } from '../services/appServices';
 import type { SessionState } from './sessionStore';
 
@@ -23,12 +24,17 @@ export interface AuthState {
   signInWithPassword: (mobile: string, password: string) => Promise<void>;
   createAccount: (account: NewAccount) => Promise<void>;
   createOffice: (name: string) => Promise<void>;
+  acceptInvitation: (id: string) => Promise<void>;
+  /** Erases the local copy. The user stays signed in, without an office. */
+  deleteOffice: (password: string) => Promise<void>;
+  /** Erases the local copy and signs the user out. */
+  deleteAccount: (password: string) => Promise<void>;
 }
 
 export function createAuthStore(
   services: AppServices,
   api: ApiClient,
-  { openSession }: SessionState,
+  { openSession, logOut }: SessionState,
 ): StoreApi<AuthState> {
   const deviceName = services.deviceStatus.modelName;
 
@@ -67,5 +73,18 @@ export function createAuthStore(
     },
     createAccount: (account) => completeSignUpStep(accountApi.createAccount(api, account)),
     createOffice: (name) => completeSignUpStep(accountApi.createOffice(api, name)),
+    acceptInvitation: (id) => completeSignUpStep(officeApi.acceptInvitation(api, id)),
+    deleteOffice: async (password) => {
+      await officeApi.deleteOffice(api, password).catch((error: unknown) => {
+        // An earlier attempt succeeded, and its response was lost.
+        const isDeleted = error instanceof ProblemError && error.problem.code === 'office_required';
+        if (!isDeleted) throw error;
+      });
+      if (api.credentials !== null) await openSession(api.credentials.token);
+    },
+    deleteAccount: async (password) => {
+      await accountApi.deleteAccount(api, password);
+      await logOut();
+    },
   }));
 }

@@ -7,6 +7,7 @@ import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useAuthStore } from '../../hooks/useAppStores';
 import { useFormatter } from '../../hooks/useFormatter';
+import { PrivacyLink } from '../settings/SettingsLinks';
 import { SignUpStep } from './SignUpStep';
 
 const formSchema = newAccountSchema.extend({ hasConsented: z.boolean().refine(Boolean, 'consent_required') });
@@ -30,6 +31,7 @@ export function CreateAccountScreen(): ReactElement {
         label={t('auth.password')}
         hint={t('auth.passwordHint')}
       />
+      <PrivacyLink />
       <SwitchField control={form.control} name="hasConsented" label={t('auth.consent')} />
       <SubmitButton form={form} label={t('auth.createAccount')} />
     </SignUpStep>

@@ -3,11 +3,13 @@ import {
   codeDeliverySchema,
   codeReceiptSchema,
   codeSignInResponseSchema,
+  deviceSessionListSchema,
   tokenResponseSchema,
   type Account,
   type CodeReceipt,
   type CodeSignInResponse,
   type CodeVerification,
+  type DeviceSession,
   type NewAccount,
   type PasswordChange,
   type PasswordSignIn,
@@ -49,4 +51,24 @@ export async function changePassword(api: ApiClient, data: PasswordChange): Prom
 
 export function createOffice(api: ApiClient, name: string): Promise<TokenResponse> {
   return api.sendRequest(tokenResponseSchema, { method: 'post', url: '/offices', data: { name } });
+}
+
+export async function renameAccount(api: ApiClient, name: string): Promise<void> {
+  await api.sendRequest(noContentSchema, { method: 'patch', url: '/account', data: { name } });
+}
+
+export async function deleteAccount(api: ApiClient, password: string): Promise<void> {
+  await api.sendRequest(noContentSchema, { method: 'delete', url: '/account', data: { password } });
+}
+
+export async function listDevices(api: ApiClient): Promise<DeviceSession[]> {
+  return (await api.sendRequest(deviceSessionListSchema, { url: '/account/sessions' })).items;
+}
+
+export async function eraseDevice(api: ApiClient, sessionId: string, password: string): Promise<void> {
+  await api.sendRequest(noContentSchema, {
+    method: 'delete',
+    url: `/account/sessions/${sessionId}`,
+    data: { password },
+  });
 }

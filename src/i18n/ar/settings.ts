@@ -1,0 +1,16 @@
+export const settings = {
+  title: 'حجم القراءة والمظهر',
+  readingSize: 'حجم القراءة',
+  percent: '{{value}}٪',
+  decreaseSize: 'تصغير الخط',
+  increaseSize: 'تكبير الخط',
+  sample: 'قررت المحكمة التأجيل لجلسة 11 فبراير للمذكرات.',
+  digits: 'الأرقام',
+  digitOptions: { arabic: 'عربية {{sample}}', western: 'غربية {{sample}}' },
+  theme: 'المظهر',
+  themes: { system: 'حسب الهاتف', light: 'فاتح', dark: 'داكن' },
+  version: 'دوسيه، الإصدار {{version}}',
+  crashTitle: 'حدث خطأ غير متوقع',
+  crashMessage: 'كل ما حفظته باقٍ على الهاتف. أعد فتح دوسيه للمتابعة.',
+  reopenApp: 'إعادة فتح دوسيه',
+};

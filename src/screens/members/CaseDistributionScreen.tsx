@@ -1,0 +1,128 @@
+import { shortenCourtName, type Case } from '@dosseh/domain';
+import { useState, type ReactElement } from 'react';
+import { BottomBar } from '../../components/BottomBar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip, ScrollingChipRow } from '../../components/Chip';
+import { EmptyState } from '../../components/EmptyState';
+import { Header } from '../../components/Header';
+import { PendingBadge } from '../../components/PendingBadge';
+import { Screen } from '../../components/Screen';
+import { ScreenList } from '../../components/ScreenList';
+import { SearchField } from '../../components/SearchField';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SyncBanner } from '../../components/SyncBanner';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useMemberLabels, useOffice } from '../../hooks/useOffice';
+import { useLawyerOptions } from '../../hooks/usePickerOptions';
+import { useRecord, useRecords } from '../../hooks/useRecords';
+import { joinValues } from '../../i18n/formatter';
+import { describeCase } from '../../i18n/recordDescriptions';
+import { filterCases } from '../../stores/selectors/caseSelectors';
+import { listResponsibleUids } from '../../stores/selectors/workloadSelectors';
+import { toggleItem } from '../../utils/collections';
+import { AssignmentSheet } from './AssignmentSheet';
+import { CheckboxRow } from './CheckboxRow';
+
+interface SelectableCaseProps {
+  courtCase: Case;
+  isChecked: boolean;
+  onToggle: () => void;
+}
+
+function SelectableCase({ courtCase, ...checkboxProps }: SelectableCaseProps): ReactElement {
+  const formatter = useFormatter();
+  const getMemberLabel = useMemberLabels();
+  const client = useRecord('clients', courtCase.clientId);
+  const lawyerNames = listResponsibleUids(useOffice().members, courtCase).map(
+    (uid) => getMemberLabel(uid).shortName,
+  );
+  return (
+    <Card>
+      <CheckboxRow
+        {...checkboxProps}
+        title={describeCase(formatter, courtCase)}
+        subtitle={`${joinValues(client?.name, shortenCourtName(courtCase.court))}\n${joinValues(...lawyerNames)}`}
+        trailing={<PendingBadge resource="cases" id={courtCase.id} />}
+      />
+    </Card>
+  );
+}
+
+export function CaseDistributionScreen(): ReactElement {
+  const { t } = useFormatter();
+  const { members } = useOffice();
+  const lawyerOptions = [{ value: null, label: t('common.all') }, ...useLawyerOptions()];
+  const [query, setQuery] = useState('');
+  const [lawyerUid, setLawyerUid] = useState<string | null>(null);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [isAssigning, setIsAssigning] = useState(false);
+  const cases = useRecords((records) =>
+    filterCases(records, { query, status: null, court: null, assignedUid: null }).filter(
+      (courtCase) => lawyerUid === null || listResponsibleUids(members, courtCase).includes(lawyerUid),
+    ),
+  );
+  const selectedCases = useRecords((records) =>
+    selectedIds.flatMap((id) => records.getRecord('cases', id) ?? []),
+  );
+  const isFiltered = query !== '' || lawyerUid !== null;
+  const selectionAction =
+    selectedIds.length === 0
+      ? { label: t('members.selectAll'), onPress: () => setSelectedIds(cases.map(({ id }) => id)) }
+      : { label: t('members.clearSelection'), onPress: () => setSelectedIds([]) };
+
+  return (
+    <Screen>
+      <Header title={t('members.distribute')}>
+        <SearchField value={query} onChange={setQuery} placeholder={t('cases.searchPlaceholder')} />
+        <ScrollingChipRow>
+          {lawyerOptions.map(({ value, label }) => (
+            <Chip
+              key={value}
+              label={label}
+              isSelected={value === lawyerUid}
+              isOnHeader
+              onPress={() => setLawyerUid(value)}
+            />
+          ))}
+        </ScrollingChipRow>
+      </Header>
+      <ScreenList
+        items={cases}
+        renderItem={(courtCase) => (
+          <SelectableCase
+            courtCase={courtCase}
+            isChecked={selectedIds.includes(courtCase.id)}
+            onToggle={() => setSelectedIds((ids) => toggleItem(ids, courtCase.id))}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="briefcase-outline"
+            title={t(isFiltered ? 'common.noResults' : 'cases.emptyTitle')}
+            message={t(isFiltered ? 'cases.noMatchesMessage' : 'cases.emptyMessage')}
+          />
+        }
+      >
+        <SyncBanner />
+        {cases.length > 0 && (
+          <SectionHeader title={t('cases.count', { count: cases.length })} action={selectionAction} />
+        )}
+      </ScreenList>
+      <BottomBar hasBorder>
+        <Button
+          label={t('members.assignCount', { count: selectedCases.length })}
+          isDisabled={selectedCases.length === 0}
+          onPress={() => setIsAssigning(true)}
+        />
+      </BottomBar>
+      {isAssigning && (
+        <AssignmentSheet
+          cases={selectedCases}
+          onAssigned={() => setSelectedIds([])}
+          onClose={() => setIsAssigning(false)}
+        />
+      )}
+    </Screen>
+  );
+}
