@@ -9,6 +9,13 @@ import {
 } from '@dosseh/domain';
 import type { PrintPage } from './printPage';
 
+const WRITING_LINE = html`<div class="writing-line"></div>`;
+const WRITING_LINES = html`${[WRITING_LINE, WRITING_LINE, WRITING_LINE]}`;
+
+function isMissingParagraph(spans: readonly Span[], getValue: ValueLookup): boolean {
+  return spans.every(({ text, isPlaceholder }) => isPlaceholder && getValue(text) === undefined);
+}
+
 function renderSpan({ text, isBold, isPlaceholder }: Span, getValue: ValueLookup): Html {
   const lines = (isPlaceholder ? (getValue(text) ?? DOTTED_LINE) : text).split('\n');
   const content = lines.map((line, index) => [index > 0 && html`<br />`, line]);
@@ -25,7 +32,9 @@ function renderBlock(block: Block, getValue: ValueLookup): Html {
     case 'subheading':
       return html`<h3>${renderSpans(block.spans)}</h3>`;
     case 'paragraph':
-      return html`<p>${renderSpans(block.spans)}</p>`;
+      return isMissingParagraph(block.spans, getValue)
+        ? WRITING_LINES
+        : html`<p>${renderSpans(block.spans)}</p>`;
     case 'pageBreak':
       return html`<div class="page-break"></div>`;
     case 'signatures':

@@ -45,6 +45,8 @@ const PAGE_STYLE = html`<style>
     border-bottom: 3pt double;
   }
   header strong {
+    flex-shrink: 0;
+    max-width: 60%;
     font-size: 16pt;
   }
   h1,
@@ -100,6 +102,11 @@ const PAGE_STYLE = html`<style>
   .signatures > * {
     flex: 0 1 50%;
     text-align: center;
+  }
+  .writing-line {
+    height: 20pt;
+    margin-bottom: 4pt;
+    border-bottom: 1.5pt dotted;
   }
   .page-break {
     page-break-after: always;

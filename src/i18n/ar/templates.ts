@@ -50,10 +50,13 @@ export const templates = {
   share: 'إرسال PDF',
   savePdf: 'حفظ PDF',
   clientRequired: 'اختر الموكل أولًا ليُحفظ الملف في مستنداته.',
-  letterheadDetails: 'أ. {{name}}، {{mobile}}',
+  letterhead: 'ترويسة المكتب',
+  letterheadHint: 'تُطبع مع اسم المكتب أعلى الصيغ والإيصالات والرول.',
+  letterheadSaved: 'حُفظت الترويسة',
   pageLabel: 'صفحة {{pageNumber}} من {{pageCount}}',
 };
 
 export const templateFieldErrors = {
+  invalid_phone: 'اكتب رقم هاتف واحدًا، بالأرقام فقط.',
   broken_placeholder: 'في النص بيان لم تكتمل أقواسه. أكمل الأقواس أو احذفها.',
 };

@@ -1,14 +1,14 @@
 import { noteSchema, toPlainText } from '@dosseh/domain';
 import type { ReactElement } from 'react';
 import { FormSheet } from '../../components/form/FormSheet';
-import { PickerField } from '../../components/form/PickerField';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
 import type { AssistantDraft } from '../../hooks/useAssistant';
-import { useCaseOptions } from '../../hooks/useCaseOptions';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useDraft, useSaveEdits } from '../../hooks/useRecords';
+import { useDraft, useRecord, useSaveEdits } from '../../hooks/useRecords';
+import { describeCase } from '../../i18n/recordDescriptions';
 import { showToast } from '../../utils/toast';
+import { CasePickerField } from '../cases/CasePickerField';
 
 interface SaveNoteSheetProps {
   draft: AssistantDraft;
@@ -22,9 +22,10 @@ export function SaveNoteSheet({
   onSaved,
   onClose,
 }: SaveNoteSheetProps): ReactElement {
-  const { t } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const saveEdits = useSaveEdits();
-  const caseOptions = useCaseOptions();
+  const sourceCase = useRecord('cases', restrictions.caseId);
   const { id } = useDraft('notes', undefined);
   const form = useAppForm({
     schema: noteSchema,
@@ -41,19 +42,11 @@ export function SaveNoteSheet({
   return (
     <FormSheet
       title={t('assistant.saveAsNote')}
-      subtitle={caseOptions.find((option) => option.id === restrictions.caseId)?.label}
+      subtitle={sourceCase && describeCase(formatter, sourceCase)}
       form={form}
       onClose={onClose}
     >
-      {restrictions.caseId === null && (
-        <PickerField
-          control={form.control}
-          name="caseId"
-          label={t('fieldLabels.caseId')}
-          icon="briefcase-outline"
-          options={caseOptions}
-        />
-      )}
+      {restrictions.caseId === null && <CasePickerField control={form.control} name="caseId" />}
       <TextField
         control={form.control}
         name="text"

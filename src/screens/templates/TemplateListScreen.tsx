@@ -19,6 +19,7 @@ import { useEditAction, useMember } from '../../hooks/useOffice';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { listLibraryTemplates } from '../../stores/selectors/templateSelectors';
+import { LetterheadButton } from './LetterheadButton';
 import { TemplateCard } from './TemplateCard';
 
 type Filter = 'all' | 'office' | TemplateKind;
@@ -45,7 +46,7 @@ export function TemplateListScreen({ route, navigation }: ScreenProps<'TemplateL
 
   return (
     <Screen>
-      <Header title={t('templates.title')} subtitle={client?.name}>
+      <Header title={t('templates.title')} subtitle={client?.name} actions={<LetterheadButton />}>
         <SearchField value={query} onChange={setQuery} placeholder={t('templates.searchPlaceholder')} />
         <ScrollingChipRow>
           {filters.map(({ value, label }) => (

@@ -24,6 +24,7 @@ import { listOpponents } from './caseSelectors';
 import { getCaseFeeSummary, listFeeEntries } from './feeSelectors';
 import { findNextHearing, listCaseHearings } from './hearingSelectors';
 import { listCasePowers, listClientPowers } from './powerSelectors';
+import { listPreviousStages } from './stageSelectors';
 
 /** The records that a form is filled from. */
 export interface FormSubject {
@@ -65,7 +66,7 @@ function getClientValues(
 
 /** A secretary's form names the case's lawyer, or else the owner. */
 function getOfficeValues(
-  { formatter, office, member, today }: FillContext,
+  { records, formatter, office, member, today }: FillContext,
   courtCase: Case | undefined,
 ): PlaceholderValues {
   const lawyers = office.members.filter(canBeAssignedCases);
@@ -74,6 +75,7 @@ function getOfficeValues(
     lawyers.find(({ role }) => role === 'owner');
   return {
     officeName: office.name,
+    officeAddress: records.getRecord('letterheads', office.id)?.address,
     lawyerName: (canBeAssignedCases(member) ? member : responsibleLawyer)?.name,
     officeLawyerNames: joinValues(...lawyers.map(({ name }) => name)),
     today: formatter.formatDate(today),
@@ -88,9 +90,9 @@ function citeFiledCase(formatter: Formatter, courtCase: Case | undefined): strin
 function getAppealValues({ records, formatter }: FillContext, courtCase: Case): PlaceholderValues {
   const proceeding = getProceeding(courtCase);
   if (proceeding === 'cassation') return {};
-  const [stageLink] = records.listChildren('stageLinks', 'caseId', courtCase.id);
-  const isAppeal = proceeding === 'appeal' || stageLink !== undefined;
-  const judgedCase = isAppeal ? records.getRecord('cases', stageLink?.previousCaseId) : courtCase;
+  const [previousStage] = listPreviousStages(records, courtCase.id);
+  const isAppeal = proceeding === 'appeal' || previousStage !== undefined;
+  const judgedCase = isAppeal ? previousStage : courtCase;
   return {
     firstInstanceCitation: citeFiledCase(formatter, judgedCase),
     firstInstanceCourt: judgedCase?.court,

@@ -23,6 +23,7 @@ export const PLACEHOLDERS = [
   { id: 'firstInstanceCourt', name: 'محكمة أول درجة', group: 'case' },
   { id: 'appealCourt', name: 'محكمة الاستئناف', group: 'case' },
   { id: 'officeName', name: 'اسم المكتب', group: 'office' },
+  { id: 'officeAddress', name: 'عنوان المكتب', group: 'office' },
   { id: 'lawyerName', name: 'اسم المحامي', group: 'office' },
   { id: 'officeLawyerNames', name: 'محامو المكتب', group: 'office' },
   { id: 'today', name: 'تاريخ اليوم', group: 'office' },

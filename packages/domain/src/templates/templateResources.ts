@@ -1,6 +1,13 @@
 import { z } from 'zod';
-import { createRequiredTextField, idField, MAX_NAME_LENGTH } from '../records/fields';
+import {
+  createOptionalTextField,
+  createRequiredTextField,
+  idField,
+  MAX_LINE_LENGTH,
+  MAX_NAME_LENGTH,
+} from '../records/fields';
 import type { RecordMetadata, ResourceDefinition } from '../records/resourceDefinition';
+import { normalizeDigitString } from '../text';
 
 export const TEMPLATE_KINDS = ['power_of_attorney', 'notice', 'memorandum', 'other'] as const;
 export type TemplateKind = (typeof TEMPLATE_KINDS)[number];
@@ -22,7 +29,19 @@ export type Template = RecordMetadata & TemplateFields;
 /** The fields that limit who may read a text. */
 export type ContentRestrictions = Pick<TemplateFields, 'caseId' | 'containsFees' | 'containsNotes'>;
 
+/** What is printed beside the office's name. An office has one, whose id equals the office's id. */
+export const letterheadSchema = z.object({
+  address: createOptionalTextField(MAX_LINE_LENGTH),
+  /** A landline or a mobile number. */
+  phone: z
+    .string()
+    .overwrite(normalizeDigitString)
+    .regex(/^(\+?\d{5,15})?$/, 'invalid_phone')
+    .default(''),
+});
+
 export const TEMPLATE_RESOURCES = {
+  letterheads: { schema: letterheadSchema },
   templates: {
     schema: templateSchema,
     parents: { caseId: 'cases' },
