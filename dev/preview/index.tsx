@@ -8,6 +8,7 @@ import { DEFAULT_SETTINGS, writeSettings } from '../../src/services/storage/stor
 import { FakeCrashReporter } from '../standIns/app/FakeCrashReporter';
 import { FakeDialogHost } from '../standIns/app/FakeDialogs';
 import { FakeServices } from '../standIns/app/FakeServices';
+import { connectBrowserFiles } from './browserFiles';
 import { browserSecureStore, openBrowserFileStore } from './browserStorage';
 import './preview.css';
 
@@ -22,6 +23,7 @@ async function startPreview(): Promise<void> {
     addEventListener(event, () => services.deviceStatus.setConnected(navigator.onLine));
   }
 
+  await connectBrowserFiles(services);
   const fileStore = await openBrowserFileStore();
   const readingSizePercent = Number(query.get('readingSizePercent'));
   if (readingSizePercent > 0) writeSettings(fileStore, { ...DEFAULT_SETTINGS, readingSizePercent });

@@ -4,6 +4,7 @@ import { insertMember, insertOffice } from './officeFixtures';
 import { seedCalendar } from './seedCalendar';
 import { seedCases } from './seedCases';
 import type { SeedContext } from './seedContext';
+import { seedDocuments } from './seedDocuments';
 import { seedFees } from './seedFees';
 import { seedImport } from './seedImport';
 import { seedInvitation } from './seedInvitation';
@@ -26,6 +27,7 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   };
   const seed = { context, members, today: toCairoDate(context.clock.getTime()) };
   await seedCases(seed);
+  await seedDocuments(seed);
   await seedLitigation(seed);
   await seedInvitation(seed);
   await seedFees(seed);
