@@ -1,12 +1,13 @@
-import { hasResult, shortenCourtName, type Hearing } from '@dosseh/domain';
+import { hasResult, listCaseLawyerUids, shortenCourtName, type Hearing } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { AgendaCard } from '../../components/AgendaCard';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PendingBadge } from '../../components/PendingBadge';
+import { Pill } from '../../components/Pill';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsReadOnly } from '../../hooks/useOffice';
+import { useIsReadOnly, useOffice } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';
 import { describeCase, describeResult } from '../../i18n/recordDescriptions';
@@ -25,6 +26,7 @@ export const HearingCard = memo(function HearingCard({
   const { t } = formatter;
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
+  const { members } = useOffice();
   const courtCase = useRecord('cases', hearing.caseId);
   const client = useRecord('clients', courtCase?.clientId);
   if (courtCase === undefined) return null;
@@ -33,20 +35,21 @@ export const HearingCard = memo(function HearingCard({
   return (
     <AgendaCard
       dateTime={hearing.dateTime}
-      uid={courtCase.assignedUids[0]}
+      uid={listCaseLawyerUids(courtCase, members)[0]}
       title={citation}
       subtitle={joinValues(shortenCourtName(courtCase.court), client?.name)}
       badge={<PendingBadge resource="hearings" id={hearing.id} />}
       onPress={() => navigation.navigate('CaseDetail', { caseId: courtCase.id })}
       trailing={
-        onEnterResult &&
-        !isReadOnly && (
+        onEnterResult && !isReadOnly ? (
           <Button
             variant="tinted"
             label={t(hasResult(hearing) ? 'common.edit' : 'hearings.resultButton')}
             accessibilityLabel={t('hearings.resultButtonLabel', { citation })}
             onPress={() => onEnterResult(hearing)}
           />
+        ) : (
+          <Pill label={t('resourceLabels.hearings')} tone="info" />
         )
       }
     >

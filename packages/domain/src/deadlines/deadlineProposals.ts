@@ -62,7 +62,7 @@ function proposeChallenge(forum: CaseForum, result: string): DeadlineProposals {
       return proposeRules([isAppeal ? 'supreme_admin_appeal' : 'admin_appeal']);
     case 'family': {
       if (isAppeal) return excludeChallenge('familyAppeal');
-      // Matched by word: without spaces, «الدخل على» also contains «خلع».
+      // Matched by word: without spaces, «بالفسخ على» also contains «خلع».
       const isKhul = `${forum.classification} ${result}`
         .split(/\s/)
         .some((word) => toSearchKey(word).includes('خلع'));
