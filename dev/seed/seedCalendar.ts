@@ -1,6 +1,7 @@
-import { addCalendarDays, deriveId, fromCairoTime, type Edit } from '@dosseh/domain';
+import { addCalendarDays, deriveId, fromCairoTime, getFollowingHearingId, type Edit } from '@dosseh/domain';
 import { randomUUID } from 'node:crypto';
 import { writeEdits } from './officeFixtures';
+import { SAMPLE_CASES } from './sampleData';
 import { getSampleId, type SeedContext } from './seedContext';
 
 const SAMPLE_APPOINTMENTS = [
@@ -22,9 +23,11 @@ export function seedCalendar({ context, members, today }: SeedContext): Promise<
       dateTime: fromCairoTime(addCalendarDays(today, dayOffset), time),
     },
   }));
-  const hearingId = deriveId(getSampleId('construction'), 'firstHearing');
+  const lastHearingId = SAMPLE_CASES.construction.hearings
+    .slice(1)
+    .reduce((id) => getFollowingHearingId(id), deriveId(getSampleId('construction'), 'firstHearing'));
   return writeEdits(context, members.secretary, [
     ...appointments,
-    { resource: 'hearings', id: hearingId, fields: { rollNumber: 23 } },
+    { resource: 'hearings', id: lastHearingId, fields: { reminderMinutes: 180 } },
   ]);
 }

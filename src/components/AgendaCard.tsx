@@ -1,6 +1,6 @@
 import { toCairoTime } from '@dosseh/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { useFormatter } from '../hooks/useFormatter';
 import { useMemberLabels, useOffice } from '../hooks/useOffice';
@@ -66,7 +66,11 @@ export function AgendaCard({
         </View>
         {badge}
       </Touchable>
-      {trailing ? <View style={styles.row}>{trailing}</View> : null}
+      {trailing ? (
+        <Pressable accessible={false} onPress={() => onPress()} style={styles.row}>
+          {trailing}
+        </Pressable>
+      ) : null}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
-import { toCairoDate, type MemberNotification, type PushPayload } from '@dosseh/domain';
+import type { MemberNotification, PushPayload } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import type { TabRoutes } from '../navigation/routes';
+import type { ScreenProps } from '../navigation/routes';
 import type { NotificationContent, NotificationTarget } from '../services/notifications/localNotification';
 import { listUnreadNotifications } from '../services/notifications/notificationInbox';
 import { describePayload } from '../services/notifications/pushContent';
@@ -10,7 +10,6 @@ import type { NotificationState } from '../stores/notificationStore';
 import { useFormatter } from './useFormatter';
 import { useNotificationPermissionRequest, useNotificationTaps } from './useNotificationCenter';
 import { useOfficeStores } from './useOfficeStores';
-import { useRecordCache } from './useRecords';
 
 /** Compares the slice one level deep. */
 export function useNotificationStore<Slice>(selector: (state: NotificationState) => Slice): Slice {
@@ -26,30 +25,21 @@ export function usePayloadContent(payload: PushPayload): NotificationContent {
   return describePayload(useFormatter(), useStore(useOfficeStores().recordStore).records, payload);
 }
 
+/** The returned function pushes a screen, so that a form that is open keeps its typed text. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
-  const navigation = useNavigation();
-  const records = useRecordCache();
-
-  function openCalendar(params: TabRoutes['Calendar']): void {
-    navigation.navigate('Tabs', { screen: 'Calendar', params }, { pop: true });
-  }
-
+  const navigation = useNavigation<ScreenProps<'Tabs'>['navigation']>();
   return (target) => {
     switch (target.kind) {
       case 'app':
         return;
       case 'case':
-        return navigation.navigate('CaseDetail', { caseId: target.caseId });
-      case 'appointment': {
-        const appointment = records.getRecord('appointments', target.appointmentId);
-        return openCalendar(
-          appointment && { date: toCairoDate(appointment.dateTime), appointmentId: appointment.id },
-        );
-      }
+        return navigation.push('CaseDetail', { caseId: target.caseId });
+      case 'appointment':
+        return navigation.push('AppointmentForm', { appointmentId: target.appointmentId });
       case 'calendar':
-        return openCalendar({ date: target.date });
+        return navigation.push('CalendarDay', { date: target.date });
       case 'messages':
-        return navigation.navigate('MessageThread', { clientId: target.clientId });
+        return navigation.push('MessageThread', { clientId: target.clientId });
       case 'contactRequests':
         return navigation.navigate('ContactRequests');
       case 'notifications':

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import {
   notificationTargetSchema,
@@ -11,12 +11,18 @@ import { useServices } from './useAppStores';
 /** Calls `openTarget` for each tapped notification, the one that started the app included. */
 export function useNotificationTaps(openTarget: (target: NotificationTarget) => void): void {
   const { notifications } = useServices();
-  const handleTap = useEffectEvent((input: unknown) => {
-    // A notification that another release scheduled may have an unknown target. It only opens the app.
-    const target = notificationTargetSchema.safeParse(input).data;
-    if (target !== undefined) openTarget(target);
-  });
-  useEffect(() => notifications.watchTaps((input) => handleTap(input)), [notifications]);
+  const [tappedTarget, setTappedTarget] = useState<NotificationTarget>();
+  // A notification that another release scheduled may have an unknown target. It only opens the app.
+  useEffect(
+    () => notifications.watchTaps((input) => setTappedTarget(notificationTargetSchema.safeParse(input).data)),
+    [notifications],
+  );
+
+  // The target opens one render later, because a mounting navigator overwrites its children's navigation.
+  const handleTarget = useEffectEvent(openTarget);
+  useEffect(() => {
+    if (tappedTarget !== undefined) handleTarget(tappedTarget);
+  }, [tappedTarget]);
 }
 
 export function useCanRequestPermission(reminderStore: StoreApi<ReminderState>): boolean {

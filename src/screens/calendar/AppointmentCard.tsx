@@ -1,10 +1,10 @@
 import { listResponsibleUids, type Appointment } from '@dosseh/domain';
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { AgendaCard } from '../../components/AgendaCard';
 import { PendingBadge } from '../../components/PendingBadge';
 import { Pill } from '../../components/Pill';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useOpenTarget } from '../../hooks/useMemberNotifications';
 import { useOffice } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 
@@ -14,7 +14,7 @@ export const AppointmentCard = memo(function AppointmentCard({
   appointment: Appointment;
 }): ReactElement {
   const { t } = useFormatter();
-  const openTarget = useOpenTarget();
+  const navigation = useNavigation();
   const client = useRecord('clients', appointment.clientId);
   const [uid] = listResponsibleUids([appointment.ownerUid], useOffice().members);
   return (
@@ -25,7 +25,7 @@ export const AppointmentCard = memo(function AppointmentCard({
       subtitle={client?.name ?? ''}
       badge={<PendingBadge resource="appointments" id={appointment.id} />}
       trailing={<Pill label={t('resourceLabels.appointments')} tone="success" />}
-      onPress={() => openTarget({ kind: 'appointment', appointmentId: appointment.id })}
+      onPress={() => navigation.navigate('AppointmentForm', { appointmentId: appointment.id })}
     />
   );
 });

@@ -1,13 +1,13 @@
 import { listMonthWeeks, listWeekDates, type CalendarDate } from '@dosseh/domain';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AddButton } from '../../components/AddButton';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
+import { ListRow } from '../../components/ListRow';
 import { NotificationPermissionBanner } from '../../components/NotificationPermissionBanner';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
@@ -17,28 +17,32 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction, useMemberLabels, useOffice } from '../../hooks/useOffice';
 import { useOfficeStores } from '../../hooks/useOfficeStores';
 import { useRecords } from '../../hooks/useRecords';
-import type { TabRoutes } from '../../navigation/routes';
-import { AppointmentSheet } from './AppointmentSheet';
+import type { ScreenProps } from '../../navigation/routes';
 import { listCalendarItems } from './calendarItems';
 import { DayGrid } from './DayGrid';
 import { DayHeading } from './DayHeading';
 import { MemberLegend } from './MemberLegend';
 import { CALENDAR_MODES, PeriodNavigator, type CalendarMode } from './PeriodNavigator';
 
-export function CalendarScreen({
-  route,
-  navigation,
-}: BottomTabScreenProps<TabRoutes, 'Calendar'>): ReactElement {
+function CalendarView({
+  initialDate,
+  isRoot,
+}: {
+  initialDate?: CalendarDate;
+  isRoot: boolean;
+}): ReactElement {
+  const navigation = useNavigation();
   const { t } = useFormatter();
   const { reminderStore } = useOfficeStores();
   const getMemberLabel = useMemberLabels();
   const today = useToday();
-  const { date = today, appointmentId } = route.params ?? {};
+  const [date = today, setSelectedDate] = useState(initialDate);
   const [mode, setMode] = useState<CalendarMode>('month');
   const [isWeekListed, setIsWeekListed] = useState(false);
   const [filterUid, setFilterUid] = useState<string | null>(null);
-  const [isAdding, setIsAdding] = useState(false);
-  const addAppointment = useEditAction(t('calendar.addAppointment'), () => setIsAdding(true));
+  const addAppointment = useEditAction(t('calendar.addAppointment'), () =>
+    navigation.navigate('AppointmentForm', { date }),
+  );
 
   const filter = { members: useOffice().members, uid: filterUid };
   const weekDates = listWeekDates(date);
@@ -52,7 +56,7 @@ export function CalendarScreen({
 
   /** Today is stored as no date, so that the selection moves on at midnight. */
   function setDate(nextDate: CalendarDate): void {
-    navigation.setParams({ date: nextDate === today ? undefined : nextDate });
+    setSelectedDate(nextDate === today ? undefined : nextDate);
   }
 
   function selectMode(nextMode: CalendarMode): void {
@@ -64,11 +68,6 @@ export function CalendarScreen({
   function selectDay(day: CalendarDate): void {
     setIsWeekListed(mode === 'week' && day === date && !isWeekListed);
     setDate(day);
-  }
-
-  function closeSheet(): void {
-    setIsAdding(false);
-    navigation.setParams({ appointmentId: undefined });
   }
 
   return (
@@ -93,12 +92,14 @@ export function CalendarScreen({
           typeof entry === 'string' ? <DayHeading date={entry} filter={filter} /> : entry.renderCard()
         }
         emptyState={
-          <EmptyState
-            icon="calendar-outline"
-            title={t(isWeekListed ? 'calendar.emptyWeekTitle' : 'calendar.emptyDayTitle')}
-            message={t(addAppointment ? 'calendar.emptyMessage' : 'calendar.readOnlyEmptyMessage')}
-            action={addAppointment}
-          />
+          <Card>
+            <ListRow
+              icon="calendar-outline"
+              title={t(isWeekListed ? 'calendar.emptyWeekTitle' : 'calendar.emptyDayTitle')}
+              subtitle={t(addAppointment ? 'calendar.emptyMessage' : 'calendar.readOnlyEmptyMessage')}
+              onPress={addAppointment?.onPress}
+            />
+          </Card>
         }
       >
         <SyncBanner />
@@ -123,16 +124,17 @@ export function CalendarScreen({
         )}
       </ScreenList>
       {addAppointment && <AddButton {...addAppointment} />}
-      {(isAdding || appointmentId !== undefined) && (
-        <AppointmentSheet
-          appointmentId={appointmentId}
-          defaultDate={date}
-          onSaved={setDate}
-          onClose={closeSheet}
-        />
-      )}
     </Screen>
   );
+}
+
+export function CalendarScreen(): ReactElement {
+  return <CalendarView isRoot />;
+}
+
+/** The calendar above the current screen, for a tapped notification. */
+export function CalendarDayScreen({ route }: ScreenProps<'CalendarDay'>): ReactElement {
+  return <CalendarView initialDate={route.params.date} isRoot={false} />;
 }
 
 const styles = StyleSheet.create({ card: { gap: 0, paddingHorizontal: 0, paddingVertical: 0 } });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
@@ -24,7 +24,7 @@ export function MemberLegend({ filter, onFilter }: MemberLegendProps): ReactElem
   if (activeMembers.length < 2) return null;
 
   return (
-    <ScrollView horizontal style={styles.legend} contentContainerStyle={styles.entries}>
+    <View style={styles.legend}>
       {activeMembers.map(({ uid }) => {
         const { color, shortName } = getMemberLabel(uid);
         const isSelected = uid === filter.uid;
@@ -48,14 +48,20 @@ export function MemberLegend({ filter, onFilter }: MemberLegendProps): ReactElem
           </Touchable>
         );
       })}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
-    legend: { marginHorizontal: SPACING.md, borderTopWidth: 1, borderTopColor: colors.border },
-    entries: { flexGrow: 1, justifyContent: 'center' },
+    legend: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      justifyContent: 'center',
+      marginHorizontal: SPACING.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.border,
+    },
     entry: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADIUS.full },
     selectedEntry: { backgroundColor: colors.primaryTint },
   }),

@@ -6,24 +6,27 @@ import {
   pickChangedFields,
   toCairoDate,
   toCairoTime,
-  type CalendarDate,
 } from '@dosseh/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ChipField } from '../../components/form/ChipField';
 import { DateField } from '../../components/form/DateField';
-import { FormSheet } from '../../components/form/FormSheet';
+import { FormScreen } from '../../components/form/FormScreen';
 import { PickerField } from '../../components/form/PickerField';
 import { ReminderField } from '../../components/form/ReminderField';
 import { TextField } from '../../components/form/TextField';
+import { MissingRecord } from '../../components/MissingRecord';
+import { SyncBanner } from '../../components/SyncBanner';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useToday } from '../../hooks/useClock';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useIsReadOnly, useMember, useOffice } from '../../hooks/useOffice';
+import { useEditAction, useMember, useOffice } from '../../hooks/useOffice';
 import { useClientOptions } from '../../hooks/usePickerOptions';
 import { useDraft, useSaveEdits } from '../../hooks/useRecords';
+import type { ScreenProps } from '../../navigation/routes';
+import { showToast } from '../../utils/toast';
 
 // Offices receive clients in the evening, after court.
 const DEFAULT_APPOINTMENT_TIME = '18:00';
@@ -32,24 +35,13 @@ const formSchema = appointmentSchema
   .omit({ dateTime: true })
   .extend({ date: z.string().nullable().pipe(dateField), time: z.string(), ownerUid: z.string() });
 
-interface AppointmentSheetProps {
-  /** Undefined adds an appointment on `defaultDate`. */
-  appointmentId: string | undefined;
-  defaultDate: CalendarDate;
-  onSaved: (date: CalendarDate) => void;
-  onClose: () => void;
-}
-
-export function AppointmentSheet({
-  appointmentId,
-  defaultDate,
-  onSaved,
-  onClose,
-}: AppointmentSheetProps): ReactElement {
-  const { t } = useFormatter();
+export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>): ReactElement {
+  const today = useToday();
+  const { appointmentId, date: defaultDate = today } = route.params;
+  const { t, formatDate } = useFormatter();
   const saveEdits = useSaveEdits();
   const deleteRecord = useDeleteRecord();
-  const isReadOnly = useIsReadOnly();
+  const [isDeleted, setIsDeleted] = useState(false);
   const clientOptions = useClientOptions();
   const member = useMember();
   const { id, original } = useDraft('appointments', appointmentId);
@@ -70,28 +62,26 @@ export function AppointmentSheet({
     onSubmit: async ({ date, time, ...values }) => {
       const fields = pickChangedFields(original, { ...values, dateTime: fromCairoTime(date, time) });
       await saveEdits([{ resource: 'appointments', id, fields }]);
-      onSaved(date);
+      showToast(t('calendar.appointmentSaved', { date: formatDate(date, { hasWeekday: true }) }));
     },
   });
 
-  function deleteAppointment(): void {
+  const deletion = useEditAction(t('calendar.deleteAppointment'), () =>
     deleteRecord({
       resource: 'appointments',
       id,
       doneMessage: t('calendar.appointmentDeleted'),
-      onDeleted: onClose,
-    });
-  }
+      onDeleted: () => setIsDeleted(true),
+    }),
+  );
 
+  if (appointmentId !== undefined && original === undefined) return <MissingRecord />;
   return (
-    <FormSheet
+    <FormScreen
       title={t(original ? 'calendar.editAppointment' : 'calendar.newAppointment')}
-      form={form}
-      onClose={onClose}
+      form={{ ...form, isSubmitted: form.isSubmitted || isDeleted }}
     >
-      {isReadOnly && (
-        <Banner tone="error" icon="lock-closed-outline" message={t('errors.subscription_expired')} />
-      )}
+      <SyncBanner />
       <TextField control={form.control} name="title" label={t('calendar.appointmentTitle')} />
       <DateField control={form.control} name="date" label={t('calendar.appointmentDate')} />
       <DateField control={form.control} name="time" mode="time" label={t('hearings.time')} />
@@ -112,9 +102,7 @@ export function AppointmentSheet({
           options={ownerOptions}
         />
       )}
-      {original && !isReadOnly && (
-        <Button variant="danger" label={t('calendar.deleteAppointment')} onPress={deleteAppointment} />
-      )}
-    </FormSheet>
+      {original && deletion && <Button variant="danger" {...deletion} />}
+    </FormScreen>
   );
 }
