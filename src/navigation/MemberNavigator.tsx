@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useRecordStore } from '../hooks/useOfficeStores';
 import { AssistantScreen } from '../screens/assistant/AssistantScreen';
 import { AttentionScreen } from '../screens/attention/AttentionScreen';
+import { AppointmentFormScreen } from '../screens/calendar/AppointmentFormScreen';
+import { CalendarDayScreen } from '../screens/calendar/CalendarScreen';
 import { CaseDetailScreen } from '../screens/cases/CaseDetailScreen';
 import { CaseFormScreen } from '../screens/cases/CaseFormScreen';
 import { ClientDetailScreen } from '../screens/clients/ClientDetailScreen';
@@ -65,6 +67,8 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="DisplaySettings" component={DisplaySettingsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="CalendarDay" component={CalendarDayScreen} />
+      <Stack.Screen name="AppointmentForm" component={AppointmentFormScreen} />
       <Stack.Screen name="EarningsReport" component={EarningsReportScreen} />
       <Stack.Screen name="MatterList" component={MatterListScreen} />
       <Stack.Screen name="MatterDetail" component={MatterDetailScreen} />

@@ -9,7 +9,7 @@ export type CaseTab = 'hearings' | 'fees' | 'documents' | 'notes';
 
 export type TabRoutes = {
   Home: undefined;
-  Calendar: { date?: CalendarDate; appointmentId?: string } | undefined;
+  Calendar: undefined;
   Clients: undefined;
   Cases: undefined;
   More: undefined;
@@ -66,6 +66,8 @@ export type StackRoutes = {
   MatterDetail: { matterId: string };
   MatterForm: { matterId?: string; clientId?: string };
   Notifications: undefined;
+  CalendarDay: { date?: CalendarDate };
+  AppointmentForm: { appointmentId?: string; date?: CalendarDate };
   Members: undefined;
   CaseDistribution: undefined;
   AccountSecurity: undefined;
