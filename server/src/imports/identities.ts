@@ -1,0 +1,65 @@
+// The rules by which two rows, or a row and a stored record, are the same client, case, opponent or hearing.
+import { toSearchKey } from '@dosseh/domain';
+import { joinKey, type Identity } from './identityIndex';
+import type { CaseValues, ClientValues, HearingValues, OpponentValues } from './importRows';
+import { toCourtKey } from './termCells';
+
+export type InCase<Values> = Values & { caseId: string };
+
+/** A name alone matches a namesake. With an ID or a mobile, the two must share one and differ in neither. */
+export function getClientIdentity({ clientName = '', nationalId = '', mobile = '' }: ClientValues): Identity {
+  const nameKey = toSearchKey(clientName);
+  const numberKeys = [nationalId, mobile]
+    .filter((value) => value !== '')
+    .map((value) => joinKey(nameKey, value));
+  return {
+    identifiers: [nameKey, nationalId, mobile],
+    indexKeys: [nameKey, ...numberKeys],
+    lookupKeys: numberKeys.length > 0 ? numberKeys : [nameKey],
+  };
+}
+
+/** A client's cases that have no number yet differ by their opponent. */
+export function getCaseIdentity(
+  { clientId = '', caseNumber = '', caseYear, court = '', classification = '' }: CaseValues,
+  opponentName = '',
+): Identity {
+  const numberKey = toSearchKey(caseNumber).replace(/^0+(?=\d)/, '');
+  const opponentKey = numberKey === '' ? toSearchKey(opponentName) : '';
+  const clientKey = joinKey(clientId, numberKey);
+  return {
+    identifiers: [
+      clientId,
+      numberKey,
+      String(caseYear ?? ''),
+      toCourtKey(court),
+      toSearchKey(classification),
+      opponentKey,
+    ],
+    indexKeys: numberKey === '' ? [clientKey] : [clientKey, joinKey('', numberKey)],
+    lookupKeys: [clientKey],
+  };
+}
+
+export function getOpponentKey(caseId: string, name: string): string {
+  return joinKey(caseId, toSearchKey(name));
+}
+
+export function getOpponentIdentity({
+  caseId,
+  opponentName,
+  opponentCapacity,
+}: InCase<OpponentValues>): Identity {
+  const keys = [getOpponentKey(caseId, opponentName)];
+  return { identifiers: [...keys, opponentCapacity ?? ''], indexKeys: keys, lookupKeys: keys };
+}
+
+export function getHearingIdentity(values: InCase<HearingValues>): Identity {
+  const keys = [joinKey(values.caseId, values.hearingDate)];
+  const details = [values.hearingTime, values.requiredAction, values.rollNumber, values.reminderMinutes];
+  return {
+    identifiers: [...keys, ...details.map((value) => String(value ?? ''))],
+    indexKeys: keys,
+    lookupKeys: keys,
+  };
+}

@@ -1,0 +1,202 @@
+import { toCairoDate, type FieldsOf, type ImportedResource, type ImportField } from '@dosseh/domain';
+import { forEachYielding } from '../iteration';
+import {
+  getCaseIdentity,
+  getClientIdentity,
+  getHearingIdentity,
+  getOpponentIdentity,
+  getOpponentKey,
+} from './identities';
+import { joinKey } from './identityIndex';
+import { toCaseFields, toClientFields, toHearingFields, toLitigantFields } from './recordFields';
+import type { ImportRow } from './importRows';
+import type { OfficeRecords } from './officeRecords';
+import { groupMentions, matchKnownRecords, type KnownRecord, type Mention, type RowGroup } from './rowGroups';
+
+export interface PlannedRecord<Name extends ImportedResource> {
+  id: string;
+  /** False for a record that the office already has, which the import leaves as it is. */
+  isNew: boolean;
+  fields: FieldsOf<Name>;
+}
+
+/** The records that the rows without errors describe. */
+export type ImportPlan = { [Name in ImportedResource]: PlannedRecord<Name>[] };
+
+function isValid(row: ImportRow): boolean {
+  return row.source.errors.length === 0;
+}
+
+function hasAnyValue(values: object): boolean {
+  return Object.values(values).some((value) => value !== undefined);
+}
+
+function reportMissingField({ rows }: RowGroup<unknown>, field: ImportField): void {
+  for (const row of rows) row.source.addError(field, 'required');
+}
+
+/** The first record with each id holds its current values. */
+function indexById<Item extends { id: string }>(records: readonly Item[]): Map<string | undefined, Item> {
+  return new Map(records.map((record) => [record.id, record] as const).reverse());
+}
+
+class ImportPlanner {
+  readonly plan: ImportPlan = { clients: [], cases: [], litigants: [], hearings: [] };
+  private readonly clientIdsByRow = new Map<ImportRow, string>();
+  private readonly casesByRow = new Map<ImportRow | undefined, PlannedRecord<'cases'>>();
+
+  constructor(
+    private readonly rows: readonly ImportRow[],
+    private readonly office: OfficeRecords,
+    private readonly createId: () => string,
+  ) {}
+
+  async planClients(): Promise<void> {
+    const reportAmbiguity = (row: ImportRow): void => row.source.addError('clientName', 'ambiguous_client');
+    const groups = await this.groupRows(reportAmbiguity, (row) => {
+      if (row.clientReference === undefined && !hasAnyValue(row.client)) return undefined;
+      return {
+        row,
+        values: row.client,
+        identity: getClientIdentity(row.client),
+        reference: row.clientReference,
+      };
+    });
+    await matchKnownRecords(groups, this.listKnownClients(), reportAmbiguity);
+    await forEachYielding(groups, (group) => {
+      if (group.values.clientName === undefined) reportMissingField(group, 'clientName');
+      if (!group.rows.some(isValid)) return;
+      const { id } = this.addRecord('clients', group.existingId, toClientFields(group.values));
+      for (const row of group.rows) this.clientIdsByRow.set(row, id);
+    });
+  }
+
+  /** A row without a client or a court cannot add a case, but it can add to one that the file or the office has. */
+  async planCases(): Promise<void> {
+    const reportAmbiguity = (row: ImportRow): void => row.source.addError('caseNumber', 'ambiguous_case');
+    const groups = await this.groupRows(reportAmbiguity, (row) => {
+      const { courtCase, caseReference, opponent, hearing } = row;
+      if ((caseReference ?? opponent ?? hearing) === undefined && !hasAnyValue(courtCase)) return undefined;
+      const values = { ...courtCase, clientId: this.clientIdsByRow.get(row) };
+      return {
+        row,
+        values,
+        identity: getCaseIdentity(values, opponent?.opponentName),
+        reference: caseReference,
+      };
+    });
+    await matchKnownRecords(groups, this.listKnownCases(), reportAmbiguity);
+    const officeCases = indexById(this.office.cases);
+    await forEachYielding(groups, (group) => {
+      const values = officeCases.get(group.existingId) ?? group.values;
+      if (values.clientId === undefined) reportMissingField(group, 'clientName');
+      if (values.court === undefined) reportMissingField(group, 'court');
+      if (!group.rows.some(isValid)) return;
+      const courtCase = this.addRecord('cases', group.existingId, toCaseFields(values));
+      for (const row of group.rows) this.casesByRow.set(row, courtCase);
+    });
+  }
+
+  async planLitigants(): Promise<void> {
+    const reportAmbiguity = (row: ImportRow): void =>
+      row.source.addError('opponentName', 'conflicting_value');
+    const groups = await this.groupRows(reportAmbiguity, (row) => {
+      const values = this.attachCase(row, row.opponent);
+      return values && { row, values, identity: getOpponentIdentity(values) };
+    });
+    const idsByKey = new Map<string, string>();
+    await forEachYielding(this.office.litigants, ({ id, caseId, name }) =>
+      idsByKey.set(getOpponentKey(caseId, name), id),
+    );
+    await forEachYielding(groups, ({ values, rows, identity }) => {
+      const clientCapacity = this.casesByRow.get(rows[0])?.fields.clientCapacity ?? 'other';
+      this.addRecord(
+        'litigants',
+        idsByKey.get(joinKey(...identity.lookupKeys)),
+        toLitigantFields(values, clientCapacity),
+      );
+    });
+  }
+
+  /** The office has a hearing already when its case has one on the same day, at whatever time. */
+  async planHearings(): Promise<void> {
+    const reportAmbiguity = (row: ImportRow): void => row.source.addError('hearingDate', 'conflicting_value');
+    const groups = await this.groupRows(reportAmbiguity, (row) => {
+      const values = this.attachCase(row, row.hearing);
+      return values && { row, values, identity: getHearingIdentity(values) };
+    });
+    const idsByKey = new Map<string, string>();
+    await forEachYielding(this.office.hearings, ({ id, caseId, dateTime }) =>
+      idsByKey.set(joinKey(caseId, toCairoDate(dateTime)), id),
+    );
+    await forEachYielding(groups, ({ values }) => {
+      this.addRecord(
+        'hearings',
+        idsByKey.get(joinKey(values.caseId, values.hearingDate)),
+        toHearingFields(values),
+      );
+    });
+  }
+
+  private async groupRows<Values extends object>(
+    reportAmbiguity: (row: ImportRow) => void,
+    getMention: (row: ImportRow) => Mention<Values> | undefined,
+  ): Promise<RowGroup<Values>[]> {
+    const mentions: Mention<Values>[] = [];
+    await forEachYielding(this.rows, (row) => {
+      const mention = isValid(row) ? getMention(row) : undefined;
+      if (mention !== undefined) mentions.push(mention);
+    });
+    return groupMentions(mentions, reportAmbiguity);
+  }
+
+  private attachCase<Values>(
+    row: ImportRow,
+    values: Values | undefined,
+  ): (Values & { caseId: string }) | undefined {
+    const caseId = this.casesByRow.get(row)?.id;
+    return caseId === undefined || values === undefined ? undefined : { ...values, caseId };
+  }
+
+  private addRecord<Name extends ImportedResource>(
+    resource: Name,
+    existingId: string | undefined,
+    fields: FieldsOf<Name>,
+  ): PlannedRecord<Name> {
+    const record = { id: existingId ?? this.createId(), isNew: existingId === undefined, fields };
+    this.plan[resource].push(record);
+    return record;
+  }
+
+  private *listKnownClients(): Generator<KnownRecord> {
+    for (const { id, name, mobile, nationalId } of this.office.clients) {
+      yield { id, identity: getClientIdentity({ clientName: name, mobile, nationalId }) };
+    }
+  }
+
+  private *listKnownCases(): Generator<KnownRecord> {
+    const opponentNames = new Map<string, string[]>();
+    for (const { caseId, name } of this.office.litigants) {
+      opponentNames.set(caseId, [...(opponentNames.get(caseId) ?? []), name]);
+    }
+    for (const courtCase of this.office.cases) {
+      for (const name of opponentNames.get(courtCase.id) ?? ['']) {
+        yield { id: courtCase.id, identity: getCaseIdentity(courtCase, name) };
+      }
+    }
+  }
+}
+
+/** Adds an error to each row that is incomplete, ambiguous or in conflict with another. */
+export async function planImport(
+  rows: readonly ImportRow[],
+  office: OfficeRecords,
+  createId: () => string,
+): Promise<ImportPlan> {
+  const planner = new ImportPlanner(rows, office, createId);
+  await planner.planClients();
+  await planner.planCases();
+  await planner.planLitigants();
+  await planner.planHearings();
+  return planner.plan;
+}

@@ -1,0 +1,37 @@
+import { listParentLinks, type ResourceName } from '@dosseh/domain';
+import type { RecordRepository, StoredRecordOf } from './recordRepository';
+
+const PAGE_SIZE = 2000;
+
+/** Reads whole resources of one office, without deleted records and their descendants. */
+export class VisibleRecordReader {
+  private readonly visibleIds = new Map<ResourceName, Set<string>>();
+
+  constructor(
+    private readonly repository: RecordRepository,
+    private readonly officeId: string,
+  ) {}
+
+  /** Returns the records in `id` order. The resource's parents must have been listed before. */
+  async listRecords<Name extends ResourceName>(resource: Name): Promise<StoredRecordOf<Name>[]> {
+    const records: StoredRecordOf<Name>[] = [];
+    let page: StoredRecordOf<Name>[] = [];
+    do {
+      page = await this.repository.listRecords(this.officeId, resource, {
+        afterId: page.at(-1)?.id,
+        limit: PAGE_SIZE,
+      });
+      records.push(
+        ...page.filter(
+          (record) =>
+            record.deletedAt === null &&
+            listParentLinks(resource, record).every((link) =>
+              this.visibleIds.get(link.resource)?.has(link.id),
+            ),
+        ),
+      );
+    } while (page.length === PAGE_SIZE);
+    this.visibleIds.set(resource, new Set(records.map((record) => record.id)));
+    return records;
+  }
+}

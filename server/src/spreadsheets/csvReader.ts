@@ -1,0 +1,70 @@
+import { ProblemError, type CsvEncoding } from '@dosseh/domain';
+import { CsvError, parse } from 'csv-parse';
+import { pipeline } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
+import type { Sheet, SheetRow } from './sheet';
+
+const DELIMITERS = [',', ';', '\t', '؛', '،', '|'] as const;
+const SAMPLE_LENGTH = 16 * 1024;
+const CHUNK_BYTES = 64 * 1024;
+
+interface CsvOptions {
+  encoding: CsvEncoding;
+  /** Reading stops after this many non-empty rows. */
+  maxRowCount: number;
+  countKnownHeaders: (cells: readonly string[]) => number;
+}
+
+function decodeText(bytes: Buffer, encoding: CsvEncoding): string {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  try {
+    return decoder.decode(bytes);
+  } catch {
+    throw new ProblemError(422, 'encoding_not_utf8', {
+      detail: 'The file is not UTF-8 text. For a CSV file in Windows-1256, set encoding to windows-1256',
+    });
+  }
+}
+
+/** Picks the delimiter that reveals the most known headers and, among equals, the most frequent one. */
+function chooseDelimiter(text: string, { countKnownHeaders }: CsvOptions): string {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const lines = sample.split(/[\r\n]+/, 30);
+  return DELIMITERS.map((delimiter) => {
+    const headerCount = Math.max(...lines.map((line) => countKnownHeaders(line.split(delimiter))));
+    return { delimiter, score: headerCount * SAMPLE_LENGTH + sample.split(delimiter).length };
+  }).reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).delimiter;
+}
+
+async function* splitIntoChunks(bytes: Buffer, isDone: () => boolean): AsyncGenerator<Buffer> {
+  for (let offset = 0; offset < bytes.length && !isDone(); offset += CHUNK_BYTES) {
+    yield bytes.subarray(offset, offset + CHUNK_BYTES);
+    await setImmediate();
+  }
+}
+
+export async function readCsv(bytes: Buffer, options: CsvOptions): Promise<Sheet> {
+  const text = decodeText(bytes, options.encoding);
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  const isFull = (): boolean => rows.length >= options.maxRowCount;
+  const parser = parse({
+    delimiter: chooseDelimiter(text, options),
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    ltrim: true,
+  }).on('data', (cells: string[]) => {
+    rowNumber += 1;
+    if (cells.some((cell) => cell !== '')) rows.push({ rowNumber, cells });
+  });
+
+  try {
+    await pipeline(splitIntoChunks(Buffer.from(text), isFull), parser);
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    // Stopping early may cut a quoted value in two.
+    if (!isFull()) return { name: '', rows, unclosedQuoteRowNumber: rowNumber + 1 };
+  }
+  return { name: '', rows };
+}

@@ -1,0 +1,92 @@
+// read-excel-file parses the workbook. This module adds what it lacks: size limits, error cells and merged cells.
+import { ProblemError } from '@dosseh/domain';
+import { posix } from 'node:path';
+import { forEachYielding } from '../iteration';
+import { toColumnIndex, type Sheet } from './sheet';
+import { packWorkbook, unpackWorkbook, type WorkbookParts } from './workbookArchive';
+import { parseWorkbook } from './workbookPool';
+
+const MAX_GRID_CELL_COUNT = 20_000_000;
+
+const SHEET_TAG = /<(?:\w+:)?sheet\s[^<]*/g;
+const RELATIONSHIP_TAG = /<(?:\w+:)?Relationship\s[^<]*/g;
+const ROW_OR_CELL_ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["']([^<>]{0,200})/g;
+const MERGED_RANGE = /<(?:\w+:)?mergeCell\s+ref=["']([A-Z]+)(\d+):([A-Z]+)(\d+)/g;
+const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]{0,200}\bt=["'])e(?=["'])/g;
+
+function getAttribute(tag: string, namePattern: string): string | undefined {
+  return new RegExp(`\\s${namePattern}=["']([^"']*)`).exec(tag)?.[1];
+}
+
+/** Returns the path of each sheet's part, in the workbook's order. */
+function listSheetPaths(parts: WorkbookParts): string[] {
+  const relationshipTags = parts.get('xl/_rels/workbook.xml.rels')?.match(RELATIONSHIP_TAG) ?? [];
+  const targetsById = new Map(
+    relationshipTags.map((tag) => [getAttribute(tag, 'Id'), getAttribute(tag, 'Target')]),
+  );
+  const sheetTags = parts.get('xl/workbook.xml')?.match(SHEET_TAG) ?? [];
+  return sheetTags.map((tag) =>
+    posix.resolve('/xl', targetsById.get(getAttribute(tag, '\\w+:id')) ?? '').slice(1),
+  );
+}
+
+/** The library allocates every cell up to the last row and the last column that has a value. */
+async function countGridCells(sheetXml: string): Promise<number> {
+  let rowCount = 0;
+  let columnCount = 1;
+  await forEachYielding(sheetXml.matchAll(ROW_OR_CELL_ADDRESS), ([, letters = '', rowNumber, tagEnd]) => {
+    rowCount = Math.max(rowCount, Number(rowNumber));
+    if (!tagEnd?.endsWith('/')) columnCount = Math.max(columnCount, toColumnIndex(letters) + 1);
+  });
+  return rowCount * columnCount;
+}
+
+/** Copies the value of each merged range to all of its cells, such as a client's name beside several cases. */
+async function fillMergedCells({ rows }: Sheet, sheetXml: string): Promise<void> {
+  const rowIndexes = new Map(rows.map(({ rowNumber }, rowIndex) => [rowNumber, rowIndex]));
+  await forEachYielding(
+    sheetXml.matchAll(MERGED_RANGE),
+    ([, firstLetters = '', firstRow, lastLetters = '', lastRow]) => {
+      let rowIndex = rowIndexes.get(Number(firstRow)) ?? rows.length;
+      const value = rows[rowIndex]?.cells[toColumnIndex(firstLetters)] ?? null;
+      for (let row = rows[rowIndex]; row && row.rowNumber <= Number(lastRow); row = rows[++rowIndex]) {
+        row.cells.fill(value, toColumnIndex(firstLetters), toColumnIndex(lastLetters) + 1);
+      }
+    },
+  );
+}
+
+async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+  const parts = await unpackWorkbook(bytes);
+  const sheetPaths = listSheetPaths(parts);
+  let gridCellCount = 0;
+  for (const path of sheetPaths) {
+    const sheetXml = parts.get(path) ?? '';
+    gridCellCount += await countGridCells(sheetXml);
+    if (gridCellCount > MAX_GRID_CELL_COUNT) {
+      throw new ProblemError(413, 'workbook_too_large', {
+        detail: `The sheets span more than ${MAX_GRID_CELL_COUNT} cells`,
+      });
+    }
+    // The library reads an error such as #N/A as an empty cell, which would drop a hearing silently.
+    parts.set(path, sheetXml.replace(ERROR_CELL_TYPE, '$1str'));
+  }
+
+  const sheets = await parseWorkbook(await packWorkbook(parts));
+  for (const [sheetIndex, sheet] of sheets.entries()) {
+    await fillMergedCells(sheet, parts.get(sheetPaths[sheetIndex] ?? '') ?? '');
+  }
+  return sheets;
+}
+
+/** Throws a 413 problem for a workbook past the limits, and a 422 problem for a damaged one. */
+export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  try {
+    return await readSheets(bytes);
+  } catch (error) {
+    if (error instanceof ProblemError) throw error;
+    throw new ProblemError(422, 'workbook_unreadable', {
+      detail: `The file is not a valid xlsx workbook: ${String(error)}`,
+    });
+  }
+}

@@ -1,0 +1,34 @@
+// Both libraries block their thread for seconds on a large workbook, so they run in a worker thread.
+// Node loads this file as it is, which is why it is JavaScript. Its types are in workbookPool.ts.
+import { Buffer } from 'node:buffer';
+import readXlsxFile from 'read-excel-file/node';
+import writeXlsxFile from 'write-excel-file/node';
+
+export async function parseWorkbook(bytes) {
+  const sheets = await readXlsxFile(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength));
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: data.flatMap((cells, rowIndex) =>
+      cells.some((cell) => cell !== null) ? { rowNumber: rowIndex + 1, cells } : [],
+    ),
+  }));
+}
+
+export function serializeWorkbook(sheets) {
+  return writeXlsxFile(
+    sheets.map(({ name, columns, rows }) => ({
+      sheet: name,
+      rightToLeft: true,
+      stickyRowsCount: 1,
+      columns: columns.map(({ width }) => ({ width })),
+      data: [
+        columns.map(({ header }) => ({ value: header, fontWeight: 'bold', backgroundColor: '#E6F1F5' })),
+        ...rows.map((cells) =>
+          cells.map((value, columnIndex) =>
+            value === null ? null : { value, format: columns[columnIndex].format },
+          ),
+        ),
+      ],
+    })),
+  ).toBuffer();
+}
