@@ -40,8 +40,8 @@ export interface RecordRepository {
 }
 
 /** Converts rows in place: a boolean column holds 0 or 1, and an array column holds JSON. */
-export function decodeRows<Row extends Fields>(resource: ResourceName, rows: Fields[]): Row[] {
-  for (const [column, field] of Object.entries<unknown>(getDefinition(resource).schema.shape)) {
+export function decodeRows<Row extends Fields>(schema: z.ZodObject, rows: Fields[]): Row[] {
+  for (const [column, field] of Object.entries<unknown>(schema.shape)) {
     const type = field instanceof z.ZodDefault ? field.unwrap() : field;
     if (type instanceof z.ZodBoolean) for (const row of rows) row[column] = row[column] === 1;
     if (type instanceof z.ZodArray) for (const row of rows) row[column] = JSON.parse(row[column] as string);
@@ -71,14 +71,14 @@ export function createRecordRepository(sql: SqlClient): RecordRepository {
         [listStoredColumns(resource), resource, officeId, afterId, ...conditions.flat(), limit],
       );
       for (const row of rows) row.fieldTimestamps = JSON.parse(row.fieldTimestamps as string);
-      return decodeRows(resource, rows);
+      return decodeRows(getDefinition(resource).schema, rows);
     },
     listChangedRecords: async (officeId, resource, { after, through }) => {
       const rows = await sql.selectRows<Fields>(
         'SELECT ?? FROM ?? WHERE officeId = ? AND version > ? AND version <= ? ORDER BY version',
         [listColumns(resource), resource, officeId, after, through],
       );
-      return decodeRows(resource, rows);
+      return decodeRows(getDefinition(resource).schema, rows);
     },
     saveRecords: (officeId, resource, records) => {
       const columns = listStoredColumns(resource);

@@ -7,6 +7,7 @@ import { messageWriteRule } from '../messages/messageWriteRules';
 import { hearingNotificationRule } from '../notifications/hearingNotificationRule';
 import { codeRevocationRule } from '../portal/accessCodeStaging';
 import { listPortalSignalRules } from '../portal/portalSignals';
+import { statementWithdrawalRule } from '../portal/statementWithdrawalRule';
 import type { OfficeTransaction } from './officeTransaction';
 
 export interface Write<Name extends ResourceName> {
@@ -35,7 +36,7 @@ export function listWriteRules(resource: ResourceName): WriteRule<ResourceName>[
     fees: FEE_WRITE_RULES,
     appointments: [appointmentOwnerRule],
     hearings: [hearingNotificationRule],
-    cases: CASE_WRITE_RULES,
+    cases: [...CASE_WRITE_RULES, statementWithdrawalRule],
     documents: DOCUMENT_WRITE_RULES,
   };
   return [...(rulesByResource[resource] ?? []), ...listPortalSignalRules(resource)];
