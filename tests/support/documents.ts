@@ -25,3 +25,18 @@ export function readPdfPages(bytes) {
     .slice(0, -1)
     .map((page) => page.replace(/\p{Cf}/gu, '').trim());
 }
+
+/** Returns a JPEG whose width in pixels identifies it inside a PDF. */
+export function createPhoto(width) {
+  const options = ['-jpeg', '-singlefile', '-scale-to-x', String(width), '-scale-to-y', '400'];
+  return execFileSync('pdftoppm', [...options, 'dev/seed/documents/contract.pdf']);
+}
+
+/** Returns the page number and the width in pixels of each image in a PDF. */
+export function listPdfImages(bytes) {
+  const table = execFileSync('pdfimages', ['-list', '-'], { input: Buffer.from(bytes) }).toString();
+  return [...table.matchAll(/^ *(\d+) +\d+ image +(\d+)/gm)].map(([, page, width]) => ({
+    page: Number(page),
+    width: Number(width),
+  }));
+}
