@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { io } from 'socket.io-client';
 
 export async function issueAccessCode(owner, client) {
   return (await owner.sendRequest('POST', `/clients/${client.id}/portal-code`)).body.accessCode;
@@ -29,4 +30,28 @@ export async function signInClient(owner, existingClient?) {
     sendMessage: (text, id = crypto.randomUUID()) =>
       caller.sendRequest('POST', '/portal/messages', { id, text }),
   });
+}
+
+export async function connectSocket({ server, token }) {
+  const socket = io(server.url, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+  });
+  const events = [];
+  socket.onAny((...event) => events.push(event));
+  const disconnection = new Promise((resolve) => socket.once('disconnect', resolve));
+  await new Promise((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
+  return { events, disconnection };
+}
+
+/** Returns the socket events that `client` receives because of `work`. */
+export async function collectSocketEvents(client, work) {
+  const { events, disconnection } = await connectSocket(client);
+  await work();
+  // Packets arrive in order, so every event precedes the disconnection.
+  client.server.context.liveUpdates.disconnectClient(client.session.client);
+  await disconnection;
+  return events;
 }

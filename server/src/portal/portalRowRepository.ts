@@ -25,7 +25,7 @@ export function createPortalRowRepository(sql: SqlClient): PortalRowRepository {
         'SELECT ?? FROM ?? WHERE officeId = ? AND ?? IN (?) AND deletedAt IS NULL ORDER BY createdAt DESC, id',
         [listPortalColumns(resource), resource, officeId, field, ids],
       );
-      return decodeRows(resource, rows);
+      return decodeRows(PORTAL_ROW_SCHEMAS[resource], rows);
     },
   };
 }

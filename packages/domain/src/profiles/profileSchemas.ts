@@ -16,9 +16,7 @@ const PROFILE_LINK_PREFIX = 'dosseh://lawyers/';
 
 /** Advocacy Law art. 71 prohibits advertising, so a public page carries no mobile number. */
 function isFreeOfMobiles(value: string | string[]): boolean {
-  return !/(^|\D)(0020|20)?0?1[0125]\d{8}(?!\d)/.test(
-    normalizeDigitString(String(value)).replaceAll('.', ''),
-  );
+  return !/(^|\D)((\+|00)200?|0)1[0125]\d{8}/.test(normalizeDigitString(String(value)).replaceAll('.', ''));
 }
 
 const nameListField = z
