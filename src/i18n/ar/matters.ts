@@ -37,6 +37,7 @@ export const matters = {
   deleteStep: 'حذف الخطوة',
   stepDeleted: 'حُذفت الخطوة',
   markDone: 'إنجاز {{title}}',
+  stepCompleted: 'تمت الخطوة',
   done: 'تمت',
   doneOn: 'تمت {{date}}',
   noDueDate: 'بدون تاريخ',

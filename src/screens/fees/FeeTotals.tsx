@@ -26,7 +26,9 @@ function TotalRow({ name, amount, legendColor }: TotalRowProps): ReactElement {
         <View style={[styles.legendMarker, { backgroundColor: legendColor }]} />
         <AppText color="textSecondary">{label}</AppText>
       </Row>
-      <AmountText amount={amount} />
+      <View style={styles.amount}>
+        <AmountText amount={amount} />
+      </View>
     </SpreadRow>
   );
 }
@@ -49,5 +51,6 @@ export function FeeTotals({ totals }: { totals: EarningsTotals }): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  amount: { flexGrow: 1, alignItems: 'flex-end' },
   legendMarker: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.full },
 });

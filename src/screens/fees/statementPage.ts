@@ -62,10 +62,12 @@ function buildCaseSection(formatter: Formatter, records: RecordCache, courtCase:
   ];
   const hasFee = records.getRecord('fees', courtCase.id) !== undefined;
 
-  return html`<h3>${joinValues(describeCase(formatter, courtCase), courtCase.court)}</h3>
+  return html`<section style="page-break-inside: avoid">
+    <h3>${joinValues(describeCase(formatter, courtCase), courtCase.court)}</h3>
     ${!hasFee && html`<p class="muted">${t('fees.statement.noAgreedAmount')}</p>`}
     ${rows.length > 0 && buildTable(headings, rows)}
-    ${buildTotalsTable(formatter, getCaseFeeSummary(records, courtCase.id))}`;
+    ${buildTotalsTable(formatter, getCaseFeeSummary(records, courtCase.id))}
+  </section>`;
 }
 
 export function buildStatementPage(

@@ -14,21 +14,26 @@ import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsReadOnly } from '../../hooks/useOffice';
 import { useSaveEdits } from '../../hooks/useRecords';
+import { showToast } from '../../utils/toast';
 
 function StepCheckbox({ step: { id, title, done } }: { step: Step }): ReactElement {
   const { t } = useFormatter();
   const today = useToday();
   const saveEdits = useSaveEdits();
-  const toggling = useAction(() =>
-    saveEdits([{ resource: 'steps', id, fields: { done: !done, doneDate: done ? null : today } }]),
+  const reopening = useAction(() =>
+    saveEdits([{ resource: 'steps', id, fields: { done: false, doneDate: null } }]),
   );
+  const completion = useAction(async () => {
+    await saveEdits([{ resource: 'steps', id, fields: { done: true, doneDate: today } }]);
+    showToast(t('matters.stepCompleted'), { label: t('common.undo'), onPress: reopening.start });
+  });
   return (
     <Touchable
       role="checkbox"
       aria-label={t('matters.markDone', { title })}
       aria-checked={done}
       disabled={useIsReadOnly()}
-      onPress={toggling.start}
+      onPress={done ? reopening.start : completion.start}
       style={styles.checkbox}
     >
       <Icon

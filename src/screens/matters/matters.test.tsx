@@ -101,6 +101,17 @@ test("Home's statistic opens the matters that have an overdue step", async () =>
   expect(phone.queryText('رخصة المخبز')).toBeNull();
 });
 
+test('undo reopens a step that was completed from Home', async () => {
+  await createMatter('تسجيل الشقة', [{ title: 'الطلب', dueDate: '2027-04-01' }]);
+  const phone = await TestPhone.startAs(owner);
+
+  await phone.tapControls('إنجاز الطلب');
+  await phone.waitForRemoval('الطلب');
+  await phone.tapControls('تراجع');
+
+  expect(await phone.findText('الطلب')).toBeOnTheScreen();
+});
+
 test('an expired subscription makes a matter read-only', async () => {
   await createMatter('تسجيل الشقة', [{ title: 'الطلب' }, { title: 'الرسوم' }]);
   await server.updateOffice(owner, { subscriptionUntil: '2027-04-01' });
