@@ -1,5 +1,5 @@
 import { onTestFinished } from 'vitest';
-import { FakeCoreServices } from '../../dev/standIns/app/FakeCoreServices';
+import { FakeFileServices } from '../../dev/standIns/app/FakeFileServices';
 import { writeSession } from '../../src/services/storage/storedSession';
 import { createAppStores } from '../../src/stores/appStores';
 import { registerBackgroundSync } from '../../src/stores/backgroundSync';
@@ -11,7 +11,7 @@ export class HeadlessPhone {
   readonly stores;
 
   private constructor(server) {
-    this.services = new FakeCoreServices(server.url, NODE_TRANSPORTS);
+    this.services = new FakeFileServices(server.url, NODE_TRANSPORTS);
     this.services.clock.setTime(server.clock.getTime());
     this.services.notifications.permission = 'granted';
     this.stores = createAppStores(this.services);

@@ -74,7 +74,7 @@ function CalendarView({
     <Screen>
       <Header
         title={t('common.tabs.calendar')}
-        isRoot
+        isRoot={isRoot}
         actions={CALENDAR_MODES.map((option) => (
           <Chip
             key={option}

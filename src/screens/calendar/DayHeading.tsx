@@ -9,7 +9,7 @@ import { useRecords } from '../../hooks/useRecords';
 import { listCourtAppearances } from '../../stores/selectors/calendarSelectors';
 import { listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
 import type { CalendarFilter } from './calendarItems';
-import { CourtConflictBanners } from './ScheduleWarnings';
+import { CourtConflictBanner } from './ScheduleWarnings';
 
 /** Repeats the two-courts warning, because a reassignment or a colleague's entry can cause a conflict too. */
 export function DayHeading({ date, filter }: { date: CalendarDate; filter: CalendarFilter }): ReactElement {
@@ -25,7 +25,7 @@ export function DayHeading({ date, filter }: { date: CalendarDate; filter: Calen
         action={hasHearings ? openRoll : undefined}
       />
       {date >= today && (
-        <CourtConflictBanners
+        <CourtConflictBanner
           selectConflicts={(records) =>
             listCourtConflicts(listCourtAppearances(records, filter.members, date)).filter(
               ({ uid }) => filter.uid === null || filter.uid === uid,

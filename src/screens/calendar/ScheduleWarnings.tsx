@@ -17,11 +17,11 @@ import { joinValues } from '../../i18n/formatter';
 import type { RecordCache } from '../../services/records/recordCache';
 import { listCourtAppearances } from '../../stores/selectors/calendarSelectors';
 
-export function CourtConflictBanners({
+export function CourtConflictBanner({
   selectConflicts,
 }: {
   selectConflicts: (records: RecordCache) => CourtConflict[];
-}): ReactElement {
+}): ReactElement | null {
   const { t, formatDigits } = useFormatter();
   const getMemberLabel = useMemberLabels();
   const messages = useRecords((records) =>
@@ -32,13 +32,7 @@ export function CourtConflictBanners({
       }),
     ),
   );
-  return (
-    <>
-      {messages.map((message, index) => (
-        <Banner key={index} tone="warning" message={message} />
-      ))}
-    </>
-  );
+  return messages.length === 0 ? null : <Banner tone="warning" message={messages.join('\n')} />;
 }
 
 interface ScheduleWarningsProps {
@@ -68,7 +62,7 @@ export function ScheduleWarnings({ caseId, date, time }: ScheduleWarningsProps):
       {date !== null && getWeekday(date) === FRIDAY && (
         <Banner tone="warning" message={t('calendar.fridayWarning')} />
       )}
-      <CourtConflictBanners selectConflicts={selectConflicts} />
+      <CourtConflictBanner selectConflicts={selectConflicts} />
     </>
   );
 }
