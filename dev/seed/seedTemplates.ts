@@ -11,6 +11,11 @@ const BODY = `# إقرار باستلام مستندات
 export function seedTemplates({ context, members }: SeedContext): Promise<void> {
   return writeEdits(context, members.owner, [
     {
+      resource: 'letterheads',
+      id: members.owner.officeId,
+      fields: { address: '١٢ شارع قصر النيل، القاهرة', phone: '0223900000' },
+    },
+    {
       resource: 'templates',
       id: randomUUID(),
       fields: { title: 'إقرار باستلام مستندات', kind: 'other', body: BODY },

@@ -19,6 +19,7 @@ export const SCENES: Scene[] = [
     login: 'newOwner',
     navigate: (driver) => driver.tapControls(...LIBRARY, 'صيغ المكتب'),
   },
+  { name: 'template-letterhead', navigate: (driver) => driver.tapControls(...LIBRARY, 'ترويسة المكتب') },
   { name: 'template-fill', navigate: (driver) => driver.tapControls(...CASE_LIBRARY, 'توكيل خاص') },
   {
     name: 'template-preview',

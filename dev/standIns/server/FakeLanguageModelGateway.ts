@@ -17,7 +17,7 @@ export class FakeLanguageModelGateway implements LanguageModelGateway {
     this.requests.push(request);
     const outcome = this.queuedOutcomes.shift();
     if (outcome instanceof Error) return Promise.reject(outcome);
-    const lines = request.text.split('\n').filter((line) => line !== '' && !line.startsWith('#'));
+    const lines = request.text.split('\n').filter((line) => line !== '' && !line.endsWith(':'));
     const text = ['### رد تجريبي من خادم التطوير', ...lines.slice(-QUOTED_LINE_COUNT)].join('\n');
     return Promise.resolve(outcome ?? { text, isComplete: true });
   }

@@ -1,36 +1,47 @@
 import { ProblemError } from '@dosseh/domain';
-import { unzipSync } from 'fflate';
-import WordExtractor from 'word-extractor';
+import { unzipSync, zipSync } from 'fflate';
+import { compile } from 'html-to-text';
+import mammoth from 'mammoth';
 
-const MAX_XML_BYTES = 20 * 1024 * 1024;
+const MAX_XML_BYTES = 5 * 1024 * 1024;
 
-/** Reads the archive's directory and inflates nothing. The extractor refuses an entry past its declared size. */
-function countXmlBytes(docx: Buffer): number {
+const skipImage = mammoth.images.imgElement(() => Promise.resolve({ src: '' }));
+
+// The text goes through HTML because mammoth's raw text has no footnotes and no list numbers.
+const convertHtmlToText = compile({
+  wordwrap: false,
+  selectors: [
+    { selector: 'a', options: { ignoreHref: true } },
+    { selector: 'img', format: 'skip' },
+    { selector: 'p', options: { leadingLineBreaks: 1, trailingLineBreaks: 1 } },
+  ],
+});
+
+/**
+ * Returns an uncompressed archive of the XML parts alone. fflate inflates each part into a buffer of its declared
+ * size, so a false size cannot exhaust memory.
+ */
+function repackXmlParts(docx: Buffer): Buffer {
   let byteCount = 0;
-  unzipSync(docx, {
+  const parts = unzipSync(docx, {
     filter: ({ name, originalSize }) => {
-      if (!name.startsWith('word/media/')) byteCount += originalSize;
-      return false;
+      if (!/\.(xml|rels)$/.test(name)) return false;
+      byteCount += originalSize;
+      if (byteCount > MAX_XML_BYTES) throw new ProblemError(413, 'assistant_input_too_long');
+      return true;
     },
   });
-  return byteCount;
+  return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
-/** Returns the body, text boxes, footnotes and endnotes of a .docx file, or throws a 413 or 422 problem. */
+/** Returns the text of a .docx file, or throws a 413 or 422 problem. */
 export async function extractWordText(docx: Buffer): Promise<string> {
   try {
-    if (countXmlBytes(docx) > MAX_XML_BYTES) throw new ProblemError(413, 'assistant_input_too_long');
-    const document = await new WordExtractor().extract(docx);
-    const parts = [
-      document.getBody(),
-      document.getTextboxes(),
-      document.getFootnotes(),
-      document.getEndnotes(),
-    ];
-    return parts
-      .map((part) => part.trim())
-      .filter(Boolean)
-      .join('\n\n');
+    const { value: html } = await mammoth.convertToHtml(
+      { buffer: repackXmlParts(docx) },
+      { convertImage: skipImage },
+    );
+    return convertHtmlToText(html).trim();
   } catch (error) {
     throw error instanceof ProblemError ? error : new ProblemError(422, 'document_unreadable');
   }

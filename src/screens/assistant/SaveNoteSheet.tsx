@@ -18,7 +18,7 @@ interface SaveNoteSheetProps {
 
 /** A draft that drew on a case can become a note of that case only. */
 export function SaveNoteSheet({
-  draft: { markup, restrictions },
+  draft: { markup, isComplete, restrictions },
   onSaved,
   onClose,
 }: SaveNoteSheetProps): ReactElement {
@@ -27,11 +27,12 @@ export function SaveNoteSheet({
   const saveEdits = useSaveEdits();
   const sourceCase = useRecord('cases', restrictions.caseId);
   const { id } = useDraft('notes', undefined);
+  const lines = [t('assistant.draftBanner'), !isComplete && t('assistant.incomplete'), toPlainText(markup)];
   const form = useAppForm({
     schema: noteSchema,
     defaultValues: {
       caseId: restrictions.caseId ?? '',
-      text: `${t('assistant.draftBanner')}\n${toPlainText(markup)}`,
+      text: lines.filter(Boolean).join('\n'),
     },
     onSubmit: async (fields) => {
       await saveEdits([{ resource: 'notes', id, fields }]);

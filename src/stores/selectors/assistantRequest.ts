@@ -113,7 +113,7 @@ export function prepareAssistantRequest(
   ];
   const text = [
     input.prompt.trim() || t(`assistant.tasks.${input.task}`),
-    ...sections.filter((section) => section.text).map((section) => `## ${section.title}\n${section.text}`),
+    ...sections.filter((section) => section.text).map((section) => `${section.title}:\n${section.text}`),
   ].join('\n\n');
 
   const caseId = courtCase?.id ?? document?.caseId ?? null;

@@ -64,7 +64,7 @@ function matchName(
   let longest: TextRange | undefined;
   for (const pattern of PREFIXES) {
     const prefix = pattern.exec(firstWord.text)?.[0];
-    if (prefix === undefined) continue;
+    if (prefix === undefined || prefix === firstWord.text) continue;
     const stem = toSearchKey(firstWord.text.slice(prefix.length));
     // After «ل» the article loses its alef: «للشاذلي».
     const spellings = prefix.includes('ل') && stem.startsWith('ل') ? [stem, `ا${stem}`] : [stem];

@@ -21,7 +21,7 @@ export type ValueLookup = (placeholderName: string) => string | undefined;
 
 const HEADING_KINDS = ['title', 'heading'] as const;
 /** Matches an escaped character, a placeholder or a bold marker. */
-const INLINE_TOKEN = /(\\[\\{}*|#>=-]|\{\{[^{}|\n]*\}\}|\*\*)/;
+const INLINE_TOKEN = /(\\[\\{}*|#>=`-]|\{\{[^{}|\n]*\}\}|\*\*)/;
 const PLACEHOLDER = /^\{\{([^{}|\n]*)\}\}$/;
 /** A Markdown rule, code fence or table delimiter row, which a language model may write. */
 const DECORATION_LINE = /^(-{3,}|\*{3,}|```\w*|\|(?=.*--)[\s|:-]+)$/;
@@ -83,7 +83,7 @@ export function parseMarkup(markup: string): Block[] {
 
 /** Returns markup that parses to exactly `text`. */
 export function escapeMarkup(text: string): string {
-  return text.replace(/[\\{}*|#>=]|-(?=-)/g, '\\$&');
+  return text.replace(/[\\{}*|#>=`]|-(?=-)/g, '\\$&');
 }
 
 /** Writes the known values into `markup`, and leaves the other placeholders as they are. */
