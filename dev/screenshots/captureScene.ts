@@ -53,7 +53,8 @@ export async function captureScene(
     const member = await findMember(seed, scene.login);
     if (member !== null) {
       const session = JSON.stringify({ formatVersion: 1, ...(await signInMember(server.context, member)) });
-      await page.addInitScript(`localStorage.setItem('session', ${JSON.stringify(session)})`);
+      // The script also runs in the PDF viewer's frame, which has no localStorage.
+      await page.addInitScript(`localStorage?.setItem('session', ${JSON.stringify(session)})`);
     }
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
     page.on('pageerror', (error) => console.error(`${scene.name}: ${error.stack}`));

@@ -1,4 +1,4 @@
-import { MAX_REQUEST_BYTES } from '@dosseh/domain';
+import { HOUR_MS, MAX_REQUEST_BYTES } from '@dosseh/domain';
 import compression from 'compression';
 import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -41,6 +41,8 @@ export function createServer(dependencies: ServerDependencies, transport: Transp
   app.use(express.json({ limit: MAX_REQUEST_BYTES }));
   app.use(createRouter(ROUTES, context), refuseUnknownRoute, sendProblem);
 
+  // Node's default of five minutes would end every attempt to send a large document over a weak network.
+  transport.httpServer.requestTimeout = HOUR_MS;
   transport.httpServer.on('request', app);
   socketServer.attach(transport.httpServer);
   acceptSockets(socketServer, context);

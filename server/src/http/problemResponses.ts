@@ -6,6 +6,8 @@ import { z } from 'zod';
 /** An error that Express or its body parser raises for a malformed request. */
 const requestErrorSchema = z.object({ status: z.literal([400, 413, 415]) });
 
+/** What a streamed response fails with when the caller disconnects. */
+const disconnectionSchema = z.object({ code: z.literal('ERR_STREAM_PREMATURE_CLOSE') });
 function toProblem(error: unknown): Problem {
   if (error instanceof ProblemError) return error.problem;
   const status = requestErrorSchema.safeParse(error).data?.status;
@@ -19,7 +21,8 @@ export const refuseUnknownRoute: RequestHandler = () => {
 
 export const sendProblem: ErrorRequestHandler = (error: unknown, request, response, _next) => {
   const problem = toProblem(error);
-  if (problem.status === 500) request.log.error({ err: error }, 'Request failed');
+  if (problem.status === 500 && !disconnectionSchema.safeParse(error).success)
+    request.log.error({ err: error }, 'Request failed');
   if (response.headersSent) {
     response.destroy();
     return;
