@@ -2,7 +2,7 @@ import { createDeadlineTerms, fromCairoTime } from '@dosseh/domain';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { TestReplica } from '../../tests/support/TestReplica';
 import { startTestServer } from '../../tests/support/testServer';
-import { listAcceptedDeadlines, planDeadlineEdits } from './deadlineEdits';
+import { listAcceptedDeadlines, planDeadlineEdits, planTriggerDateEdits } from './deadlineEdits';
 
 const TERMS = createDeadlineTerms('civil_appeal', '2027-01-10');
 const server = await startTestServer();
@@ -56,3 +56,15 @@ it('keeps a deadline that arrived after the form opened', async () => {
   await acceptProposals(first, [], []);
   expect(await syncAndListDeadlines()).toHaveLength(1);
 });
+
+it.each([
+  ['2027-01-10', '2027-01-03'],
+  ['2027-01-20', '2027-01-20'],
+])(
+  'turns the trigger date %s into %s when the hearing is corrected to 3 January',
+  async (triggerDate, expected) => {
+    await acceptProposals(first, [{ ...TERMS, triggerDate }]);
+    await first.saveEdits(planTriggerDateEdits(first.records, hearing, '2027-01-03'));
+    expect(await syncAndListDeadlines()).toMatchObject([{ triggerDate: expected }]);
+  },
+);

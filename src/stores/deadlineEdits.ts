@@ -2,6 +2,8 @@ import {
   createDeadlineTerms,
   getProposedDeadlineId,
   pickChangedFields,
+  toCairoDate,
+  type CalendarDate,
   type Deadline,
   type DeadlineTerms,
   type Edit,
@@ -17,6 +19,21 @@ export function listAcceptedDeadlines(
   return records
     .listChildren('deadlines', 'caseId', hearing.caseId)
     .filter(({ id, ruleId }) => id === getProposedDeadlineId(hearing.id, ruleId));
+}
+
+/** When `hearing` is corrected to `triggerDate`, moves the open deadlines that run from its day. */
+export function planTriggerDateEdits(
+  records: RecordCache,
+  hearing: Hearing,
+  triggerDate: CalendarDate,
+): Edit[] {
+  return listAcceptedDeadlines(records, hearing)
+    .filter((deadline) => !deadline.done && deadline.triggerDate === toCairoDate(hearing.dateTime))
+    .map((deadline) => ({
+      resource: 'deadlines',
+      id: deadline.id,
+      fields: pickChangedFields(deadline, { triggerDate }),
+    }));
 }
 
 interface DeadlineUpdate {

@@ -3,7 +3,8 @@ import { ListRow } from '../../components/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecord } from '../../hooks/useRecords';
-import { describeCaseWithCourt, describeDeadline } from '../../i18n/litigationDescriptions';
+import { describeDeadline } from '../../i18n/litigationDescriptions';
+import { describeCase } from '../../i18n/recordDescriptions';
 import type { ScheduledDeadline } from '../../stores/selectors/deadlineSelectors';
 import { DuePill } from './DuePill';
 
@@ -22,7 +23,7 @@ export function DeadlineRow({ deadline, showsCase = false, onPress }: DeadlineRo
       icon="alarm-outline"
       tone={deadline.done ? 'neutral' : 'error'}
       title={describeDeadline(formatter, deadline.ruleId)}
-      subtitle={courtCase ? `${date}\n${describeCaseWithCourt(formatter, courtCase)}` : date}
+      subtitle={courtCase ? `${date}\n${describeCase(formatter, courtCase)}` : date}
       hasChevron={false}
       onPress={onPress}
       trailing={

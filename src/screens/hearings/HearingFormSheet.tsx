@@ -23,6 +23,7 @@ import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDraft, useRecord, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
 import { describeCase } from '../../i18n/recordDescriptions';
+import { planTriggerDateEdits } from '../../stores/deadlineEdits';
 import { planScheduleEdits } from '../../stores/hearingEdits';
 import { createIntegerInput } from '../../utils/formFields';
 import { ScheduleWarnings } from '../calendar/ScheduleWarnings';
@@ -62,13 +63,14 @@ export function HearingFormSheet({ caseId, hearingId, onClose }: HearingFormShee
       const dateTime = fromCairoTime(date, time);
       if (dateTime >= (original?.nextDate ?? Infinity))
         throw createFieldProblem('date', 'not_before_next_date');
-      await saveEdits(
-        planScheduleEdits(
+      await saveEdits([
+        ...planScheduleEdits(
           records,
           { id, caseId },
           pickChangedFields(original, { ...values, caseId, dateTime }),
         ),
-      );
+        ...(original ? planTriggerDateEdits(records, original, date) : []),
+      ]);
     },
   });
   const [date, time] = useWatch({ control: form.control, name: ['date', 'time'] });

@@ -104,7 +104,7 @@ export function HearingResultSheet({ hearing, onClose }: HearingResultSheetProps
         date: formatDate(hearingDate, { hasWeekday: true, hasYear: false }),
       })}
       subtitle={courtCase && describeCase(formatter, courtCase)}
-      form={form}
+      form={{ ...form, isDirty: form.isDirty || deadlines.isDirty }}
       submitLabel={getSubmitLabel()}
       onClose={onClose}
     >

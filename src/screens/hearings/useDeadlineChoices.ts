@@ -25,6 +25,7 @@ export interface DeadlineChoices {
   exclusion: ChallengeExclusion | null;
   /** The deadlines accepted with this hearing's result, as they were when the sheet opened. */
   originals: Deadline[];
+  isDirty: boolean;
   setChoice: (choice: DeadlineChoice) => void;
 }
 
@@ -36,7 +37,8 @@ export function useDeadlineChoices(hearing: Hearing, result: HearingResult): Dea
   const [userChoices, setUserChoices] = useState<Partial<Record<DeadlineRuleId, DeadlineChoice>>>({});
   const setChoice = (choice: DeadlineChoice): void =>
     setUserChoices((previous) => ({ ...previous, [choice.terms.ruleId]: choice }));
-  if (courtCase === undefined) return { choices: [], exclusion: null, originals: [], setChoice };
+  if (courtCase === undefined)
+    return { choices: [], exclusion: null, originals: [], isDirty: false, setChoice };
 
   const { recommended, optional, exclusion } = proposeDeadlines(courtCase, result);
   const savedResult = toHearingResult(getResultValues(hearing));
@@ -57,5 +59,5 @@ export function useDeadlineChoices(hearing: Hearing, result: HearingResult): Dea
 
   const ruleIds = new Set([...recommended, ...optional, ...retainedRuleIds]);
   const choices = [...ruleIds].map((ruleId) => userChoices[ruleId] ?? getInitialChoice(ruleId));
-  return { choices, exclusion, originals, setChoice };
+  return { choices, exclusion, originals, isDirty: Object.keys(userChoices).length > 0, setChoice };
 }

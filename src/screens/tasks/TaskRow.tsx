@@ -8,7 +8,8 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useMemberLabels, useOffice } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';
-import { describeCaseWithCourt, describeTaskDate } from '../../i18n/litigationDescriptions';
+import { describeTaskDate } from '../../i18n/litigationDescriptions';
+import { describeCase } from '../../i18n/recordDescriptions';
 import { DuePill } from '../deadlines/DuePill';
 
 export const TASK_ICONS: Record<Task['taskKind'], IconName> = {
@@ -27,11 +28,10 @@ export function TaskRow({ task, showsCase = false }: { task: Task; showsCase?: b
     joinValues(
       t(`tasks.kinds.${task.taskKind}`),
       task.serviceOutcome && t(`tasks.outcomes.${task.serviceOutcome}`),
-      task.venue,
       assignee.shortName,
     ),
     describeTaskDate(formatter, task),
-    showsCase && courtCase && describeCaseWithCourt(formatter, courtCase),
+    showsCase && courtCase && describeCase(formatter, courtCase),
   ];
   return (
     <ListRow

@@ -6,7 +6,6 @@ import {
   type Task,
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
-import { compareText } from '../../utils/collections';
 import { sortCases } from './caseSelectors';
 import { listOpenDeadlines, type ScheduledDeadline } from './deadlineSelectors';
 import { findStalledCases, type StalledCases } from './stalledCases';
@@ -47,11 +46,9 @@ export function listAttentionItems(sources: AttentionSources, today: CalendarDat
   const addItem = (item: AttentionItem): number => itemsByKind[item.kind].push(item);
 
   // A deadline that can still be met comes before one that has passed.
-  const rankDeadline = ({ dueDate }: ScheduledDeadline): number => Number(dueDate < today);
-  for (const deadline of [...sources.deadlines].sort(
-    (first, second) =>
-      rankDeadline(first) - rankDeadline(second) || compareText(first.dueDate, second.dueDate),
-  )) {
+  const runningDeadlines = sources.deadlines.filter(({ dueDate }) => dueDate >= today);
+  const passedDeadlines = sources.deadlines.filter(({ dueDate }) => dueDate < today);
+  for (const deadline of [...runningDeadlines, ...passedDeadlines]) {
     const kind = isDeadlineNear(deadline.ruleId, deadline.baseDate, today) ? 'nearDeadline' : 'laterDeadline';
     addItem({ kind, id: deadline.id, caseId: deadline.caseId, deadline });
   }

@@ -38,11 +38,10 @@ export function toClientMatch({ id, name }: Client): ConflictMatch {
 
 /** Returns the search keys of the parts of `name`. «عبد الله», «أبو بكر» and «نور الدين» are one part each. */
 export function splitNameParts(name: string): string[] {
-  return name
-    .split(/[\s/\\.,،()«»"-]+/)
-    .map(toSearchKey)
-    .filter((word) => word !== '')
-    .join(' ')
+  // A search key has no spaces, so slashes carry the word boundaries through one normalization of the whole name.
+  return toSearchKey(name.replace(/[\s\\.,،()«»"-]/g, '/'))
+    .replace(/\/+/g, ' ')
+    .trim()
     .replace(/(^| )(عبد|ابو) /g, '$1$2')
     .replace(/ (الدين|الله)(?= |$)/g, '$1')
     .split(' ');
