@@ -9,10 +9,7 @@ import type {
 import type { RemovalRepository } from '../../../server/src/records/removalRepository';
 import type { MemoryTables, Synchronous } from './memoryTables';
 
-export function selectRange<Row extends { version: number }>(
-  rows: Row[],
-  { after, through }: VersionRange,
-): Row[] {
+function selectRange<Row extends { version: number }>(rows: Row[], { after, through }: VersionRange): Row[] {
   return rows
     .filter(({ version }) => version > after && version <= through)
     .sort((first, second) => first.version - second.version);

@@ -1,5 +1,6 @@
 import { createChange, mergeFields, parseNewFields, type Change, type Edit } from '@dosseh/domain';
 import { randomUUID } from 'node:crypto';
+import { logImportedValues } from '../imports/importHistory';
 import type { OfficeTransaction } from './officeTransaction';
 import type { StoredRecord } from './recordRepository';
 
@@ -34,6 +35,7 @@ export function stageChange(
   { change, record, lostFields }: MergedChange,
 ): void {
   const { changeId, resource, id: recordId, fields, fieldTimestamps } = change;
+  logImportedValues(transaction, resource, record);
   const version = transaction.stageRecord(resource, record);
   const receivedAt = transaction.now;
   transaction.stageLogEntry({

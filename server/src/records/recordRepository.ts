@@ -82,10 +82,11 @@ export function createRecordRepository(sql: SqlClient): RecordRepository {
     },
     saveRecords: (officeId, resource, records) => {
       const columns = listStoredColumns(resource);
-      const rows = records.map((record) => ({
-        officeId,
-        ...Object.fromEntries(columns.map((column) => [column, encodeValue(record[column])])),
-      }));
+      const rows = records.map((record) => {
+        const row: Fields = { officeId };
+        for (const column of columns) row[column] = encodeValue(record[column]);
+        return row;
+      });
       return sql.upsertRows(resource, rows);
     },
   };
