@@ -66,7 +66,7 @@ export async function openOfficeStores(
   });
 
   const documentStore = createDocumentStore(
-    { services, api, clock: replica.clock, recordStore, syncStore },
+    { services, api, uid, clock: replica.clock, recordStore, syncStore },
     documentStorage,
   );
   const captureStore = createCaptureStore(services, documentStorage, documentStore.getState());
