@@ -3,6 +3,7 @@ import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createPdfBytes, uploadDocument } from '../../tests/support/documents';
 import { TestDocumentDevice } from '../../tests/support/TestDocumentDevice';
 import { startTestServer } from '../../tests/support/testServer';
+import { listUpcomingHearingDocuments } from './selectors/documentSelectors';
 
 const server = await startTestServer();
 let owner;
@@ -180,6 +181,25 @@ describe("a colleague's document", () => {
     await owner.createRecord('hearings', { caseId: filing.caseId, dateTime: fromCairoTime(date, '09:00') });
     await device.runSync();
     expect(device.documents.isOnDevice(id)).toBe(expected);
+  });
+
+  it("is fetched after those of the member's own cases, though its hearing is earlier", async () => {
+    const { id: ownCaseId } = await owner.createCase({
+      clientId: filing.clientId,
+      assignedUids: [owner.uid],
+    });
+    for (const [caseId, time] of [
+      [filing.caseId, '09:00'],
+      [ownCaseId, '12:00'],
+    ]) {
+      await uploadDocument(owner, { ...filing, caseId });
+      await owner.createRecord('hearings', { caseId, dateTime: fromCairoTime('2027-01-15', time) });
+    }
+    const { records } = (await TestDocumentDevice.open(owner)).stores.recordStore.getState();
+    expect(listUpcomingHearingDocuments(records, owner.uid, '2027-01-14')).toMatchObject([
+      { caseId: ownCaseId },
+      filing,
+    ]);
   });
 
   it('leaves the phone when the lawyer loses its case', async () => {

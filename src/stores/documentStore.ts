@@ -1,11 +1,11 @@
-import { documentDetailsSchema, isSubscriptionExpired, parseInput, ProblemError } from '@dosseh/domain';
+import { documentDetailsSchema, parseInput, ProblemError } from '@dosseh/domain';
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DocumentFile } from '../services/documents/documentCache';
 import type { DocumentStorage } from '../services/documents/documentStorage';
 import type { DocumentContent } from '../services/documents/pickedFiles';
 import { isUploadDeleted, type DocumentEdits } from '../services/documents/uploadQueue';
-import { startDocumentTransfers, type DocumentDependencies } from './documentTransfers';
+import { isOfficeReadOnly, startDocumentTransfers, type DocumentDependencies } from './documentTransfers';
 import { toPendingDocument, type PendingDocument } from './selectors/documentSelectors';
 
 export type NewDocument = z.input<typeof documentDetailsSchema>;
@@ -47,12 +47,9 @@ export function createDocumentStore(
     damagedUploadCount: queue.uploads.damagedIds.length,
     isOnDevice: (id) => cache.hasDocument(id) || queue.uploads.getItem(id) !== undefined,
     addDocument: async (details, { mime, bytes }) => {
-      const createdAt = clock.getTime();
-      const { office } = recordStore.getState();
-      if (office !== null && isSubscriptionExpired(office.subscriptionUntil, createdAt))
-        throw new ProblemError(402, 'subscription_expired');
+      if (isOfficeReadOnly(dependencies)) throw new ProblemError(402, 'subscription_expired');
       const fields = { ...parseInput(documentDetailsSchema, details), mime, byteCount: bytes.length };
-      await queue.addUpload({ id: services.createId(), createdAt, fields }, bytes);
+      await queue.addUpload({ id: services.createId(), createdAt: clock.getTime(), fields }, bytes);
       void uploader.requestRun();
     },
     editDocument: async (id, edits) => {

@@ -14,6 +14,7 @@ import type { SyncState } from './syncStore';
 export interface DocumentDependencies {
   services: AppServices;
   api: ApiClient;
+  uid: string;
   clock: Clock;
   recordStore: StoreApi<RecordState>;
   syncStore: StoreApi<SyncState>;
@@ -25,9 +26,17 @@ export interface DocumentTransfers {
   stopTransfers: () => Promise<void>;
 }
 
+export function isOfficeReadOnly({
+  clock,
+  recordStore,
+}: Pick<DocumentDependencies, 'clock' | 'recordStore'>): boolean {
+  const { office } = recordStore.getState();
+  return office !== null && isSubscriptionExpired(office.subscriptionUntil, clock.getTime());
+}
+
 /** Uploads on reconnect, on foreground and on request, and prefetches after each sync. Both retry with backoff. */
 export function startDocumentTransfers(
-  { services, api, clock, recordStore, syncStore }: DocumentDependencies,
+  { services, api, uid, clock, recordStore, syncStore }: DocumentDependencies,
   queue: UploadQueue,
   cache: DocumentCache,
 ): DocumentTransfers {
@@ -44,10 +53,8 @@ export function startDocumentTransfers(
 
   async function syncRecords(): Promise<boolean> {
     await syncStore.getState().requestSync();
-    const { office } = recordStore.getState();
     // The server would refuse each file only after the phone had sent all of it.
-    const isWritable = office !== null && !isSubscriptionExpired(office.subscriptionUntil, clock.getTime());
-    return syncStore.getState().failure === null && isWritable;
+    return syncStore.getState().failure === null && !isOfficeReadOnly({ clock, recordStore });
   }
 
   async function prefetchDocuments(): Promise<boolean> {
@@ -55,10 +62,9 @@ export function startDocumentTransfers(
     cache.retainDocuments((id) =>
       Boolean(records.getStoredRecord('documents', id) ?? queue.uploads.getItem(id)),
     );
+    const upcomingDocuments = listUpcomingHearingDocuments(records, uid, toCairoDate(clock.getTime()));
     let isDone = true;
-    for (const document of cache.pinDocuments(
-      listUpcomingHearingDocuments(records, toCairoDate(clock.getTime())),
-    )) {
+    for (const document of cache.pinDocuments(upcomingDocuments)) {
       try {
         if (!cache.hasDocument(document.id) && !queue.uploads.getItem(document.id))
           await cache.readDocument(document);

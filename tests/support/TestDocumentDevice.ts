@@ -62,7 +62,7 @@ export class TestDocumentDevice {
       lastSyncedAt: null,
     });
     const documentStore = createDocumentStore(
-      { services, api, clock: replica.clock, recordStore, syncStore },
+      { services, api, uid: member.uid, clock: replica.clock, recordStore, syncStore },
       storage,
     );
     const captureStore = createCaptureStore(services, storage, documentStore.getState());

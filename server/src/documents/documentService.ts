@@ -23,7 +23,7 @@ export interface DocumentUpload extends DocumentDetails {
 /** Returns the row as stored, which is that of a concurrent upload with the same id when that one came first. */
 async function storeFileAndRow(
   context: ServerContext,
-  { office, member }: Membership,
+  { office, member: { uid } }: Membership,
   { id, ...details }: DocumentUpload,
   storagePath: string,
   content: Chunks,
@@ -34,6 +34,9 @@ async function storeFileAndRow(
 
   // The office is locked only now, so that a slow upload delays no other write.
   return runOfficeTransaction(context, office.officeId, async (transaction) => {
+    // The member's access may have changed while the file was arriving.
+    const member = (await transaction.listMembers()).find((candidate) => candidate.uid === uid);
+    if (member?.status !== 'active') throw new ProblemError(403, 'forbidden');
     if ((await transaction.loader.loadRecord('documents', id)) === undefined) {
       const fields = { ...details, mime, byteCount, storagePath };
       const change = createChange({ resource: 'documents', id, fields }, randomUUID(), transaction.now);

@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createPdfBytes, uploadDocument } from '../../../tests/support/documents';
 import { startTestServer } from '../../../tests/support/testServer';
+import { createDocument } from './documentService';
 
 const server = await startTestServer();
 const { blobStore } = server.fileStorage;
@@ -124,6 +125,20 @@ describe('a refused upload stores nothing', () => {
     expect(await sendUpload()).toMatchObject({ status, code });
     expect(await listStoredKeys()).toEqual([]);
     expect(await owner.listRecords('documents')).toEqual([]);
+  });
+
+  it('a member who is removed while the file arrives', async () => {
+    const member = await server.addMember(owner, 'secretary');
+    const office = await server.context.database.offices.findOffice(owner.officeId);
+    async function* generateContent() {
+      yield createPdfBytes();
+      await owner.sendRequest('DELETE', `/members/${member.uid}`);
+    }
+    const upload = { id: randomUUID(), clientId, title: 'عقد' };
+    await expect(
+      createDocument(server.context, { office, member }, upload, generateContent()),
+    ).rejects.toThrow('forbidden');
+    expect(await listStoredKeys()).toEqual([]);
   });
 
   it('an expired subscription', async () => {

@@ -55,6 +55,7 @@ const useStyles = createThemedStyles((colors) =>
     addTile: {
       flexGrow: 1,
       minHeight: 160,
+      padding: SPACING.md,
       alignItems: 'center',
       borderWidth: 2,
       borderStyle: 'dashed',

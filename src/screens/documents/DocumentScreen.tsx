@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { MissingRecord } from '../../components/MissingRecord';
-import { useDocument, useDocumentStore, useFilingName } from '../../hooks/useDocuments';
+import { useDocument, useDocumentStore } from '../../hooks/useDocuments';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
-import { joinValues } from '../../i18n/formatter';
 import type { ScreenProps } from '../../navigation/routes';
 import type { DocumentItem } from '../../stores/selectors/documentSelectors';
 import { DocumentSheet } from './DocumentSheet';
@@ -15,7 +14,6 @@ function EditableViewer({ document }: { document: DocumentItem }): ReactElement 
   const { t } = useFormatter();
   const navigation = useNavigation();
   const readDocument = useDocumentStore((state) => state.readDocument);
-  const filingName = useFilingName(document);
   const [isEditing, setIsEditing] = useState(false);
   const editAction = useEditAction(t('documents.editTitle'), () => setIsEditing(true));
 
@@ -24,7 +22,7 @@ function EditableViewer({ document }: { document: DocumentItem }): ReactElement 
       <DocumentViewer
         document={document}
         readDocument={readDocument}
-        subtitle={joinValues(filingName, document.sharedWithClient && t('documents.shared'))}
+        subtitle={document.sharedWithClient ? t('documents.shared') : undefined}
         actions={editAction && <IconButton icon="create-outline" color="onPrimary" {...editAction} />}
       />
       {isEditing && (

@@ -13,9 +13,10 @@ import { useAction } from '../../hooks/useAction';
 import { useFileActions } from '../../hooks/useFileActions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { createThemedStyles } from '../../hooks/useTheme';
-import { formatFileSize } from '../../i18n/fileSizes';
-import { joinValues } from '../../i18n/formatter';
 import { FilePreview } from './FilePreview';
+
+// The header does not scroll, so a long title would leave no room for the document.
+const MAX_HEADER_TITLE_LENGTH = 50;
 
 type ViewedDocument = Pick<OfficeDocument, 'id' | 'title' | 'mime' | 'byteCount'>;
 
@@ -35,7 +36,7 @@ export function DocumentViewer({
   actions,
 }: DocumentViewerProps): ReactElement {
   const styles = useStyles();
-  const formatter = useFormatter();
+  const { t } = useFormatter();
   const { printFile, shareFile } = useFileActions();
   const query = useQuery({
     queryKey: ['documentFile', document.id],
@@ -45,7 +46,6 @@ export function DocumentViewer({
   const printing = useAction(printFile);
   const sharing = useAction(shareFile);
 
-  const { t } = formatter;
   const { title, mime, byteCount } = document;
   const isViewable = mime === MIME_TYPES.pdf || isImageType(mime);
   const file = query.data && { title, mime, bytes: query.data };
@@ -53,8 +53,8 @@ export function DocumentViewer({
   return (
     <Screen>
       <Header
-        title={title}
-        subtitle={joinValues(subtitle, formatFileSize(formatter, byteCount))}
+        title={title.length > MAX_HEADER_TITLE_LENGTH ? `${title.slice(0, MAX_HEADER_TITLE_LENGTH)}…` : title}
+        subtitle={subtitle}
         actions={actions}
       />
       <View style={styles.content}>

@@ -10,7 +10,7 @@ const THUMBNAIL_SIDE_PIXELS = 480;
 const THUMBNAIL_SUFFIX = '.thumbnail';
 
 /** The rotation is applied only when the PDF is made, so repeated rotation loses no quality. */
-export const capturePageSchema = z.object({ id: z.string(), rotationDegrees: z.int() });
+const capturePageSchema = z.object({ id: z.string(), rotationDegrees: z.int() });
 export type CapturePage = z.infer<typeof capturePageSchema>;
 
 export const captureDraftSchema = z.object({

@@ -63,8 +63,18 @@ export function listDocuments(
   );
 }
 
-/** Returns the documents of the cases that have a hearing soon, those of the earliest hearing first. */
-export function listUpcomingHearingDocuments(records: RecordCache, today: CalendarDate): DocumentItem[] {
-  const caseIds = new Set(listHearingsInDays(records, today, PREFETCH_DAY_COUNT).map(({ caseId }) => caseId));
-  return [...caseIds].flatMap((caseId) => listDocuments(records, [], { caseId }));
+/**
+ * Returns the documents of the cases that have a hearing soon, by hearing time. The cases assigned to `uid` come
+ * first, because the documents of a whole office may not fit in the cache.
+ */
+export function listUpcomingHearingDocuments(
+  records: RecordCache,
+  uid: string,
+  today: CalendarDate,
+): DocumentItem[] {
+  const caseIds = listHearingsInDays(records, today, PREFETCH_DAY_COUNT).map(({ caseId }) => caseId);
+  const assignedCaseIds = caseIds.filter((id) => records.getRecord('cases', id)?.assignedUids.includes(uid));
+  return [...new Set([...assignedCaseIds, ...caseIds])].flatMap((caseId) =>
+    listDocuments(records, [], { caseId }),
+  );
 }

@@ -24,7 +24,7 @@ export function isImageType(mime: string): boolean {
 
 /** Returns a name that is valid on every file system and in a URI. A title often holds a case number's slash. */
 export function toSafeFileName(title: string): string {
-  const characters = Array.from(title.replace(/\p{Cf}/gu, '').replace(/[\p{Cc}/\\:*?"<>|%#]/gu, '-'));
+  const characters = Array.from(title.replace(/\p{Cf}/gu, '').replace(/[\p{Cc}/\\:*?"<>|%#[\]{}^`]/gu, '-'));
   const baseName = characters
     .slice(0, MAX_FILE_NAME_LENGTH)
     .join('')
