@@ -1,7 +1,5 @@
-import type { ImportedResource } from '@dosseh/domain';
 import type { ImportRepository } from '../../../server/src/imports/importRepository';
 import type { MemoryTables, Synchronous } from './memoryTables';
-import { selectRange } from './recordRepositories';
 
 export function createImportRepository({ imports, changeLog }: MemoryTables): Synchronous<ImportRepository> {
   return {
@@ -12,11 +10,10 @@ export function createImportRepository({ imports, changeLog }: MemoryTables): Sy
       imports.updateRows({ officeId, id, status: 'running' }, { progress, updatedAt });
     },
     deleteRunningImport: (officeId, id) => imports.deleteRows({ officeId, id, status: 'running' }),
-    listImportedRecords: (officeId, range) =>
-      selectRange(changeLog.listRows({ officeId }), range).map(({ resource, recordId, fields }) => ({
-        resource: resource as ImportedResource,
-        id: recordId,
-        fields,
-      })),
+    listOriginalValues: (officeId, resource, idPrefix) =>
+      changeLog
+        .listRows({ officeId, resource })
+        .filter(({ changeId, recordId }) => changeId === recordId && changeId.startsWith(idPrefix))
+        .map(({ recordId, fields }) => ({ id: recordId, fields })),
   };
 }

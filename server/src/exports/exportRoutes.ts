@@ -1,6 +1,7 @@
 import { MIME_TYPES, toCairoDate, type Clock } from '@dosseh/domain';
 import { OWNER_ONLY } from '../auth/guards';
 import { defineRoute, type Route } from '../http/route';
+import { runSpreadsheetJob } from '../spreadsheets/jobQueue';
 import { prepareExport, writeArchive } from './exportService';
 
 function formatExportName(clock: Clock, extension: string): string {
@@ -17,7 +18,7 @@ export const EXPORT_ROUTES: Route[] = [
     successStatus: 200,
     response: MIME_TYPES.xlsx,
     handle: async (context, { caller, response }) => {
-      const { workbook } = await prepareExport(context, caller.office.officeId);
+      const { workbook } = await runSpreadsheetJob(() => prepareExport(context, caller.office.officeId));
       response.attachment(formatExportName(context.clock, 'xlsx')).send(workbook);
     },
   }),
@@ -29,7 +30,7 @@ export const EXPORT_ROUTES: Route[] = [
     successStatus: 200,
     response: 'application/zip',
     handle: async (context, { caller, response }) => {
-      const officeExport = await prepareExport(context, caller.office.officeId);
+      const officeExport = await runSpreadsheetJob(() => prepareExport(context, caller.office.officeId));
       await writeArchive(context, officeExport, response.attachment(formatExportName(context.clock, 'zip')));
     },
   }),

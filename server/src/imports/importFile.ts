@@ -8,6 +8,7 @@ import {
 } from '@dosseh/domain';
 import { readCsv } from '../spreadsheets/csvReader';
 import type { Sheet } from '../spreadsheets/sheet';
+import { createSizeProblem } from '../spreadsheets/workbookArchive';
 import { readWorkbook } from '../spreadsheets/workbookReader';
 import { countKnownHeaders } from './importHeaders';
 import { readImportRows, type ImportRow } from './importRows';
@@ -16,8 +17,7 @@ import { HEADER_SEARCH_ROW_COUNT, mapSheets, type MappedSheet } from './sheetMap
 const ZIP_SIGNATURE = '504b0304';
 /** Starts an xls workbook, and an xlsx workbook that has a password. */
 const COMPOUND_FILE_SIGNATURE = 'd0cf11e0';
-/** The width of a sheet in Excel. */
-const MAX_COLUMN_COUNT = 16_384;
+const MAX_COLUMN_COUNT = 1024;
 
 export interface ImportUpload {
   bytes: Buffer;
@@ -50,11 +50,9 @@ async function readSheets({ bytes, encoding }: ImportUpload): Promise<Sheet[]> {
 export async function readImportFile(upload: ImportUpload): Promise<ImportFile> {
   const rawSheets = await readSheets(upload);
   if (rawSheets.some(({ rows }) => rows.some(({ cells }) => cells.length > MAX_COLUMN_COUNT))) {
-    throw new ProblemError(413, 'workbook_too_large', {
-      detail: `A row has more than ${MAX_COLUMN_COUNT} columns`,
-    });
+    throw createSizeProblem(`${MAX_COLUMN_COUNT} columns`);
   }
-  const sheets = mapSheets(rawSheets, upload.mappings);
+  const sheets = await mapSheets(rawSheets, upload.mappings);
   const includedSheets = sheets.filter(({ mapping }) => mapping.isIncluded);
   if (includedSheets.reduce((sum, { dataRows }) => sum + dataRows.length, 0) > MAX_IMPORT_ROW_COUNT) {
     throw new ProblemError(413, 'too_many_rows', {

@@ -77,7 +77,7 @@ class ImportPlanner {
     const groups = await this.groupRows(reportAmbiguity, (row) => {
       const { courtCase, caseReference, opponent, hearing } = row;
       if ((caseReference ?? opponent ?? hearing) === undefined && !hasAnyValue(courtCase)) return undefined;
-      const values = { ...courtCase, clientId: this.clientIdsByRow.get(row) };
+      const values = { clientId: this.clientIdsByRow.get(row), ...courtCase };
       return {
         row,
         values,
@@ -155,7 +155,7 @@ class ImportPlanner {
     values: Values | undefined,
   ): (Values & { caseId: string }) | undefined {
     const caseId = this.casesByRow.get(row)?.id;
-    return caseId === undefined || values === undefined ? undefined : { ...values, caseId };
+    return caseId === undefined || values === undefined ? undefined : { caseId, ...values };
   }
 
   private addRecord<Name extends ImportedResource>(

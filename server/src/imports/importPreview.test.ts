@@ -61,6 +61,7 @@ describe('the clean result also comes from', () => {
     ['Arabic digits', toArabicDigits(createCsv(ROW))],
     ['decomposed letters', createCsv(ROW).normalize('NFD')],
     ['English headers', `Client Name,Phone,national_id,COURT,Case No.,caseYear,Next hearing\n${VALUES}`],
+    ['a rule and a footnote', `${HEADERS}\n${VALUES}\n*****\nآخر تحديث: يناير`],
     ['a repeated header and a total', `${HEADERS}\n${VALUES}\n${HEADERS}\nالإجمالي,,,,1`],
   ])('a CSV file with %s', async (_description, content) => {
     expect(await readRecords(content)).toEqual(cleanResult);
@@ -144,14 +145,17 @@ describe('an error names the row, the column and the cause', () => {
     expect((await readRecords(createCsv(row))).errors).toMatchObject([{ code: 'ambiguous_case_number' }]);
   });
 
-  it("for a workbook's error cell", async () => {
-    const workbook = editSheetXml(createWorkbook({ قضايا: [HEADERS, VALUES] }), (xml) =>
-      xml.replace(/<c r="G2".*?<\/c>/, '<c r="G2" t="e"><v>#N/A</v></c>'),
-    );
-    expect((await readRecords(workbook)).errors).toMatchObject([
-      { sheet: 'قضايا', rowNumber: 2, column: 'الجلسة', code: 'formula_error' },
-    ]);
-  });
+  it.each(['<c r="G2" t="e"><v>#REF!</v></c>', '<c r="G2"><f>H2+7</f><v/></c>'])(
+    'for the workbook cell %s',
+    async (cellXml) => {
+      const workbook = editSheetXml(createWorkbook({ قضايا: [HEADERS, VALUES] }), (xml) =>
+        xml.replace(/<c r="G2".*?<\/c>/, cellXml),
+      );
+      expect((await readRecords(workbook)).errors).toMatchObject([
+        { sheet: 'قضايا', rowNumber: 2, column: 'الجلسة', code: 'formula_error' },
+      ]);
+    },
+  );
 
   it.each([
     ['الموكل,العنوان\nهدى,5 شارع النيل,المعادي', 2, 'extra_cells'],
@@ -189,6 +193,12 @@ describe('clients', () => {
       expect((await readRecords(createCsv(ROW, { ...OTHER_CASE, ...cells }))).clients).toHaveLength(2);
     },
   );
+
+  it('include one whose name is also the label of a total', async () => {
+    expect((await readRecords(createCsv({ ...ROW, الموكل: 'Total' }))).clients).toMatchObject([
+      { name: 'Total' },
+    ]);
+  });
 
   it('are ambiguous when a name alone fits two namesakes', async () => {
     const { errors } = await readRecords(createCsv(ROW, NAME_ONLY, { ...ROW, الموبايل: '01100000999' }));
@@ -243,6 +253,12 @@ describe('a whole file is refused', () => {
       async () => (await createWorkbook({ a: [HEADERS] })).subarray(0, 900),
       422,
       'workbook_unreadable',
+    ],
+    [
+      'with one long text in thousands of cells',
+      () => createWorkbook({ a: Array(4000).fill(['a'.repeat(30_000)]) }),
+      413,
+      'workbook_too_large',
     ],
     ['in the xls format', () => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 422, 'workbook_format_unsupported'],
   ])('%s', async (_description, createContent, status, code) => {

@@ -1,23 +1,14 @@
 import type { Fields, ImportedResource, ImportSummary, RecordCounts } from '@dosseh/domain';
 import type { SqlClient } from '../database/sqlClient';
-import type { VersionRange } from '../records/recordRepository';
 
 export interface StoredImport extends ImportSummary {
   officeId: string;
-  /** The change log entries above `afterVersion`, up to `throughVersion`, created the imported records. */
-  afterVersion: number;
-  throughVersion: number;
+  /** The office's version when the import completed. */
+  version: number;
   updatedAt: number;
 }
 
 export type ImportProgress = Pick<StoredImport, 'officeId' | 'id' | 'progress' | 'updatedAt'>;
-
-/** A record with the values that an import gave it. */
-export interface ImportedRecord {
-  resource: ImportedResource;
-  id: string;
-  fields: Fields;
-}
 
 export interface ImportRepository {
   /** Newest first. */
@@ -26,7 +17,12 @@ export interface ImportRepository {
   /** Changes an import only while it is running. */
   saveProgress: (progress: ImportProgress) => Promise<void>;
   deleteRunningImport: (officeId: string, id: string) => Promise<void>;
-  listImportedRecords: (officeId: string, range: VersionRange) => Promise<ImportedRecord[]>;
+  /** Returns what `logImportedValues` logged for the records whose id starts with `idPrefix`. */
+  listOriginalValues: (
+    officeId: string,
+    resource: ImportedResource,
+    idPrefix: string,
+  ) => Promise<{ id: string; fields: Fields }[]>;
 }
 
 export function createImportRepository(sql: SqlClient): ImportRepository {
@@ -52,11 +48,11 @@ export function createImportRepository(sql: SqlClient): ImportRepository {
         id,
       ]);
     },
-    listImportedRecords: async (officeId, { after, through }) => {
-      const rows = await sql.selectRows<Omit<ImportedRecord, 'fields'> & { fields: string }>(
-        `SELECT resource, recordId AS id, fields FROM changeLog
-         WHERE officeId = ? AND version > ? AND version <= ? ORDER BY version`,
-        [officeId, after, through],
+    listOriginalValues: async (officeId, resource, idPrefix) => {
+      const rows = await sql.selectRows<{ id: string; fields: string }>(
+        `SELECT recordId AS id, fields FROM changeLog
+         WHERE officeId = ? AND changeId LIKE ? AND recordId = changeId AND resource = ?`,
+        [officeId, `${idPrefix}%`, resource],
       );
       return rows.map((row) => ({ ...row, fields: JSON.parse(row.fields) as Fields }));
     },

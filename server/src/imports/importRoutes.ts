@@ -16,6 +16,7 @@ import { OWNER_ONLY } from '../auth/guards';
 import { receiveMultipart } from '../http/multipart';
 import { defineRoute, type Route } from '../http/route';
 import { idParamsSchema } from '../records/recordRoutes';
+import { runSpreadsheetJob } from '../spreadsheets/jobQueue';
 import type { ImportUpload } from './importFile';
 import { listImports, previewImport, runImport } from './importService';
 import { undoImport } from './importUndoService';
@@ -77,7 +78,7 @@ export const IMPORT_ROUTES: Route[] = [
     response: importPreviewSchema,
     handle: async (context, { caller, request }) => {
       const upload = await receiveUpload(request);
-      return previewImport(context, caller, upload, upload.limit);
+      return runSpreadsheetJob(() => previewImport(context, caller, upload, upload.limit));
     },
   }),
   defineRoute({
@@ -88,7 +89,10 @@ export const IMPORT_ROUTES: Route[] = [
     multipartBody: multipartBody.omit({ limit: true }),
     successStatus: 201,
     response: importSummarySchema,
-    handle: async (context, { caller, request }) => runImport(context, caller, await receiveUpload(request)),
+    handle: async (context, { caller, request }) => {
+      const upload = await receiveUpload(request);
+      return runSpreadsheetJob(() => runImport(context, caller, upload));
+    },
   }),
   defineRoute({
     method: 'get',

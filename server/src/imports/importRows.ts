@@ -9,10 +9,11 @@ import {
 } from '@dosseh/domain';
 import type { z } from 'zod';
 import { forEachYielding } from '../iteration';
-import { formatCell, type Cell, type SheetRow } from '../spreadsheets/sheet';
+import { formatCell, type Cell } from '../spreadsheets/sheet';
 import { parseInteger, parseMobileCell, parseNationalId, unformatInteger } from './cellValues';
 import { parseCitationCell, parseYearCell } from './citationCells';
 import { parseDateCell, parseTimeCell } from './dateCells';
+import { isLayoutRow } from './layoutRows';
 import type { MappedSheet } from './sheetMapping';
 import { SourceRow } from './sourceRow';
 import {
@@ -49,8 +50,6 @@ export interface ImportRow {
   hearing: HearingValues | undefined;
   hasSwappableDate: boolean;
 }
-
-const TOTAL_LABEL = /^(?:(?:ال)?[اإ]جمال[يى]|(?:ال)?مجموع|(?:grand |sub)?totals?|sum)\s*:?$/i;
 
 function readInteger(source: SourceRow, field: ImportField, schema: z.ZodType): number | undefined {
   return source.readValue(field, (cell) => parseInteger(cell, (value) => schema.safeParse(value).success));
@@ -107,13 +106,9 @@ function readCase(source: SourceRow): CaseValues {
     clientCapacity: source.readValue('clientCapacity', parseCapacity),
   };
   const { caseNumber, caseYear, yearKind, classification } = readCitation(source, values);
-  return {
-    ...values,
-    caseNumber,
-    caseYear,
-    yearKind: values.yearKind ?? yearKind,
-    classification: values.classification ?? classification,
-  };
+  values.yearKind ??= yearKind;
+  values.classification ??= classification;
+  return { caseNumber, caseYear, ...values };
 }
 
 function readRow(source: SourceRow): ImportRow {
@@ -140,26 +135,13 @@ function readRow(source: SourceRow): ImportRow {
   };
 }
 
-/** Whether the row is a total, a repeated header, or a section title that is merged across the table. */
-function isLayoutRow({ headers, mapping }: MappedSheet, { cells }: SheetRow): boolean {
-  if (TOTAL_LABEL.test(formatCell(cells.find((cell) => cell !== null && cell !== '')))) return true;
-  const isMapped = (_cell: unknown, columnIndex: number): boolean => Boolean(mapping.fields[columnIndex]);
-  const mappedCells = cells.filter(isMapped);
-  return (
-    (mappedCells.length > 2 && mappedCells.every((cell) => cell === mappedCells[0])) ||
-    cells.every(
-      (cell, columnIndex) => !isMapped(cell, columnIndex) || formatCell(cell) === headers[columnIndex],
-    )
-  );
-}
-
 /** Returns every data row of `sheet`, those with errors included. */
 export async function readImportRows(sheet: MappedSheet): Promise<ImportRow[]> {
   const rows: ImportRow[] = [];
   const columnCount = Math.max(sheet.headers.length, sheet.mapping.fields.length);
   await forEachYielding(sheet.dataRows, (sheetRow) => {
-    if (isLayoutRow(sheet, sheetRow)) return;
     const source = new SourceRow(sheet, sheetRow);
+    if (!source.isExported && isLayoutRow(sheet, sheetRow)) return;
     // An unquoted delimiter in a CSV value moves every later value to the wrong column.
     if (sheetRow.cells.slice(columnCount).some((cell) => formatCell(cell) !== ''))
       source.addError(null, 'extra_cells');

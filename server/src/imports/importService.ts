@@ -19,7 +19,8 @@ import { splitIntoBatches } from '../iteration';
 import { runOfficeTransaction, type OfficeTransaction } from '../records/officeTransaction';
 import { requireSubscription } from '../records/writeService';
 import { listFileErrors, readImportFile, type ImportFile, type ImportUpload } from './importFile';
-import { planImport, type ImportPlan, type PlannedRecord } from './importPlan';
+import { createIdSequence } from './importIds';
+import { planImport, type ImportPlan } from './importPlan';
 import type { StoredImport } from './importRepository';
 import { loadOfficeRecords } from './officeRecords';
 import { describeSheet } from './sheetMapping';
@@ -28,15 +29,7 @@ import { describeSheet } from './sheetMapping';
 export const RECORDS_PER_STATEMENT = 1000;
 /** A running import that reports nothing for this long was rolled back when its server stopped. */
 const PROGRESS_TIMEOUT_MS = 2 * MINUTE_MS;
-const PREVIEW_BASE_ID = '00000000-0000-4000-8000-000000000000';
-const ID_COUNTER_LENGTH = 5;
-
-/** Returns ascending ids that share the prefix of `baseId`. They keep the file's order and append to each index. */
-export function createIdSequence(baseId: string): () => string {
-  const prefix = baseId.slice(0, -ID_COUNTER_LENGTH);
-  let idCount = 0;
-  return () => prefix + (++idCount).toString(16).padStart(ID_COUNTER_LENGTH, '0');
-}
+const PREVIEW_IMPORT_ID = '00000000-0000-4000-8000-000000000000';
 
 function countRecords(plan: ImportPlan, isNew: boolean): RecordCounts {
   return createRecordCounts((resource) => plan[resource].filter((record) => record.isNew === isNew).length);
@@ -51,7 +44,7 @@ export async function previewImport(
 ): Promise<ImportPreview> {
   const file = await readImportFile(upload);
   const officeRecords = await loadOfficeRecords(database, office.officeId);
-  const plan = await planImport(file.rows, officeRecords, createIdSequence(PREVIEW_BASE_ID));
+  const plan = await planImport(file.rows, officeRecords, createIdSequence(PREVIEW_IMPORT_ID));
   const errors = listFileErrors(file);
   const listRecords = <Name extends ImportedResource>(
     resource: Name,
@@ -70,48 +63,20 @@ export async function previewImport(
   };
 }
 
-/**
- * Skips the write rules, which would notify the lawyers of each hearing. The fields get no timestamps, so any
- * later edit wins the merge.
- */
-function stageNewRecord(
-  transaction: OfficeTransaction,
-  uid: string,
-  resource: ImportedResource,
-  { id, fields }: PlannedRecord<ImportedResource>,
-): void {
-  const { now } = transaction;
-  const record = {
-    id,
-    createdAt: now,
-    createdBy: uid,
-    deletedAt: null,
-    fieldTimestamps: {},
-    version: 0,
-    ...fields,
-  };
-  transaction.stageLogEntry({
-    changeId: id,
-    version: transaction.stageRecord(resource, record),
-    resource,
-    recordId: id,
-    uid,
-    receivedAt: now,
-    fields,
-    fieldTimestamps: {},
-    lostFields: [],
-  });
+interface ImportJob {
+  importId: string;
+  uid: string;
+  file: ImportFile;
+  reportProgress: (progress: number) => void;
 }
 
 /** Plans under the office's lock, so that two imports of one file cannot both find a record missing. */
 async function storeFile(
   transaction: OfficeTransaction,
-  uid: string,
-  file: ImportFile,
-  reportProgress: (progress: number) => void,
+  { importId, uid, file, reportProgress }: ImportJob,
 ): Promise<RecordCounts> {
   const officeRecords = await loadOfficeRecords(transaction.repositories, transaction.office.officeId);
-  const plan = await planImport(file.rows, officeRecords, createIdSequence(randomUUID()));
+  const plan = await planImport(file.rows, officeRecords, createIdSequence(importId));
   const [error] = listFileErrors(file);
   if (error !== undefined) {
     throw new ProblemError(422, 'import_has_errors', {
@@ -124,7 +89,18 @@ async function storeFile(
   for (const resource of IMPORTED_RESOURCES) {
     const newRecords = plan[resource].filter((record) => record.isNew);
     for (const batch of splitIntoBatches(newRecords, RECORDS_PER_STATEMENT)) {
-      for (const record of batch) stageNewRecord(transaction, uid, resource, record);
+      // Staging directly skips the write rules, which would notify the lawyers of each hearing.
+      for (const { id, fields } of batch) {
+        transaction.stageRecord(resource, {
+          id,
+          createdAt: transaction.now,
+          createdBy: uid,
+          deletedAt: null,
+          fieldTimestamps: {},
+          version: 0,
+          ...fields,
+        });
+      }
       await transaction.flushWrites();
       storedCount += batch.length;
       reportProgress(storedCount / sumRecordCounts(counts));
@@ -152,8 +128,7 @@ export async function runImport(
     status: 'running',
     counts: createRecordCounts(() => 0),
     progress: 0,
-    afterVersion: 0,
-    throughVersion: 0,
+    version: 0,
     createdAt: clock.getTime(),
     updatedAt: clock.getTime(),
   };
@@ -169,18 +144,10 @@ export async function runImport(
 
   try {
     return await runOfficeTransaction(context, officeId, async (transaction) => {
-      const afterVersion = transaction.office.version;
-      const counts = await storeFile(transaction, member.uid, file, reportProgress);
-      const throughVersion = transaction.office.version;
-      const result: StoredImport = {
-        ...runningImport,
-        status: 'completed',
-        progress: 1,
-        counts,
-        afterVersion,
-        throughVersion,
-      };
-      if (throughVersion > afterVersion) await transaction.repositories.imports.saveImport(result);
+      const counts = await storeFile(transaction, { importId: id, uid: member.uid, file, reportProgress });
+      const { version } = transaction.office;
+      const result: StoredImport = { ...runningImport, status: 'completed', progress: 1, counts, version };
+      if (sumRecordCounts(counts) > 0) await transaction.repositories.imports.saveImport(result);
       return importSummarySchema.parse(result);
     });
   } finally {

@@ -13,13 +13,15 @@ import { splitIntoBatches } from '../iteration';
 import { writeServerEdit } from '../records/changeStaging';
 import { runOfficeTransaction, type OfficeTransaction } from '../records/officeTransaction';
 import { requireSubscription } from '../records/writeService';
+import { listImportedKeys } from './importIds';
 import { RECORDS_PER_STATEMENT } from './importService';
-import { listImportedRecords, splitVersionRange } from './officeRecords';
 
-/** Returns the ids of the visible records written after version `after`, and of all that they belong to or point at. */
+const VERSIONS_PER_QUERY = 5000;
+
+/** Returns the ids of the visible records written after `version`, and of all that they belong to or point at. */
 async function listIdsInUse(
   { repositories, office, loader }: OfficeTransaction,
-  after: number,
+  version: number,
 ): Promise<Set<string>> {
   const ids = new Set<string>();
 
@@ -31,7 +33,8 @@ async function listIdsInUse(
     }
   }
 
-  for (const range of splitVersionRange({ after, through: office.version })) {
+  for (let after = version; after < office.version; after += VERSIONS_PER_QUERY) {
+    const range = { after, through: after + VERSIONS_PER_QUERY };
     for (const resource of RESOURCE_NAMES) {
       const records = await repositories.records.listChangedRecords(office.officeId, resource, range);
       await loader.loadRecords(records.flatMap((record) => listLinks(resource, record)));
@@ -59,19 +62,16 @@ export function undoImport(
     if (storedImport === undefined) throw new ProblemError(404, 'not_found');
     if (storedImport.status !== 'completed') throw new ProblemError(409, 'import_not_undoable');
 
-    const idsInUse = await listIdsInUse(transaction, storedImport.throughVersion);
-    const keptCaseIds = new Set<unknown>();
+    const idsInUse = await listIdsInUse(transaction, storedImport.version);
+    const keptCaseIds = new Set<string>();
     const keptCounts = createRecordCounts(() => 0);
-    for (const batch of splitIntoBatches(
-      await listImportedRecords(repositories, storedImport),
-      RECORDS_PER_STATEMENT,
-    )) {
+    for (const batch of splitIntoBatches(listImportedKeys(storedImport), RECORDS_PER_STATEMENT)) {
       await loader.loadRecords(batch);
-      for (const { resource, id, fields } of batch) {
+      for (const { resource, id } of batch) {
         const record = loader.getRecord(resource, id);
         // A record under a deleted parent is hidden with it, and comes back if that parent is restored.
         if (record === undefined || !loader.isVisible(resource, record)) continue;
-        if (idsInUse.has(id) || keptCaseIds.has(fields.caseId)) {
+        if (idsInUse.has(id) || ('caseId' in record && keptCaseIds.has(record.caseId))) {
           keptCounts[resource] += 1;
           if (resource === 'cases') keptCaseIds.add(id);
         } else {

@@ -152,6 +152,20 @@ describe('an import', async () => {
     expect([body.counts.hearings, send.mock.calls]).toEqual([1, []]);
   });
 
+  it('keeps the imported values in the change log once a record is edited', async () => {
+    await importFile(owner, CSV);
+    const [{ id }] = await owner.listRecords('clients');
+    for (const name of ['هدى سمير علي', 'هدى علي']) await owner.patchRecord('clients', id, { name });
+    const entries = await server.runSql('SELECT fields FROM changeLog WHERE recordId = ? ORDER BY version', [
+      id,
+    ]);
+    expect(entries.map(({ fields }) => JSON.parse(fields).name)).toEqual([
+      'هدى سمير',
+      'هدى سمير علي',
+      'هدى علي',
+    ]);
+  });
+
   it('is refused once the subscription has expired', async () => {
     await server.updateOffice(owner, { subscriptionUntil: '2020-01-01' });
     expect((await importFile(owner, CSV)).status).toBe(402);

@@ -1,4 +1,5 @@
 import type { ImportField, SheetMapping, SheetPreview } from '@dosseh/domain';
+import { forEachYielding } from '../iteration';
 import { formatCell, toColumnLetters, type Sheet, type SheetRow } from '../spreadsheets/sheet';
 import { countKnownHeaders, matchHeaders } from './importHeaders';
 
@@ -45,17 +46,26 @@ function proposeMapping(headers: readonly string[], isOnlySheet: boolean): Sheet
   return { isIncluded: isOnlySheet || hasRecords, hasHeaderRow: true, fields };
 }
 
+function mapSheet(sheet: Sheet, chosenMapping: SheetMapping | undefined, isOnlySheet: boolean): MappedSheet {
+  const { name, rows } = sheet;
+  const { rowNumber: headerRowNumber = 0, cells = [] } = findHeaderRow(sheet) ?? {};
+  const headers = cells.map(formatCell);
+  const mapping = chosenMapping ?? proposeMapping(headers, isOnlySheet);
+  if (!mapping.hasHeaderRow) return { name, mapping, headers: [], dataRows: rows };
+  return { name, mapping, headers, dataRows: rows.filter(({ rowNumber }) => rowNumber > headerRowNumber) };
+}
+
 /** Leaves out empty sheets. Each other sheet gets its entry of `mappings`, or else a proposed mapping. */
-export function mapSheets(sheets: readonly Sheet[], mappings: readonly SheetMapping[]): MappedSheet[] {
+export async function mapSheets(
+  sheets: readonly Sheet[],
+  mappings: readonly SheetMapping[],
+): Promise<MappedSheet[]> {
   const filledSheets = sheets.filter(({ rows }) => rows.length > 0);
-  return filledSheets.map((sheet, sheetIndex) => {
-    const { name, rows } = sheet;
-    const { rowNumber: headerRowNumber = 0, cells = [] } = findHeaderRow(sheet) ?? {};
-    const headers = cells.map(formatCell);
-    const mapping = mappings[sheetIndex] ?? proposeMapping(headers, filledSheets.length === 1);
-    if (!mapping.hasHeaderRow) return { name, mapping, headers: [], dataRows: rows };
-    return { name, mapping, headers, dataRows: rows.filter(({ rowNumber }) => rowNumber > headerRowNumber) };
+  const mappedSheets: MappedSheet[] = [];
+  await forEachYielding(filledSheets, (sheet) => {
+    mappedSheets.push(mapSheet(sheet, mappings[mappedSheets.length], filledSheets.length === 1));
   });
+  return mappedSheets;
 }
 
 export function describeSheet({ name, mapping, headers, dataRows }: MappedSheet): SheetPreview {

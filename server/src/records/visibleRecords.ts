@@ -1,4 +1,4 @@
-import { listParentLinks, type ResourceName } from '@dosseh/domain';
+import { listParentLinks, type RecordKey, type ResourceName } from '@dosseh/domain';
 import type { RecordRepository, StoredRecordOf } from './recordRepository';
 
 const PAGE_SIZE = 2000;
@@ -11,6 +11,11 @@ export class VisibleRecordReader {
     private readonly repository: RecordRepository,
     private readonly officeId: string,
   ) {}
+
+  /** The resource must have been listed before. */
+  isVisible({ resource, id }: RecordKey): boolean {
+    return this.visibleIds.get(resource)?.has(id) ?? false;
+  }
 
   /** Returns the records in `id` order. The resource's parents must have been listed before. */
   async listRecords<Name extends ResourceName>(resource: Name): Promise<StoredRecordOf<Name>[]> {
@@ -25,9 +30,7 @@ export class VisibleRecordReader {
         ...page.filter(
           (record) =>
             record.deletedAt === null &&
-            listParentLinks(resource, record).every((link) =>
-              this.visibleIds.get(link.resource)?.has(link.id),
-            ),
+            listParentLinks(resource, record).every((link) => this.isVisible(link)),
         ),
       );
     } while (page.length === PAGE_SIZE);

@@ -9,6 +9,10 @@ const MAX_PART_COUNT = 2000;
 /** The XML files of a workbook by path. Each character is one byte, so the markup is searched without decoding. */
 export type WorkbookParts = Map<string, string>;
 
+export function createSizeProblem(limit: string): ProblemError {
+  return new ProblemError(413, 'workbook_too_large', { detail: `The file has more than ${limit}` });
+}
+
 /** Throws a 413 problem past `MAX_UNPACKED_BYTES`. yauzl rejects an entry that is larger than it declares. */
 export async function unpackWorkbook(bytes: Buffer): Promise<WorkbookParts> {
   const archive = await fromBufferPromise(bytes);
@@ -17,9 +21,7 @@ export async function unpackWorkbook(bytes: Buffer): Promise<WorkbookParts> {
   for await (const entry of archive.eachEntry()) {
     unpackedBytes += entry.uncompressedSize;
     if (unpackedBytes > MAX_UNPACKED_BYTES || archive.entryCount > MAX_PART_COUNT) {
-      throw new ProblemError(413, 'workbook_too_large', {
-        detail: `The workbook unpacks to more than ${MAX_UNPACKED_BYTES} bytes or ${MAX_PART_COUNT} files`,
-      });
+      throw createSizeProblem(`${MAX_UNPACKED_BYTES} bytes or ${MAX_PART_COUNT} files once unpacked`);
     }
     if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
     const content = await readToBuffer(await archive.openReadStreamPromise(entry));

@@ -26,8 +26,9 @@ const pool = new Piscina({
   idleTimeout: MINUTE_MS,
 });
 
-export function parseWorkbook(bytes: Buffer): Promise<Sheet[]> {
-  return pool.run(bytes, { name: 'parseWorkbook' }) as Promise<Sheet[]>;
+/** Resolves with null when the cells hold more than `maxCharacterCount` characters. */
+export function parseWorkbook(bytes: Buffer, maxCharacterCount: number): Promise<Sheet[] | null> {
+  return pool.run({ bytes, maxCharacterCount }, { name: 'parseWorkbook' }) as Promise<Sheet[] | null>;
 }
 
 /** Returns a right-to-left xlsx file. A string becomes a text cell, never a formula or a number. */

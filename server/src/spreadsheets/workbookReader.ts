@@ -3,7 +3,13 @@ import { ProblemError } from '@dosseh/domain';
 import { posix } from 'node:path';
 import { forEachYielding } from '../iteration';
 import { toColumnIndex, type Sheet } from './sheet';
-import { packWorkbook, unpackWorkbook, type WorkbookParts } from './workbookArchive';
+import {
+  createSizeProblem,
+  MAX_UNPACKED_BYTES,
+  packWorkbook,
+  unpackWorkbook,
+  type WorkbookParts,
+} from './workbookArchive';
 import { parseWorkbook } from './workbookPool';
 
 const MAX_GRID_CELL_COUNT = 20_000_000;
@@ -13,6 +19,15 @@ const RELATIONSHIP_TAG = /<(?:\w+:)?Relationship\s[^<]*/g;
 const ROW_OR_CELL_ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["']([^<>]{0,200})/g;
 const MERGED_RANGE = /<(?:\w+:)?mergeCell\s+ref=["']([A-Z]+)(\d+):([A-Z]+)(\d+)/g;
 const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]{0,200}\bt=["'])e(?=["'])/g;
+const UNCALCULATED_FORMULA =
+  /<c (r="\w+")(?: s="\d+")?(?: t="n")?><f[^<]*(?:<\/f>)?(?:<v ?\/>|<v><\/v>)?<\/c>/g;
+
+/** The library reads an error such as #N/A, or a formula with no result, as empty, which would drop a hearing. */
+function exposeErrorCells(sheetXml: string): string {
+  return sheetXml
+    .replace(ERROR_CELL_TYPE, '$1str')
+    .replace(UNCALCULATED_FORMULA, '<c $1 t="str"><v>#N/A</v></c>');
+}
 
 function getAttribute(tag: string, namePattern: string): string | undefined {
   return new RegExp(`\\s${namePattern}=["']([^"']*)`).exec(tag)?.[1];
@@ -44,12 +59,15 @@ async function countGridCells(sheetXml: string): Promise<number> {
 /** Copies the value of each merged range to all of its cells, such as a client's name beside several cases. */
 async function fillMergedCells({ rows }: Sheet, sheetXml: string): Promise<void> {
   const rowIndexes = new Map(rows.map(({ rowNumber }, rowIndex) => [rowNumber, rowIndex]));
+  let remainingFillCount = rows.length * (rows[0]?.cells.length ?? 0);
   await forEachYielding(
     sheetXml.matchAll(MERGED_RANGE),
     ([, firstLetters = '', firstRow, lastLetters = '', lastRow]) => {
       let rowIndex = rowIndexes.get(Number(firstRow)) ?? rows.length;
       const value = rows[rowIndex]?.cells[toColumnIndex(firstLetters)] ?? null;
+      if (value === null) return;
       for (let row = rows[rowIndex]; row && row.rowNumber <= Number(lastRow); row = rows[++rowIndex]) {
+        if (--remainingFillCount < 0) throw new Error('Merged ranges overlap');
         row.cells.fill(value, toColumnIndex(firstLetters), toColumnIndex(lastLetters) + 1);
       }
     },
@@ -59,20 +77,17 @@ async function fillMergedCells({ rows }: Sheet, sheetXml: string): Promise<void>
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   const parts = await unpackWorkbook(bytes);
   const sheetPaths = listSheetPaths(parts);
+  if (new Set(sheetPaths).size < sheetPaths.length) throw new Error('Two sheets have the same part');
   let gridCellCount = 0;
   for (const path of sheetPaths) {
     const sheetXml = parts.get(path) ?? '';
     gridCellCount += await countGridCells(sheetXml);
-    if (gridCellCount > MAX_GRID_CELL_COUNT) {
-      throw new ProblemError(413, 'workbook_too_large', {
-        detail: `The sheets span more than ${MAX_GRID_CELL_COUNT} cells`,
-      });
-    }
-    // The library reads an error such as #N/A as an empty cell, which would drop a hearing silently.
-    parts.set(path, sheetXml.replace(ERROR_CELL_TYPE, '$1str'));
+    if (gridCellCount > MAX_GRID_CELL_COUNT) throw createSizeProblem(`${MAX_GRID_CELL_COUNT} cells`);
+    parts.set(path, exposeErrorCells(sheetXml));
   }
 
-  const sheets = await parseWorkbook(await packWorkbook(parts));
+  const sheets = await parseWorkbook(await packWorkbook(parts), MAX_UNPACKED_BYTES);
+  if (sheets === null) throw createSizeProblem(`${MAX_UNPACKED_BYTES} characters`);
   for (const [sheetIndex, sheet] of sheets.entries()) {
     await fillMergedCells(sheet, parts.get(sheetPaths[sheetIndex] ?? '') ?? '');
   }
