@@ -68,8 +68,11 @@ export class RecordCache {
 
   /** Calls `observer` for each visible record now, and for each later change, to maintain derived data. */
   observeRecords<Name extends ResourceName>(resource: Name, observer: RecordObserver<RecordOf<Name>>): void {
-    for (const record of this.listRecords(resource)) observer(undefined, record);
-    this.getTable(resource).observers.push(observer as RecordObserver<AnyRecord>);
+    const { records, hiddenIds, observers } = this.getTable(resource);
+    records.forEach((record, id) => {
+      if (!hiddenIds.has(id)) observer(undefined, record as RecordOf<Name>);
+    });
+    observers.push(observer as RecordObserver<AnyRecord>);
   }
 
   /** Unlike `getRecord`, also returns a hidden record. */
