@@ -1,6 +1,14 @@
 import { parseProfileLink } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useServices } from '../hooks/useAppStores';
 import { reportError } from '../services/crashReports';
 
@@ -29,7 +37,9 @@ export function ProfileLinkProvider({ children }: { children: ReactNode }): Reac
 function ProfileLinkOpener(): null {
   const pendingLink = use(PendingLinkContext);
   if (pendingLink === null) throw new Error('ProfileLinkOpener requires a ProfileLinkProvider ancestor');
-  const [uid, setUid] = pendingLink;
+  const [pendingUid, setUid] = pendingLink;
+  // Null in the first render, because a mounting navigator overwrites its children's navigation.
+  const uid = useDeferredValue(pendingUid, null);
   const navigation = useNavigation();
 
   useEffect(() => {

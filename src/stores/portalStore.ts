@@ -20,6 +20,9 @@ export interface PortalState {
   unreadIds: string[];
   /** Whether the server refused the oldest unsent message in the last round. */
   isSendRefused: boolean;
+  /** While true, a new message raises no notification. */
+  isThreadVisible: boolean;
+  setThreadVisible: (isThreadVisible: boolean) => void;
   /** Resolves once the message is on disk. */
   queueMessage: (text: string) => Promise<void>;
   deleteUnsentMessage: (id: string) => void;
@@ -81,6 +84,8 @@ export function createPortalStore(
     return {
       ...readCopy(),
       isSendRefused: false,
+      isThreadVisible: false,
+      setThreadVisible: (isThreadVisible) => set({ isThreadVisible }),
       queueMessage: async (text) => {
         const message = parseInput(clientMessageSchema, { id: createId(), text });
         await outbox.appendItem({ ...message, queuedAt: clock.getTime() });

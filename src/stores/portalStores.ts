@@ -40,10 +40,10 @@ export async function openPortalStores(
   async function runRound(signal: AbortSignal): Promise<boolean> {
     const previous = copy.snapshot;
     await portalStore.getState().syncPortal(signal);
-    const current = copy.snapshot;
+    const { snapshot: current, isThreadVisible } = portalStore.getState();
     const sharedIds = new Set(current?.documents.map(({ id }) => id));
     documentCache.retainDocuments((id) => sharedIds.has(id));
-    if (previous && current && hasNewMessage(previous, current))
+    if (!isThreadVisible && previous && current && hasNewMessage(previous, current))
       await presentMessageAlert(services, client.clientId);
     return copy.outbox.size === 0;
   }

@@ -2,8 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../hooks/useAppStores';
 
-/** Calls `markRead` whenever `unreadCount` messages are unread while the thread is in front of the user. */
-export function useReadMarks(unreadCount: number, markRead: () => void): void {
+/** Calls `markRead` when `unreadCount` is positive while the screen is visible. Returns whether it is visible. */
+export function useReadMarks(unreadCount: number, markRead: () => void): boolean {
   const { deviceStatus } = useServices();
   const [isForeground, setIsForeground] = useState(true);
   useEffect(() => deviceStatus.watchForeground(setIsForeground), [deviceStatus]);
@@ -13,4 +13,5 @@ export function useReadMarks(unreadCount: number, markRead: () => void): void {
   useEffect(() => {
     if (isVisible && unreadCount > 0) handleRead();
   }, [isVisible, unreadCount]);
+  return isVisible;
 }

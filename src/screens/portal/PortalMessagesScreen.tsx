@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Header } from '../../components/Header';
 import type { MenuItem } from '../../components/OptionsMenu';
@@ -24,7 +24,12 @@ export function PortalMessagesScreen(): ReactElement {
   const view = usePortalView();
   const { unsentMessages, unreadIds, isSendRefused, queueMessage, deleteUnsentMessage, markMessagesRead } =
     usePortalStore((state) => state);
-  useReadMarks(unreadIds.length, markMessagesRead);
+  const setThreadVisible = usePortalStore((state) => state.setThreadVisible);
+  const isVisible = useReadMarks(unreadIds.length, markMessagesRead);
+  useEffect(() => {
+    setThreadVisible(isVisible);
+    return () => setThreadVisible(false);
+  }, [isVisible, setThreadVisible]);
 
   const deletion = useAction(async (id: string) => {
     const isConfirmed = await confirm({

@@ -45,6 +45,14 @@ test("a link starts the app on the profile, and the visitor's request reaches th
   expect(await phone.findText('أنا موكل')).toBeOnTheScreen();
 });
 
+test("a link starts a signed-in user's app on the profile", async () => {
+  await owner.sendRequest('PUT', `/profiles/${owner.uid}`, { enabled: true, displayName: 'منى حسن الشريف' });
+  const phone = await TestPhone.startAs(await server.createOwner());
+  phone.services.appLinks.initialUrl = link;
+  phone.startApp();
+  expect(await phone.findText('منى حسن الشريف')).toBeOnTheScreen();
+});
+
 test('a link to a profile that is off says so to a signed-in user', async () => {
   const phone = await TestPhone.startAs(await server.createOwner());
   phone.services.appLinks.openUrl(link);
