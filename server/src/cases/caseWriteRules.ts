@@ -1,27 +1,10 @@
-import {
-  canManageOffice,
-  canReadCase,
-  hasFlag,
-  listChildResources,
-  ProblemError,
-  type RecordKey,
-} from '@dosseh/domain';
+import { canManageOffice, canReadCase, hasFlag, ProblemError, type RecordKey } from '@dosseh/domain';
 import { documentTransferRule } from '../documents/documentWriteRules';
-import type { OfficeTransaction } from '../records/officeTransaction';
 import type { WriteRule } from '../records/writeRules';
 import { writeServerEdit } from '../records/changeStaging';
 
 function haveSameUids(first: readonly string[], second: readonly string[]): boolean {
   return first.every((uid) => second.includes(uid)) && second.every((uid) => first.includes(uid));
-}
-
-async function restageDescendants(transaction: OfficeTransaction, parent: RecordKey): Promise<void> {
-  for (const { resource, field } of listChildResources(parent.resource)) {
-    for (const child of await transaction.listRecordsByField(resource, field, parent.id)) {
-      transaction.stageRecord(resource, child);
-      await restageDescendants(transaction, { resource, id: child.id });
-    }
-  }
 }
 
 /** Only the owner reassigns a case, and the lawyers' devices then gain or drop it with its children. */
@@ -44,7 +27,7 @@ const assignmentRule: WriteRule<'cases'> = {
       if (canReadCase(member, previous) && !canReadCase(member, current))
         transaction.stageRemoval(key, member.uid);
     }
-    await restageDescendants(transaction, key);
+    transaction.reassignedCaseIds.push(id);
   },
 };
 

@@ -1,4 +1,5 @@
 import {
+  listChildResources,
   listParentLinks,
   ProblemError,
   RESOURCE_NAMES,
@@ -24,6 +25,8 @@ export class OfficeTransaction {
   readonly loader: RecordLoader;
   /** Run in order after the commit, for side effects such as notifications. */
   readonly commitCallbacks: CommitCallback[] = [];
+  /** The descendants of these cases get new versions at the next flush, so that newly assigned lawyers pull them. */
+  readonly reassignedCaseIds: string[] = [];
   private readonly stagedRecords = new Map<ResourceName, Map<string, StoredRecord>>();
   private readonly stagedLogEntries: ChangeLogEntry[] = [];
   private readonly stagedRemovals: Removal[] = [];
@@ -43,11 +46,11 @@ export class OfficeTransaction {
     return this.members;
   }
 
-  /** Returns the records whose `field` is `value`, staged and deleted ones included. */
+  /** Returns the records whose `field` is `value` or one of its elements, staged and deleted ones included. */
   async listRecordsByField<Name extends ResourceName>(
     resource: Name,
     field: string,
-    value: string,
+    value: string | readonly string[],
   ): Promise<StoredRecordOf<Name>[]> {
     const storedRecords: StoredRecord[] = await this.repositories.records.listRecords<ResourceName>(
       this.office.officeId,
@@ -58,7 +61,8 @@ export class OfficeTransaction {
       ...storedRecords.map((record) => [record.id, record] as const),
       ...(this.stagedRecords.get(resource) ?? []),
     ]);
-    const records = [...recordsById.values()].filter((record) => record[field] === value);
+    const values = new Set<unknown>([value].flat());
+    const records = [...recordsById.values()].filter((record) => values.has(record[field]));
     await this.loader.loadRecords(records.flatMap((record) => listParentLinks(resource, record)));
     return records as StoredRecordOf<Name>[];
   }
@@ -86,6 +90,7 @@ export class OfficeTransaction {
   }
 
   async flushWrites(): Promise<void> {
+    await this.restageDescendants('cases', this.reassignedCaseIds.splice(0));
     const { records, changeLog, removals, offices } = this.repositories;
     const { officeId } = this.office;
     for (const resource of RESOURCE_NAMES) {
@@ -98,6 +103,17 @@ export class OfficeTransaction {
     await offices.saveOffice(this.office);
   }
 
+  private async restageDescendants(parent: ResourceName, parentIds: readonly string[]): Promise<void> {
+    if (parentIds.length === 0) return;
+    for (const { resource, field } of listChildResources(parent)) {
+      const children = await this.listRecordsByField(resource, field, parentIds);
+      for (const child of children) this.stageRecord(resource, child);
+      await this.restageDescendants(
+        resource,
+        children.map(({ id }) => id),
+      );
+    }
+  }
   private takeVersion(): number {
     this.office.version += 1;
     return this.office.version;
