@@ -38,13 +38,16 @@ describe('getEarningsTotals', () => {
     expect(getEarningsTotals(records)).toEqual({ agreed: 3000, paid: 1500, remaining: 2000, expenses: 0 });
   });
 
-  it('lists no records after the first call', () => {
-    getEarningsTotals(records);
-    const listRecords = vi.spyOn(records, 'listRecords');
+  it('reads no unchanged payment after the first call', () => {
     setPayment('payment1', 'case1', 0.1);
+    getEarningsTotals(records);
+    const readAmount = vi.fn(() => 0.1);
+    Object.defineProperty(records.getRecord('payments', 'payment1'), 'amount', { get: readAmount });
+
     setPayment('payment2', 'case1', 0.2);
+
     expect(getEarningsTotals(records).paid).toBe(0.3);
-    expect(listRecords).not.toHaveBeenCalled();
+    expect(readAmount).not.toHaveBeenCalled();
   });
 
   it('equals a full recalculation after each edit, deletion, restoration and removal', () => {
