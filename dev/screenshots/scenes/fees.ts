@@ -20,7 +20,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'earnings-card',
-    navigate: (driver) => driver.page.getByText('المصروفات').scrollIntoViewIfNeeded(),
+    navigate: (driver) => driver.page.getByText('المصروفات').hover(),
   },
   { name: 'earnings-months', navigate: (driver) => driver.tapControls('التفاصيل') },
   { name: 'earnings-clients', navigate: (driver) => driver.tapControls('التفاصيل', 'المتبقي على الموكلين') },
