@@ -4,7 +4,7 @@ import { compareText } from '../../utils/collections';
 import type { NotificationContent, ScheduledNotification } from '../notifications/localNotification';
 
 /** iOS keeps 64 pending notifications. */
-export const MAX_SCHEDULED_REMINDER_COUNT = 60;
+const MAX_SCHEDULED_REMINDER_COUNT = 60;
 
 export interface Reminder {
   /** The id of the record. With `fireAt` it identifies the notification. */
