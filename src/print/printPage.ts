@@ -33,7 +33,7 @@ const PAGE_STYLE = html`<style>
   }
   body {
     font-size: 14pt;
-    line-height: 1.65;
+    line-height: 1.85;
     overflow-wrap: break-word;
   }
   header {
