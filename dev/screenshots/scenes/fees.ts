@@ -20,6 +20,7 @@ export const SCENES: Scene[] = [
   },
   {
     name: 'earnings-card',
+    height: 1100,
     navigate: (driver) => driver.page.getByText('المصروفات').hover(),
   },
   { name: 'earnings-months', navigate: (driver) => driver.tapControls('التفاصيل') },
