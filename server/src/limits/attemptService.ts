@@ -1,4 +1,5 @@
 import { ProblemError, SECOND_MS } from '@dosseh/domain';
+import { createKeyedHash } from '../auth/secrets';
 import type { ServerContext } from '../context';
 
 export interface AttemptLimit {
@@ -10,8 +11,13 @@ export interface AttemptLimit {
   code: string;
 }
 
-function formatCounterKey(limit: AttemptLimit, subject: string): string {
-  return `${limit.name}:${subject}`;
+/** Hashes `subject`, because a counter outlives the account or the office that it names. */
+function formatCounterKey(
+  { tokenSecret }: ServerContext['settings'],
+  limit: AttemptLimit,
+  subject: string,
+): string {
+  return `${limit.name}:${createKeyedHash(tokenSecret, subject)}`;
 }
 
 /**
@@ -19,12 +25,12 @@ function formatCounterKey(limit: AttemptLimit, subject: string): string {
  * the work that it guards, so that concurrent requests cannot exceed the limit.
  */
 export function consumeAttempt(
-  { database, clock }: ServerContext,
+  { database, clock, settings }: ServerContext,
   limit: AttemptLimit,
   subject: string,
 ): Promise<number> {
   return database.runTransaction(async ({ attempts }) => {
-    const counter = await attempts.lockCounter(formatCounterKey(limit, subject));
+    const counter = await attempts.lockCounter(formatCounterKey(settings, limit, subject));
     const now = clock.getTime();
     const isExpired = counter.expiresAt <= now;
     const attemptCount = isExpired ? 1 : counter.attemptCount + 1;
@@ -39,20 +45,20 @@ export function consumeAttempt(
 }
 
 export function refundAttempt(
-  { database }: ServerContext,
+  { database, settings }: ServerContext,
   limit: AttemptLimit,
   subject: string,
 ): Promise<void> {
   return database.runTransaction(async ({ attempts }) => {
-    const counter = await attempts.lockCounter(formatCounterKey(limit, subject));
+    const counter = await attempts.lockCounter(formatCounterKey(settings, limit, subject));
     await attempts.updateCounter({ ...counter, attemptCount: Math.max(counter.attemptCount - 1, 0) });
   });
 }
 
 export function clearAttempts(
-  { database }: ServerContext,
+  { database, settings }: ServerContext,
   limit: AttemptLimit,
   subject: string,
 ): Promise<void> {
-  return database.attempts.deleteCounter(formatCounterKey(limit, subject));
+  return database.attempts.deleteCounter(formatCounterKey(settings, limit, subject));
 }
