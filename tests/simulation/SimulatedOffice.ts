@@ -1,20 +1,32 @@
-import { DAY_MS, fromCairoTime } from '@dosseh/domain';
+import { canReadResource, DAY_MS, fromCairoTime } from '@dosseh/domain';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { signInMember } from '../../dev/seed/officeFixtures';
 import { planResultEdits } from '../../src/stores/hearingEdits';
+import { joinOffice } from '../support/accountFixtures';
 import { TestReplica } from '../support/TestReplica';
 
 const STEP_WEIGHTS = {
-  addNote: 2,
+  saveNote: 4,
+  savePayment: 2,
   editCase: 5,
   toggleCaseDeletion: 1,
   enterResult: 2,
-  runSync: 3,
+  reassignCase: 3,
+  togglePermission: 3,
+  toggleMembership: 1,
+  runSync: 4,
   losePushResponse: 3,
-  losePullResponse: 1,
+  losePullResponse: 3,
   restartApp: 2,
   shiftClock: 2,
 };
+
+const PERMISSION_TOGGLES = [
+  ({ canSeeFees }) => ({ canSeeFees: !canSeeFees }),
+  ({ canSeeNotes }) => ({ canSeeNotes: !canSeeNotes }),
+  ({ role }) => ({ role: role === 'lawyer' ? 'secretary' : 'lawyer' }),
+];
 
 export const stepArbitrary = fc.record({
   action: fc.oneof(
@@ -24,15 +36,17 @@ export const stepArbitrary = fc.record({
   choice: fc.nat(999),
 });
 
-function sortById(records) {
-  return [...records].sort((first, second) => first.id.localeCompare(second.id));
+function pickItem(items, choice) {
+  return items[choice % items.length];
 }
 
-/** Three members' devices, with the real sync code, and a record of every value that they saved. */
+/** The devices of an owner, a lawyer and a secretary, with the real sync code, and every value that they saved. */
 export class SimulatedOffice {
   readonly savedValues = [];
-  /** For each case, the circuits that a device displayed when its user replaced them. */
-  readonly supersededCircuits = new Set();
+  /** Maps each saved circuit to the one that the device displayed before, as `caseId/circuit`. */
+  readonly supersededCircuits = new Map();
+  /** Devices whose member was removed. Their unsent changes are erased by design. */
+  readonly revokedDevices = new Set();
 
   constructor(
     readonly server,
@@ -44,15 +58,21 @@ export class SimulatedOffice {
     const owner = await server.createOwner();
     const lawyer = await server.addMember(owner, 'lawyer');
     const secretary = await server.addMember(owner, 'secretary', { canSeeNotes: true });
-    const cases = [await lawyer.createCase(), await lawyer.createCase()];
-    for (const { id } of cases)
-      await owner.createRecord('hearings', { caseId: id, dateTime: fromCairoTime('2027-01-14', '09:00') });
+    const caseIds = [(await lawyer.createCase()).id, (await lawyer.createCase()).id];
+    for (const caseId of caseIds) {
+      await owner.createRecord('hearings', { caseId, dateTime: fromCairoTime('2027-01-14', '09:00') });
+      await owner.createRecord('notes', { caseId, text: 'initial' });
+    }
     const devices = await Promise.all([owner, lawyer, secretary].map((member) => TestReplica.open(member)));
-    return new SimulatedOffice(
-      server,
-      devices,
-      cases.map(({ id }) => id),
-    );
+    return new SimulatedOffice(server, devices, caseIds);
+  }
+
+  get owner() {
+    return this.devices[0].member;
+  }
+
+  get activeDevices() {
+    return this.devices.filter((device) => !this.revokedDevices.has(device));
   }
 
   createUniqueValue() {
@@ -61,68 +81,105 @@ export class SimulatedOffice {
     return value;
   }
 
+  /** Edits one of the case's records or adds one, if the device's last pull said that its member may. */
+  async saveChild(device, resource, caseId, choice, createFields) {
+    const { members } = device.replica.confirmed.checkpoint.office;
+    if (
+      !canReadResource(
+        members.find(({ uid }) => uid === device.member.uid),
+        resource,
+      )
+    )
+      return;
+    const record = pickItem([...device.records.listChildren(resource, 'caseId', caseId), undefined], choice);
+    await device.saveRecord(resource, { caseId, ...createFields(this.createUniqueValue()) }, record?.id);
+  }
+
+  createEditActions(device, { id, circuit, deletedAt }, choice) {
+    return {
+      saveNote: () => this.saveChild(device, 'notes', id, choice, (text) => ({ text })),
+      savePayment: () =>
+        this.saveChild(device, 'payments', id, choice, (method) => ({
+          method,
+          amount: 1,
+          date: '2027-01-05',
+        })),
+      editCase: () => {
+        const value = this.createUniqueValue();
+        this.supersededCircuits.set(value, `${id}/${circuit}`);
+        return device.saveRecord('cases', { circuit: value }, id);
+      },
+      toggleCaseDeletion: () => device.saveRecord('cases', { deletedAt: deletedAt === null ? 1 : null }, id),
+      enterResult: async () => {
+        const hearing = pickItem(device.records.listChildren('hearings', 'caseId', id), choice);
+        if (hearing === undefined) return;
+        const nextDate = choice % 5 === 0 ? null : hearing.dateTime + (1 + (choice % 30)) * DAY_MS;
+        await device.saveEdits(
+          planResultEdits(device.records, hearing, { result: this.createUniqueValue(), nextDate }, 1),
+        );
+      },
+    };
+  }
+
+  async togglePermission(device, choice) {
+    const { member } = device;
+    if (member === this.owner || this.revokedDevices.has(device)) return;
+    const changes = pickItem(PERMISSION_TOGGLES, choice)(member);
+    expect((await this.owner.sendRequest('PATCH', `/members/${member.uid}`, changes)).status).toBe(200);
+    Object.assign(member, changes);
+  }
+
+  /** Removes an active member. A removed member is invited again, and signs in on an empty device. */
+  async toggleMembership(device) {
+    const { member } = device;
+    if (member === this.owner) return;
+    if (!this.revokedDevices.has(device)) {
+      expect((await this.owner.sendRequest('DELETE', `/members/${member.uid}`)).status).toBe(204);
+      this.revokedDevices.add(device);
+      return;
+    }
+    const { token } = await signInMember(this.server.context, member);
+    const caller = Object.assign(this.server.createCaller(), member, { token });
+    const { role, canSeeFees, canSeeNotes } = member;
+    await joinOffice(this.owner, caller, { role, canSeeFees, canSeeNotes });
+    this.devices[this.devices.indexOf(device)] = await TestReplica.open(caller);
+  }
+
+  async waitForSync(device, sync) {
+    if (!this.revokedDevices.has(device)) return sync;
+    await expect(sync).rejects.toMatchObject({ problem: { status: 401, code: 'member_removed' } });
+  }
+
   runStep({ action, deviceIndex, choice }) {
     const device = this.devices[deviceIndex];
-    const caseId = this.caseIds[choice % this.caseIds.length];
+    const caseId = pickItem(this.caseIds, choice);
     const courtCase = device.records.getStoredRecord('cases', caseId);
+    // Independent of which case `choice` selects.
+    const childChoice = Math.floor(choice / this.caseIds.length);
     // Time passes equally for all, so that the order of two steps does not depend on the test machine's speed.
     for (const { clock } of [this.server, ...this.devices.map(({ services }) => services)])
       clock.advanceTime(10_000);
 
     const actions = {
-      addNote: () => device.saveRecord('notes', { caseId, text: this.createUniqueValue() }),
-      editCase: () => {
-        this.supersededCircuits.add(`${caseId}/${courtCase.circuit}`);
-        return device.saveRecord('cases', { circuit: this.createUniqueValue() }, caseId);
+      // A device that does not hold the case cannot edit it.
+      ...(courtCase && this.createEditActions(device, courtCase, childChoice)),
+      reassignCase: () => {
+        const uids = this.devices.map(({ member }) => member.uid);
+        const assignedUids = uids.filter((_uid, index) => childChoice & (1 << index));
+        return this.devices[0].saveRecord('cases', { assignedUids }, caseId);
       },
-      toggleCaseDeletion: () =>
-        device.saveRecord('cases', { deletedAt: courtCase.deletedAt === null ? 1 : null }, caseId),
-      enterResult: () => {
-        const hearings = device.records.listChildren('hearings', 'caseId', caseId);
-        const hearing = hearings[choice % hearings.length];
-        if (hearing === undefined) return undefined;
-        const nextDate = choice % 5 === 0 ? null : hearing.dateTime + (1 + (choice % 30)) * DAY_MS;
-        return device.saveEdits(
-          planResultEdits(device.records, hearing, { result: this.createUniqueValue(), nextDate }, 1),
-        );
-      },
-      runSync: () => device.runSync(),
-      losePushResponse: () => device.runSyncLosingResponse('/sync/push'),
-      losePullResponse: () => device.runSyncLosingResponse('/sync/pull'),
+      togglePermission: () => this.togglePermission(device, choice),
+      toggleMembership: () => this.toggleMembership(device),
+      runSync: () => this.waitForSync(device, device.runSync()),
+      losePushResponse: () => this.waitForSync(device, device.runSyncLosingResponse('/sync/push')),
+      losePullResponse: () => this.waitForSync(device, device.runSyncLosingResponse('/sync/pull')),
       restartApp: () => device.restartApp(),
       shiftClock: () => device.services.clock.advanceTime((choice - 500) * DAY_MS),
     };
-    return actions[action]();
+    return actions[action]?.();
   }
 
   async syncAllDevices() {
-    for (const device of [...this.devices, ...this.devices]) await device.runSync();
-  }
-
-  async expectConvergence() {
-    for (const device of this.devices) {
-      await device.restartApp();
-      expect(device.replica.queue.saveCount).toBe(0);
-      for (const resource of ['cases', 'hearings', 'notes']) {
-        const expectedRecords = (await device.member.listRecords(resource)).map(
-          ({ updatedAt, ...record }) => record,
-        );
-        expect(sortById(device.records.listRecords(resource))).toEqual(sortById(expectedRecords));
-      }
-    }
-  }
-
-  async expectNoLostChange() {
-    const { officeId } = this.devices[0].member;
-    const entries = await this.server.runSql('SELECT fields FROM changeLog WHERE officeId = ?', [officeId]);
-    const loggedValues = entries.flatMap(({ fields }) => fields.match(/value-\d+/g) ?? []);
-    expect(loggedValues.sort()).toEqual([...this.savedValues].sort());
-
-    for (const { id, circuit } of await this.server.runSql(
-      'SELECT id, circuit FROM cases WHERE officeId = ?',
-      [officeId],
-    )) {
-      expect(this.supersededCircuits).not.toContain(`${id}/${circuit}`);
-    }
+    for (const device of [...this.devices, ...this.devices]) await this.waitForSync(device, device.runSync());
   }
 }
