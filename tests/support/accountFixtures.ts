@@ -68,3 +68,8 @@ export async function listTablesContaining(server, text) {
   }
   return matchingNames;
 }
+
+export function publishProfile(member, displayName = member.name) {
+  const profile = { enabled: true, displayName, bio: '', specialties: [], courts: [] };
+  return member.sendRequest('PUT', `/profiles/${member.uid}`, profile);
+}

@@ -6,6 +6,7 @@ import {
   listTablesContaining,
   PASSWORD_CONFIRMATION,
   postPasswordSignIn,
+  publishProfile,
   signInWithCode,
   signUpUser,
 } from '../../../tests/support/accountFixtures';
@@ -61,8 +62,7 @@ it('leaves the name and the mobile number in no table, even of a former office',
 });
 
 it('removes the public profile and its photo', async () => {
-  const profile = { enabled: true, displayName: 'PROFILE_MARKER', bio: '', specialties: [], courts: [] };
-  expect((await lawyer.sendRequest('PUT', `/profiles/${lawyer.uid}`, profile)).status).toBe(200);
+  expect((await publishProfile(lawyer, 'PROFILE_MARKER')).status).toBe(200);
   const prefix = formatProfilePrefix(lawyer.uid);
   await server.fileStorage.writeFile(`${prefix}photo`, [Buffer.from('photo')]);
   await deleteAccount(lawyer);

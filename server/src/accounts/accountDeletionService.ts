@@ -1,7 +1,6 @@
 import { ProblemError } from '@dosseh/domain';
 import type { UserCaller } from '../auth/guards';
 import { confirmPassword } from '../auth/passwordService';
-import { deleteCodeHistory } from '../auth/verificationCodeService';
 import type { ServerContext } from '../context';
 import { formatProfilePrefix } from '../gateways/fileStorage';
 import { endMembership, refuseOwner, saveMember } from '../members/membership';
@@ -29,8 +28,8 @@ export async function deleteAccount(
   for (const { officeId } of await context.database.members.listByMobile(session.mobile)) {
     await runOfficeTransaction(context, officeId, (transaction) => anonymizeMember(transaction, uid));
   }
-  await deleteCodeHistory(context, session.mobile);
-  await context.database.runTransaction(async ({ sessions, users }) => {
+  await context.database.runTransaction(async ({ sessions, users, verificationCodes }) => {
+    await verificationCodes.deleteCode(session.mobile);
     await sessions.anonymizeSessions(session.mobile, 'account_deleted');
     if (!(await users.deleteUser(uid))) throw new ProblemError(409, 'already_in_office');
     // Before the commit, so that a storage failure leaves an account whose deletion can be retried.

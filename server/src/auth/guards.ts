@@ -1,7 +1,6 @@
 import { canManageOffice, HOUR_MS, ProblemError } from '@dosseh/domain';
 import type { Guard } from '../http/route';
 import { consumeAttempt, type AttemptLimit } from '../limits/attemptService';
-import { createKeyedHash } from './secrets';
 import type { Caller, Membership, Session } from './sessionRepository';
 import { authenticateToken } from './sessionService';
 import { getBearerToken } from './tokens';
@@ -27,11 +26,7 @@ export const IP_ADDRESS_LIMIT: AttemptLimit = {
 export const ANYONE_RATE_LIMITED: Guard<null> = {
   name: 'anyone',
   authorize: async (context, request) => {
-    await consumeAttempt(
-      context,
-      IP_ADDRESS_LIMIT,
-      createKeyedHash(context.settings.tokenSecret, request.ip ?? ''),
-    );
+    await consumeAttempt(context, IP_ADDRESS_LIMIT, request.ip ?? '');
     return null;
   },
 };

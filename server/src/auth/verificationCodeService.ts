@@ -10,7 +10,7 @@ import {
 } from '@dosseh/domain';
 import { randomInt, randomUUID } from 'node:crypto';
 import type { ServerContext } from '../context';
-import { clearAttempts, consumeAttempt, refundAttempt, type AttemptLimit } from '../limits/attemptService';
+import { consumeAttempt, refundAttempt, type AttemptLimit } from '../limits/attemptService';
 import { areSecretsEqual, createKeyedHash } from './secrets';
 import { startSession } from './sessionService';
 
@@ -100,10 +100,4 @@ export async function recordFailedDelivery(context: ServerContext, messageId: st
 
 export async function hasDeliveryFailed({ database }: ServerContext, requestId: string): Promise<boolean> {
   return (await database.verificationCodes.findCode('id', requestId))?.status === 'undelivered';
-}
-
-/** Deletes the verification code and the send counter, which both hold `mobile`. */
-export async function deleteCodeHistory(context: ServerContext, mobile: string): Promise<void> {
-  await context.database.verificationCodes.deleteCode(mobile);
-  await clearAttempts(context, SEND_LIMIT, mobile);
 }

@@ -76,7 +76,7 @@ export async function transferOffice(
   return issueToken(context, caller.session.id);
 }
 
-/** Every member keeps their account. Only the caller's session stays valid. */
+/** Every member keeps their account and loses their public profile. Only the caller's session stays valid. */
 export async function deleteOffice(
   context: ServerContext,
   caller: MemberCaller,
@@ -86,7 +86,10 @@ export async function deleteOffice(
   const { officeId } = caller.office;
   await runOwnerTransaction(context, caller, async (transaction) => {
     const members = (await transaction.listMembers()).filter(({ status }) => status === 'active');
-    for (const { uid } of members) await revokeMemberSessions(transaction, uid, caller.session.id);
+    for (const { uid } of members) {
+      await revokeMemberSessions(transaction, uid, caller.session.id);
+      await transaction.repositories.profiles.deleteProfile(uid);
+    }
     await transaction.repositories.offices.deleteOffice(officeId);
     // Before the commit, so that a storage failure leaves an office whose deletion can be retried.
     await context.fileStorage.deleteFiles(formatOfficePrefix(officeId));

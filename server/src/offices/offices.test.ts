@@ -7,6 +7,7 @@ import {
   listTablesContaining,
   PASSWORD_CONFIRMATION,
   postInvitation,
+  publishProfile,
 } from '../../../tests/support/accountFixtures';
 import { uploadDocument } from '../../../tests/support/documents';
 import { signInClient } from '../../../tests/support/portalFixtures';
@@ -109,7 +110,8 @@ it('deleting the sample office leaves no row, no profile and no file of it', asy
   const server = await startTestServer();
   onTestFinished(server.close);
   const { owner } = (await seedSampleOffice(server.context)).members;
-  const caller = server.createCaller((await signInMember(server.context, owner)).token);
+  const caller = Object.assign(server.createCaller((await signInMember(server.context, owner)).token), owner);
+  await publishProfile(caller);
   await signInClient(caller);
   await server.fileStorage.writeFile(`${formatProfilePrefix(owner.uid)}photo`, [Buffer.from('photo')]);
   expect(await listTablesContaining(server, owner.officeId)).toEqual(
