@@ -46,7 +46,7 @@ export function DocumentViewer({
   const printing = useAction(printFile);
   const sharing = useAction(shareFile);
 
-  const { title, mime, byteCount } = document;
+  const { title, mime } = document;
   const isViewable = mime === MIME_TYPES.pdf || isImageType(mime);
   const file = query.data && { title, mime, bytes: query.data };
 
