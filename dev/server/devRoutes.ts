@@ -6,7 +6,10 @@ import { createFontRouter } from './fontRoutes';
 
 const clockChangeSchema = z.object({ advanceMs: z.int() });
 
-export function createDevRouter({ whatsApp, clock }: ServerStandIns): Router {
+export function createDevRouter(
+  { whatsApp, clock }: ServerStandIns,
+  runMaintenance: () => Promise<void>,
+): Router {
   return Router()
     .use(createFontRouter())
     .get('/dev/verification-codes/:mobile', (request, response) => {
@@ -14,8 +17,9 @@ export function createDevRouter({ whatsApp, clock }: ServerStandIns): Router {
       if (message === undefined) throw new ProblemError(404, 'not_found');
       response.json({ code: message.code });
     })
-    .post('/dev/clock', json(), (request, response) => {
+    .post('/dev/clock', json(), async (request, response) => {
       clock.advanceTime(parseInput(clockChangeSchema, request.body).advanceMs);
+      await runMaintenance();
       response.json({ now: clock.getTime() });
     });
 }

@@ -10,6 +10,8 @@ import {
   type PushContext,
   type PushGateway,
 } from '../../server/src/gateways/pushGateway';
+import { runJobs } from '../../server/src/maintenance/jobRunner';
+import { MAINTENANCE_JOBS } from '../../server/src/maintenance/maintenanceJobs';
 import { FakeClock } from '../standIns/FakeClock';
 import { FakeLanguageModelGateway } from '../standIns/server/FakeLanguageModelGateway';
 import { FakePushGateway } from '../standIns/server/FakePushGateway';
@@ -59,10 +61,12 @@ export async function startDevServer({
     whatsAppVerifyToken: 'development-verify-token',
     assistantDailyQuota: 100,
   };
+  const runMaintenance = (): Promise<void> => runJobs(server.context, MAINTENANCE_JOBS);
   const transport = {
     httpServer,
     trustProxy: false as const,
-    middleware: [cors(), createDevRouter(standIns), createPdfRouter()],
+    middleware: [cors(), createDevRouter(standIns, runMaintenance), createPdfRouter()],
   };
-  return { ...createServer({ ...standIns, settings, ...dependencies }, transport), url, standIns };
+  const server = createServer({ ...standIns, settings, ...dependencies }, transport);
+  return { ...server, url, standIns };
 }

@@ -11,12 +11,14 @@ import { SelfHostedPushGateway } from './gateways/pushGateway';
 import { CloudApiWhatsAppGateway } from './gateways/whatsAppGateway';
 import { createHttpsTransport } from './http/httpsTransport';
 import { createLogger } from './logging';
+import { startJobRunner } from './maintenance/jobRunner';
+import { MAINTENANCE_JOBS } from './maintenance/maintenanceJobs';
 
 async function startServer(): Promise<void> {
   const environment = readEnvironment(serverEnvironmentSchema);
   const transport = createHttpsTransport(environment);
   const logger = createLogger();
-  createServer(
+  const { context } = createServer(
     {
       settings: {
         publicUrl: environment.PUBLIC_URL,
@@ -49,6 +51,7 @@ async function startServer(): Promise<void> {
   );
   await once(transport.httpServer.listen(environment.PORT), 'listening');
   logger.info({ port: environment.PORT }, 'Server is listening');
+  startJobRunner(context, MAINTENANCE_JOBS);
 }
 
 runCommand(startServer);

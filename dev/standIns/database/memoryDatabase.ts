@@ -22,6 +22,7 @@ import {
   createRecordRepository,
   createRemovalRepository,
 } from './recordRepositories';
+import { createTrashRepository } from './trashRepository';
 
 type SynchronousRepositories = { [Name in keyof Repositories]: Synchronous<Repositories[Name]> };
 type Method = (...args: unknown[]) => unknown;
@@ -42,6 +43,7 @@ function createRepositories(tables: MemoryTables): SynchronousRepositories {
     records: createRecordRepository(tables),
     removals: createRemovalRepository(tables),
     sessions: createSessionRepository(tables),
+    trash: createTrashRepository(tables),
     users: createUserRepository(tables),
     verificationCodes: createVerificationCodeRepository(tables),
   };

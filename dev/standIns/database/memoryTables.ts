@@ -14,6 +14,7 @@ import type { Profile } from '../../../server/src/profiles/profileRepository';
 import type { ChangeLogEntry } from '../../../server/src/records/changeLogRepository';
 import type { StoredRecord } from '../../../server/src/records/recordRepository';
 import type { Removal } from '../../../server/src/records/removalRepository';
+import type { Deletion, Tombstone } from '../../../server/src/trash/trashRepository';
 import { MemoryTable } from './MemoryTable';
 
 export type InOffice<Row> = Row & { officeId: string };
@@ -30,6 +31,7 @@ export class MemoryTables {
   readonly attemptCounters = new MemoryTable<AttemptCounter>(['counterKey']);
   readonly changeLog = new MemoryTable<InOffice<ChangeLogEntry>>(['officeId', 'changeId']);
   readonly contactRequests = new MemoryTable<ContactRequest & { uid: string }>(['uid', 'id']);
+  readonly deletions = new MemoryTable<InOffice<Deletion>>(['officeId', 'resource', 'id']);
   readonly imports = new MemoryTable<StoredImport>(['officeId', 'id']);
   readonly members = new MemoryTable<InOffice<Member>>(['officeId', 'uid']);
   readonly notifications = new MemoryTable<Recipient & MemberNotification>(['officeId', 'uid', 'id']);
@@ -37,6 +39,9 @@ export class MemoryTables {
   readonly portalCodes = new MemoryTable<PortalCode>(['officeId', 'clientId']);
   readonly portalSessions = new MemoryTable<PortalSession>(['id']);
   readonly profiles = new MemoryTable<Omit<Profile, 'officeId' | 'role'>>(['uid']);
+  readonly purgedFiles = new MemoryTable<InOffice<{ storagePath: string; purgedAt: number }>>([
+    'storagePath',
+  ]);
   readonly pushDevices = new MemoryTable<PushDevice>(['deviceId']);
   readonly records = new MemoryTable<InOffice<StoredRecord & { resource: ResourceName }>>([
     'officeId',
@@ -45,6 +50,7 @@ export class MemoryTables {
   ]);
   readonly removals = new MemoryTable<InOffice<Removal>>(['officeId', 'version']);
   readonly sessions = new MemoryTable<Session>(['id']);
+  readonly tombstones = new MemoryTable<InOffice<Tombstone>>(['officeId', 'resource', 'id']);
   readonly users = new MemoryTable<User>(['uid']);
   readonly verificationCodes = new MemoryTable<VerificationCode>(['mobile']);
 }

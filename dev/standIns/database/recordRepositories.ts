@@ -42,6 +42,10 @@ export function createChangeLogRepository({ changeLog }: MemoryTables): Synchron
   return {
     listLoggedChangeIds: (officeId, changeIds) =>
       changeIds.filter((changeId) => changeLog.findRow({ officeId, changeId })),
+    listEntries: (officeId, recordIds) =>
+      selectRange(changeLog.listRows({ officeId }), { after: 0, through: Infinity })
+        .filter(({ recordId }) => recordIds.includes(recordId))
+        .map(({ officeId, ...entry }) => entry),
     insertEntries: (officeId, entries) =>
       entries.forEach((entry) => changeLog.saveRow({ ...entry, officeId })),
   };

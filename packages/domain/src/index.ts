@@ -8,6 +8,7 @@ export * from './deadlines';
 export * from './documents';
 export * from './fees';
 export * from './hearings';
+export * from './history';
 export * from './imports';
 export * from './litigation';
 export * from './matters';

@@ -14,6 +14,7 @@ import type { ProfileRepository } from '../profiles/profileRepository';
 import type { ChangeLogRepository } from '../records/changeLogRepository';
 import type { RecordRepository } from '../records/recordRepository';
 import type { RemovalRepository } from '../records/removalRepository';
+import type { TrashRepository } from '../trash/trashRepository';
 
 /** A repository only stores and fetches. Rules belong to the services. */
 export interface Repositories {
@@ -31,6 +32,7 @@ export interface Repositories {
   records: RecordRepository;
   removals: RemovalRepository;
   sessions: SessionRepository;
+  trash: TrashRepository;
   users: UserRepository;
   verificationCodes: VerificationCodeRepository;
 }

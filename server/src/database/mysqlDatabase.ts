@@ -16,6 +16,7 @@ import { createProfileRepository } from '../profiles/profileRepository';
 import { createChangeLogRepository } from '../records/changeLogRepository';
 import { createRecordRepository } from '../records/recordRepository';
 import { createRemovalRepository } from '../records/removalRepository';
+import { createTrashRepository } from '../trash/trashRepository';
 import type { Database, Repositories } from './database';
 import { SqlClient } from './sqlClient';
 
@@ -45,6 +46,7 @@ function createRepositories(sql: SqlClient): Repositories {
     records: createRecordRepository(sql),
     removals: createRemovalRepository(sql),
     sessions: createSessionRepository(sql),
+    trash: createTrashRepository(sql),
     users: createUserRepository(sql),
     verificationCodes: createVerificationCodeRepository(sql),
   };

@@ -10,6 +10,8 @@ import {
 import type { ServerContext } from '../context';
 import type { Repositories } from '../database/database';
 import type { Office } from '../offices/officeRepository';
+import { TombstoneLoader } from '../trash/tombstoneLoader';
+import type { Deletion } from '../trash/trashRepository';
 import type { ChangeLogEntry } from './changeLogRepository';
 import { RecordLoader } from './recordLoader';
 import type { StoredRecord, StoredRecordOf } from './recordRepository';
@@ -23,6 +25,7 @@ type CommitCallback = (context: ServerContext) => Promise<void> | void;
  */
 export class OfficeTransaction {
   readonly loader: RecordLoader;
+  readonly tombstones: TombstoneLoader;
   /** Run in order after the commit, for side effects such as notifications. */
   readonly commitCallbacks: CommitCallback[] = [];
   /** The descendants of these cases get new versions at the next flush, so that newly assigned lawyers pull them. */
@@ -30,6 +33,7 @@ export class OfficeTransaction {
   private readonly stagedRecords = new Map<ResourceName, Map<string, StoredRecord>>();
   private readonly stagedLogEntries: ChangeLogEntry[] = [];
   private readonly stagedRemovals: Removal[] = [];
+  private readonly stagedDeletions: Deletion[] = [];
   private members: Promise<Member[]> | undefined;
 
   constructor(
@@ -38,6 +42,7 @@ export class OfficeTransaction {
     readonly now: number,
   ) {
     this.loader = new RecordLoader(repositories.records, office.officeId);
+    this.tombstones = new TombstoneLoader(repositories.trash, office.officeId);
   }
 
   /** Returns the members as they were when this method was first called. */
@@ -73,6 +78,8 @@ export class OfficeTransaction {
     const recordsById = this.stagedRecords.get(resource) ?? new Map<string, StoredRecord>();
     this.stagedRecords.set(resource, recordsById.set(record.id, stagedRecord));
     this.loader.setRecord(resource, stagedRecord);
+    const { id, deletedAt } = record;
+    if (deletedAt !== null) this.stagedDeletions.push({ resource, id, deletedAt });
     return stagedRecord.version;
   }
 
@@ -91,7 +98,7 @@ export class OfficeTransaction {
 
   async flushWrites(): Promise<void> {
     await this.restageDescendants('cases', this.reassignedCaseIds.splice(0));
-    const { records, changeLog, removals, offices } = this.repositories;
+    const { records, changeLog, removals, trash, offices } = this.repositories;
     const { officeId } = this.office;
     for (const resource of RESOURCE_NAMES) {
       const recordsById = this.stagedRecords.get(resource);
@@ -100,6 +107,7 @@ export class OfficeTransaction {
     this.stagedRecords.clear();
     await changeLog.insertEntries(officeId, this.stagedLogEntries.splice(0));
     await removals.insertRemovals(officeId, this.stagedRemovals.splice(0));
+    await trash.saveDeletions(officeId, this.stagedDeletions.splice(0));
     await offices.saveOffice(this.office);
   }
 

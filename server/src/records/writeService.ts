@@ -9,6 +9,7 @@ import {
   type Fields,
   type MemberAccess,
 } from '@dosseh/domain';
+import { checkNotPurged, listPurgedChangeIds } from '../trash/purgedRecordChecks';
 import { mergeChange, stageChange } from './changeStaging';
 import { checkLinks } from './linkChecks';
 import type { OfficeTransaction } from './officeTransaction';
@@ -50,7 +51,8 @@ export async function preloadChanges(
     changes.flatMap((change) => [change, ...listLinks(change.resource, change.fields)]),
   );
   const changeIds = changes.map((change) => change.changeId);
-  return new Set(await repositories.changeLog.listLoggedChangeIds(office.officeId, changeIds));
+  const loggedChangeIds = await repositories.changeLog.listLoggedChangeIds(office.officeId, changeIds);
+  return new Set([...loggedChangeIds, ...(await listPurgedChangeIds(transaction, changes))]);
 }
 
 /**
@@ -69,6 +71,7 @@ export async function writeChange(
   if (!canReadResource(author, resource) || (previous && !loader.isReadable(author, resource, previous))) {
     throw new ProblemError(403, 'forbidden');
   }
+  if (previous === undefined) await checkNotPurged(transaction, change);
   await checkLinks(transaction, author, resource, previous, change.fields);
 
   const write = { transaction, author, id, previous };

@@ -36,6 +36,7 @@ export const errors = {
   fee_permission_required: 'هذا الإجراء يحتاج صلاحية الاطلاع على الأتعاب.',
   not_found: 'هذا الملف لم يعد موجودًا.',
   request_too_large: 'حجم البيانات أكبر من المسموح.',
+  record_purged: 'حُذف هذا الملف نهائيًا بعد 30 يومًا في المحذوفات.',
   ...documentErrors,
   ...transferErrors,
 };

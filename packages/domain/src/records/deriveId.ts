@@ -6,3 +6,8 @@ const ID_NAMESPACE = '6f0c1d0e-5b0a-4c53-9d55-7e1f0a2b3c4d';
 export function deriveId(sourceId: string, purpose: string): string {
   return createNameBasedUuid(`${purpose}:${sourceId}`, ID_NAMESPACE);
 }
+
+/** Whether `id` is a version 5 UUID, as those of `deriveId` are. */
+export function isDerivedId(id: string): boolean {
+  return /^.{8}-.{4}-5/.test(id);
+}
