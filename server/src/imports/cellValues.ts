@@ -1,4 +1,5 @@
 import {
+  MAX_NAME_LENGTH,
   normalizeDigitString,
   parseMobile,
   removeDirectionMarks,
@@ -48,16 +49,17 @@ export function parseText(cell: Cell, maxLength: number): string {
   return text;
 }
 
-const MAX_NUMBER_LENGTH = 200;
-
 /**
  * Undoes the formatting of an integer: other digits, thousands separators, a zero fraction, an exponent, and the
  * `="…"` or apostrophe that protects a leading zero. Any other text is returned with ASCII digits.
  */
 export function unformatInteger(cell: Cell): string {
-  const rawText = parseText(cell, MAX_NUMBER_LENGTH);
+  const rawText = parseText(cell, MAX_NAME_LENGTH);
   if (/^\d+$/.test(rawText)) return rawText;
-  const text = toWesternDigits(rawText.normalize('NFKC')).replace(/^="(.*)"$|^'/, '$1');
+  const text = toWesternDigits(parseText(rawText.normalize('NFKC'), MAX_NAME_LENGTH)).replace(
+    /^="(.*)"$|^'/,
+    '$1',
+  );
   if (GROUPED_THOUSANDS.test(text)) return text.replace(/\D/g, '');
 
   const [, leadingDigit, fraction = '', exponent] = EXPONENT_NOTATION.exec(text) ?? [];

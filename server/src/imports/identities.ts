@@ -19,7 +19,7 @@ export function getClientIdentity({ clientName = '', nationalId = '', mobile = '
   };
 }
 
-/** A client's cases that have no number yet differ by their opponent. */
+/** A client's cases that have no number yet differ by their opponent. A client alone names no case. */
 export function getCaseIdentity(
   { clientId = '', caseNumber = '', caseYear, court = '', classification = '' }: CaseValues,
   opponentName = '',
@@ -37,7 +37,7 @@ export function getCaseIdentity(
       opponentKey,
     ],
     indexKeys: numberKey === '' ? [clientKey] : [clientKey, joinKey('', numberKey)],
-    lookupKeys: [clientKey],
+    lookupKeys: numberKey === '' && court === '' ? [] : [clientKey],
   };
 }
 

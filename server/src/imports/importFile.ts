@@ -34,6 +34,13 @@ export interface ImportFile {
   unclosedQuoteRowNumber: number | undefined;
 }
 
+function checkRowCount(rowCount: number): void {
+  if (rowCount <= MAX_IMPORT_ROW_COUNT) return;
+  throw new ProblemError(413, 'too_many_rows', {
+    detail: `The file has more than ${MAX_IMPORT_ROW_COUNT} rows`,
+  });
+}
+
 async function readSheets({ bytes, encoding }: ImportUpload): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
   if (signature === ZIP_SIGNATURE) return readWorkbook(bytes);
@@ -42,8 +49,12 @@ async function readSheets({ bytes, encoding }: ImportUpload): Promise<Sheet[]> {
       detail: 'The workbook is in the xls format or has a password. Save it as xlsx without a password',
     });
   }
-  const maxRowCount = HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT + 1;
-  return [await readCsv(bytes, { encoding, maxRowCount, countKnownHeaders })];
+  const sheet = await readCsv(bytes, {
+    encoding,
+    countKnownHeaders,
+    checkRowCount: (rowCount) => checkRowCount(rowCount - HEADER_SEARCH_ROW_COUNT),
+  });
+  return [sheet];
 }
 
 /** Throws a 413 problem for a file past the limits, and a 422 problem for one that cannot be read at all. */
@@ -54,11 +65,7 @@ export async function readImportFile(upload: ImportUpload): Promise<ImportFile> 
   }
   const sheets = await mapSheets(rawSheets, upload.mappings);
   const includedSheets = sheets.filter(({ mapping }) => mapping.isIncluded);
-  if (includedSheets.reduce((sum, { dataRows }) => sum + dataRows.length, 0) > MAX_IMPORT_ROW_COUNT) {
-    throw new ProblemError(413, 'too_many_rows', {
-      detail: `The file has more than ${MAX_IMPORT_ROW_COUNT} rows`,
-    });
-  }
+  checkRowCount(includedSheets.reduce((sum, { dataRows }) => sum + dataRows.length, 0));
   const rowsBySheet: ImportRow[][] = [];
   for (const sheet of includedSheets) rowsBySheet.push(await readImportRows(sheet));
   return { sheets, rows: rowsBySheet.flat(), unclosedQuoteRowNumber: rawSheets[0]?.unclosedQuoteRowNumber };

@@ -63,6 +63,10 @@ export function matchHeaders(cells: readonly Cell[]): (ImportField | null)[] {
   }
   const fields = cells.map((): ImportField | null => null);
   for (const [field, { columnIndex }] of bestColumns) fields[columnIndex] = field;
+  // «رقم» alone is usually a serial number, but directly before the year it is the case's number.
+  const numberIndex = fields.indexOf('caseYear') - 1;
+  if (!bestColumns.has('caseNumber') && toTermKey(formatCell(cells[numberIndex])) === 'رقم')
+    fields[numberIndex] = 'caseNumber';
   return fields;
 }
 

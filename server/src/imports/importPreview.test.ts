@@ -59,6 +59,7 @@ describe('the clean result also comes from', () => {
     ['semicolons, a byte order mark and CRLF', `\ufeff${HEADERS.join(';')}\r\n${VALUES.join(';')}\r\n`],
     ['tabs and an empty first column', `\t${HEADERS.join('\t')}\n\t${VALUES.join('\t')}`],
     ['Arabic digits', toArabicDigits(createCsv(ROW))],
+    ['the headers «رقم» and «لسنة»', createCsv(ROW).replace('رقم القضية,السنة', 'رقم,لسنة')],
     ['decomposed letters', createCsv(ROW).normalize('NFD')],
     ['English headers', `Client Name,Phone,national_id,COURT,Case No.,caseYear,Next hearing\n${VALUES}`],
     ['a rule and a footnote', `${HEADERS}\n${VALUES}\n*****\nآخر تحديث: يناير`],
@@ -119,6 +120,7 @@ describe('an error names the row, the column and the cause', () => {
     ['الموكل', '//', 'ditto_mark'],
     ['الموكل', '', 'required'],
     ['الموكل', 'م'.repeat(201), 'too_long'],
+    ['الدائرة', 'ﷺ'.repeat(20), 'too_long'],
     ['المحكمة', '', 'required'],
     ['رقم القضية', 'Dec-26', 'converted_to_date'],
     ['رقم القضية', '1234/2025', 'conflicting_year'],
@@ -138,6 +140,13 @@ describe('an error names the row, the column and the cause', () => {
       createCsv({ ...ROW, الجلسة: '5/2/2027' }, { ...ROW, الجلسة: '5/24/2027' }),
     );
     expect(errors.map(({ code }) => code)).toEqual(['ambiguous_date', 'month_first_date']);
+  });
+
+  it('for a hearing whose row names a client and no case', async () => {
+    const { errors } = await readRecords(
+      createCsv({ الموكل: 'هدى', المحكمة: 'النقض' }, { الموكل: 'هدى', الجلسة: '2/5/2027' }),
+    );
+    expect(errors).toMatchObject([{ rowNumber: 3, column: 'المحكمة', code: 'required' }]);
   });
 
   it('for an appeal whose number and judicial year could be swapped', async () => {

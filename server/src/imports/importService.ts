@@ -25,7 +25,7 @@ import type { StoredImport } from './importRepository';
 import { loadOfficeRecords } from './officeRecords';
 import { describeSheet } from './sheetMapping';
 
-/** With every field at its longest, a statement of this many rows is under 8 MB, half of MariaDB's packet limit. */
+/** With every field at its longest, a statement of this many rows is under 4 MB, far below max_allowed_packet. */
 export const RECORDS_PER_STATEMENT = 1000;
 /** A running import that reports nothing for this long was rolled back when its server stopped. */
 const PROGRESS_TIMEOUT_MS = 2 * MINUTE_MS;

@@ -26,7 +26,8 @@ export class SourceRow {
     const cell = this.getCell(field);
     if (cell === null || cell === '') return undefined;
     try {
-      if (typeof cell !== 'string' || this.isExported) return parseCell(cell);
+      if (typeof cell !== 'string') return parseCell(cell);
+      if (this.isExported) return cell.trim() === '' ? undefined : parseCell(cell.trim());
       const text = cleanText(cell);
       return isPlaceholder(text) ? undefined : parseCell(text);
     } catch (error) {

@@ -6,12 +6,14 @@ import type { Sheet, SheetRow } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '؛', '،', '|'] as const;
 const SAMPLE_LENGTH = 16 * 1024;
-const CHUNK_BYTES = 64 * 1024;
+const CHUNK_BYTES = 8 * 1024;
+/** Empty rows take time to parse too, so their number is limited, at three times that of the others. */
+const EMPTY_ROW_WEIGHT = 1 / 3;
 
 interface CsvOptions {
   encoding: CsvEncoding;
-  /** Reading stops after this many non-empty rows. */
-  maxRowCount: number;
+  /** Receives the number of rows read so far, and throws to stop the reading. */
+  checkRowCount: (rowCount: number) => void;
   countKnownHeaders: (cells: readonly string[]) => number;
 }
 
@@ -36,18 +38,10 @@ function chooseDelimiter(text: string, { countKnownHeaders }: CsvOptions): strin
   }).reduce((best, candidate) => (candidate.score > best.score ? candidate : best)).delimiter;
 }
 
-async function* splitIntoChunks(bytes: Buffer, isDone: () => boolean): AsyncGenerator<Buffer> {
-  for (let offset = 0; offset < bytes.length && !isDone(); offset += CHUNK_BYTES) {
-    yield bytes.subarray(offset, offset + CHUNK_BYTES);
-    await setImmediate();
-  }
-}
-
 export async function readCsv(bytes: Buffer, options: CsvOptions): Promise<Sheet> {
   const text = decodeText(bytes, options.encoding);
   const rows: SheetRow[] = [];
   let rowNumber = 0;
-  const isFull = (): boolean => rows.length >= options.maxRowCount;
   const parser = parse({
     delimiter: chooseDelimiter(text, options),
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -59,12 +53,20 @@ export async function readCsv(bytes: Buffer, options: CsvOptions): Promise<Sheet
     if (cells.some((cell) => cell !== '')) rows.push({ rowNumber, cells });
   });
 
+  async function* generateChunks(): AsyncGenerator<Buffer> {
+    const content = Buffer.from(text.trimEnd());
+    for (let offset = 0; offset < content.length; offset += CHUNK_BYTES) {
+      options.checkRowCount(Math.max(rows.length, rowNumber * EMPTY_ROW_WEIGHT));
+      yield content.subarray(offset, offset + CHUNK_BYTES);
+      await setImmediate();
+    }
+  }
+
   try {
-    await pipeline(splitIntoChunks(Buffer.from(text), isFull), parser);
+    await pipeline(generateChunks(), parser);
+    return { name: '', rows };
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    // Stopping early may cut a quoted value in two.
-    if (!isFull()) return { name: '', rows, unclosedQuoteRowNumber: rowNumber + 1 };
+    return { name: '', rows, unclosedQuoteRowNumber: rowNumber + 1 };
   }
-  return { name: '', rows };
 }

@@ -43,7 +43,7 @@ export const transfer = {
   title: 'استيراد وتصدير',
   importSection: 'الاستيراد',
   pickFile: 'استيراد من ملف',
-  pickFileHint: 'الموكلون والقضايا والجلسات القادمة، من Excel أو CSV',
+  pickFileHint: 'موكلون وقضايا وجلسات من Excel أو CSV',
   readOnly: 'الاستيراد متوقف حتى تجديد الاشتراك. التصدير متاح دائمًا.',
   sample: 'تنزيل ملف نموذجي',
   sampleHint: 'جدول بالأعمدة المعتادة، تملؤه ثم تستورده',
@@ -89,7 +89,7 @@ export const transfer = {
   ignoredColumn: 'لا يُستورد',
   fields: IMPORT_HEADERS,
   showPreview: 'معاينة',
-  backToColumns: 'الأعمدة',
+  backToColumns: 'تعديل الأعمدة',
   previewTitle: 'ما سيُضاف',
   resources,
   counts: {
@@ -128,7 +128,8 @@ export const transfer = {
   waitForImport: 'انتظر حتى ينتهي الاستيراد.',
   retryHint: 'إعادة المحاولة لا تكرر أي سجل.',
   imported: 'تم الاستيراد',
-  finish: 'تم',
+  unassignedHint: 'لا تظهر القضايا المستوردة لمحامي المكتب حتى تكلّفهم بها.',
+  finish: 'إغلاق الصفحة',
 };
 
 export const transferErrors = {

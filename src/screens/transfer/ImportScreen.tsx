@@ -7,6 +7,7 @@ import {
 } from '@dosseh/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
@@ -52,6 +53,9 @@ function DoneStep({ summary, onFinish }: { summary: ImportSummary; onFinish: () 
         message={describeCounts(formatter, summary.counts) || t('transfer.nothingNewHint')}
         action={{ label: t('transfer.finish'), onPress: onFinish }}
       />
+      {summary.counts.cases > 0 && (
+        <Banner tone="info" icon="information-circle-outline" message={t('transfer.unassignedHint')} />
+      )}
     </ScreenContent>
   );
 }

@@ -29,7 +29,7 @@ test('the owner maps an unknown column, previews, imports, and finds the client 
   await phone.findText(/جلسة السبت ٢ مايو ٢٠٣٧/);
   await phone.tapControls('استيراد');
   await phone.findText('تم الاستيراد');
-  await phone.tapControls('تم', 'رجوع', 'الموكلون');
+  await phone.tapControls('إغلاق الصفحة', 'رجوع', 'الموكلون');
 
   expect(await phone.findText('هدى سمير')).toBeOnTheScreen();
   expect(phone.services.temporaryFiles.filesByUri.size).toBe(0);
