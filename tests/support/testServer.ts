@@ -14,7 +14,14 @@ export function createMobile() {
 
 /** Starts the real API with stand-in gateways, which the result exposes by name (`clock`, `whatsApp`, …). */
 export async function startTestServer(databaseKind = 'mysql', dependencies = {}) {
-  const { database, databaseUrl, close: closeDatabase } = await openTestDatabase(databaseKind);
+  return startServerOnDatabase(await openTestDatabase(databaseKind), dependencies);
+}
+
+/** Like `startTestServer`, on a database that is already open. */
+export async function startServerOnDatabase(
+  { database, databaseUrl, close: closeDatabase },
+  dependencies = {},
+) {
   const logLines = [];
   const logger = createLogger({ write: (line) => logLines.push(line) });
   const { url, context, standIns, close } = await startDevServer({ database, logger, ...dependencies });
