@@ -1,0 +1,2 @@
+export * from './historySchemas';
+export * from './retention';

@@ -1,0 +1,53 @@
+import { RESOURCE_NAMES, TRASH_RETENTION_MS } from '@dosseh/domain';
+import type { ServerContext } from '../context';
+import { runOfficeTransaction, type OfficeTransaction } from '../records/officeTransaction';
+import { purgeRecords } from './purgeRecords';
+
+/** Bounds how long the purge holds an office's lock. */
+const DELETIONS_PER_TRANSACTION = 50;
+
+/** Resolves with whether more deletions may be due. */
+async function purgeBatch(transaction: OfficeTransaction): Promise<boolean> {
+  const { repositories, office, now } = transaction;
+  const deletedThrough = now - TRASH_RETENTION_MS;
+  const keys = await repositories.trash.takeDeletions(
+    office.officeId,
+    deletedThrough,
+    DELETIONS_PER_TRANSACTION,
+  );
+  for (const resource of RESOURCE_NAMES) {
+    const ids = keys.filter((key) => key.resource === resource).map(({ id }) => id);
+    if (ids.length === 0) continue;
+    const records = await transaction.listRecordsByField(resource, 'id', ids);
+    const expiredRecords = records.filter(
+      ({ deletedAt }) => deletedAt !== null && deletedAt <= deletedThrough,
+    );
+    await purgeRecords(transaction, resource, expiredRecords);
+  }
+  return keys.length === DELETIONS_PER_TRANSACTION;
+}
+
+async function purgeOffice(context: ServerContext, officeId: string, signal?: AbortSignal): Promise<void> {
+  const { database, fileStorage } = context;
+  let hasMore = true;
+  while (hasMore && !signal?.aborted) hasMore = await runOfficeTransaction(context, officeId, purgeBatch);
+  // A file is deleted only after its row's deletion has committed, and stays listed until then for a retry.
+  for (const storagePath of await database.trash.listPurgedFiles(officeId)) {
+    if (signal?.aborted) return;
+    await fileStorage.deleteFile(storagePath);
+    await database.trash.deletePurgedFile(officeId, storagePath);
+  }
+}
+
+/** Purges the records deleted at least `TRASH_RETENTION_MS` ago. One office's failure does not affect the others. */
+export async function purgeExpiredRecords(context: ServerContext, signal?: AbortSignal): Promise<void> {
+  const now = context.clock.getTime();
+  for (const officeId of await context.database.trash.listDueOfficeIds(now - TRASH_RETENTION_MS, now)) {
+    if (signal?.aborted) return;
+    try {
+      await purgeOffice(context, officeId, signal);
+    } catch (error) {
+      context.logger.error({ err: error, officeId }, 'Purging an office failed');
+    }
+  }
+}
