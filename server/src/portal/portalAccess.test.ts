@@ -33,11 +33,12 @@ describe.each(DATABASE_KINDS)('portal access on %s', async (kind) => {
     expect(client.accessCode).toMatch(/^[^01OILZSBGQUVa-z\W]{8}$/);
   });
 
-  it.runIf(kind === 'mysql')('stores the code in no table and no log', async () => {
-    const tables = (await server.runSql('SHOW TABLES')).flatMap(Object.values);
-    const rows = await server.runSql(tables.map((table) => `SELECT * FROM \`${table}\``).join(';'));
-    expect(JSON.stringify([rows, server.logLines])).not.toContain(client.accessCode);
-  });
+  if (kind === 'mysql')
+    it('stores the code in no table and no log', async () => {
+      const tables = (await server.runSql('SHOW TABLES')).flatMap(Object.values);
+      const rows = await server.runSql(tables.map((table) => `SELECT * FROM \`${table}\``).join(';'));
+      expect(JSON.stringify([rows, server.logLines])).not.toContain(client.accessCode);
+    });
 
   it('accepts the mobile and the code as people type them', async () => {
     const { mobile, accessCode } = client;

@@ -59,6 +59,7 @@ export const portalAccess = {
   invitation:
     'لمتابعة قضاياك لدى {{office}}: افتح تطبيق دوسيه، واختر «أنا موكل»، وادخل برقم {{mobile}} وهذا الكود:\n{{code}}',
   preview: 'ما يراه الموكل',
+  shownInPortal: 'يظهر في بوابة الموكل.',
   partialPreview: 'تعرض المعاينة ما تسمح به صلاحياتك، وقد يرى الموكل أكثر منه.',
 };
 
