@@ -8,6 +8,7 @@ import {
   createVerificationCodeRepository,
 } from './accountRepositories';
 import { createImportRepository } from './importRepository';
+import { createExpiryRepository, createFileRepository } from './maintenanceRepositories';
 import type { MemoryTable } from './MemoryTable';
 import { MemoryTables, type Synchronous } from './memoryTables';
 import { createNotificationRepository } from './notificationRepository';
@@ -33,6 +34,8 @@ function createRepositories(tables: MemoryTables): SynchronousRepositories {
     attempts: createAttemptRepository(tables),
     changeLog: createChangeLogRepository(tables),
     contactRequests: createContactRequestRepository(tables),
+    expiry: createExpiryRepository(tables),
+    files: createFileRepository(tables),
     imports: createImportRepository(tables),
     members: createMemberRepository(tables),
     notifications: createNotificationRepository(tables),

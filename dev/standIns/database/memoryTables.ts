@@ -32,6 +32,7 @@ export class MemoryTables {
   readonly changeLog = new MemoryTable<InOffice<ChangeLogEntry>>(['officeId', 'changeId']);
   readonly contactRequests = new MemoryTable<ContactRequest & { uid: string }>(['uid', 'id']);
   readonly deletions = new MemoryTable<InOffice<Deletion>>(['officeId', 'resource', 'id']);
+  readonly fileDeletions = new MemoryTable<{ storageKey: string; dueAt: number }>(['storageKey']);
   readonly imports = new MemoryTable<StoredImport>(['officeId', 'id']);
   readonly members = new MemoryTable<InOffice<Member>>(['officeId', 'uid']);
   readonly notifications = new MemoryTable<Recipient & MemberNotification>(['officeId', 'uid', 'id']);

@@ -2,6 +2,8 @@ import type { UserRepository } from '../accounts/userRepository';
 import type { AssistantRunRepository } from '../assistant/assistantRunRepository';
 import type { SessionRepository } from '../auth/sessionRepository';
 import type { VerificationCodeRepository } from '../auth/verificationCodeRepository';
+import type { ExpiryRepository } from '../cleanup/expiryRepository';
+import type { FileRepository } from '../files/fileRepository';
 import type { ImportRepository } from '../imports/importRepository';
 import type { AttemptRepository } from '../limits/attemptRepository';
 import type { MemberRepository } from '../members/memberRepository';
@@ -22,6 +24,8 @@ export interface Repositories {
   attempts: AttemptRepository;
   changeLog: ChangeLogRepository;
   contactRequests: ContactRequestRepository;
+  expiry: ExpiryRepository;
+  files: FileRepository;
   imports: ImportRepository;
   members: MemberRepository;
   notifications: NotificationRepository;

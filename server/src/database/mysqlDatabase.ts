@@ -3,7 +3,9 @@ import { createUserRepository } from '../accounts/userRepository';
 import { createAssistantRunRepository } from '../assistant/assistantRunRepository';
 import { createSessionRepository } from '../auth/sessionRepository';
 import { createVerificationCodeRepository } from '../auth/verificationCodeRepository';
+import { createExpiryRepository } from '../cleanup/expiryRepository';
 import { OperatorError } from '../command';
+import { createFileRepository } from '../files/fileRepository';
 import { createImportRepository } from '../imports/importRepository';
 import { createAttemptRepository } from '../limits/attemptRepository';
 import { createMemberRepository } from '../members/memberRepository';
@@ -36,6 +38,8 @@ function createRepositories(sql: SqlClient): Repositories {
     attempts: createAttemptRepository(sql),
     changeLog: createChangeLogRepository(sql),
     contactRequests: createContactRequestRepository(sql),
+    expiry: createExpiryRepository(sql),
+    files: createFileRepository(sql),
     imports: createImportRepository(sql),
     members: createMemberRepository(sql),
     notifications: createNotificationRepository(sql),
