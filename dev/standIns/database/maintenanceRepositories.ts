@@ -1,6 +1,6 @@
 import { isErasureCode } from '@dosseh/domain';
 import type { FileRepository } from '../../../server/src/files/fileRepository';
-import type { ExpiryRepository } from '../../../server/src/maintenance/expiryRepository';
+import type { ExpiryRepository } from '../../../server/src/cleanup/expiryRepository';
 import type { MemoryTable } from './MemoryTable';
 import type { MemoryTables, Synchronous } from './memoryTables';
 
