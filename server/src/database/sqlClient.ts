@@ -2,6 +2,24 @@ import { escapeId, type Connection, type ResultSetHeader, type RowDataPacket } f
 
 type SqlValues = Parameters<Connection['query']>[1];
 
+/** In UTF-16 code units, each at most 3 bytes once escaped: well below `max_allowed_packet`, 16 MiB on MariaDB. */
+const MAX_INSERT_TEXT_LENGTH = 2_000_000;
+const MAX_NUMBER_TEXT_LENGTH = 24;
+
+/** Yields batches of `rows` whose text exceeds `MAX_INSERT_TEXT_LENGTH` by less than one row. */
+function* splitByTextLength(rows: readonly unknown[][]): Generator<unknown[][]> {
+  const batch: unknown[][] = [];
+  let textLength = 0;
+  for (const row of rows) {
+    batch.push(row);
+    for (const value of row) textLength += typeof value === 'string' ? value.length : MAX_NUMBER_TEXT_LENGTH;
+    if (textLength < MAX_INSERT_TEXT_LENGTH) continue;
+    yield batch.splice(0);
+    textLength = 0;
+  }
+  if (batch.length > 0) yield batch;
+}
+
 /** Runs plain SQL on a pool or on one connection. `?` stands for a value and `??` for an identifier. */
 export class SqlClient {
   constructor(private readonly connection: Pick<Connection, 'query'>) {}
@@ -27,12 +45,17 @@ export class SqlClient {
     return result.affectedRows;
   }
 
-  /** Inserts objects whose properties are the table's columns. `suffix` follows the VALUES clause. */
+  /**
+   * Inserts objects whose properties are the table's columns. `suffix` follows the VALUES clause. Large `rows`
+   * take several statements, so they are atomic only in a transaction.
+   */
   async insertRows<Row extends object>(table: string, rows: readonly Row[], suffix = ''): Promise<void> {
     if (rows[0] === undefined) return;
     const columns = Object.keys(rows[0]) as (keyof Row & string)[];
     const values = rows.map((row) => columns.map((column) => row[column]));
-    await this.runStatement(`INSERT INTO ?? (??) VALUES ? ${suffix}`, [table, columns, values]);
+    for (const batch of splitByTextLength(values)) {
+      await this.runStatement(`INSERT INTO ?? (??) VALUES ? ${suffix}`, [table, columns, batch]);
+    }
   }
 
   /** Like `insertRows`, but a row whose primary key exists replaces that row's values. */
