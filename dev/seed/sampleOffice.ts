@@ -6,6 +6,7 @@ import { seedCases } from './seedCases';
 import type { SeedContext } from './seedContext';
 import { seedDocuments } from './seedDocuments';
 import { seedFees } from './seedFees';
+import { seedHistory } from './seedHistory';
 import { seedImport } from './seedImport';
 import { seedInvitation } from './seedInvitation';
 import { seedLitigation } from './seedLitigation';
@@ -36,5 +37,6 @@ export async function seedSampleOffice(context: ServerContext): Promise<SeedCont
   await seedPortal(seed);
   await seedImport(seed);
   await seedTemplates(seed);
+  await seedHistory(seed);
   return seed;
 }

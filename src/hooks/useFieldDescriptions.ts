@@ -1,6 +1,7 @@
 import { dateField, type Fields } from '@dosseh/domain';
 import { formatAmount } from '../i18n/amounts';
 import { cases } from '../i18n/ar/cases';
+import { decisionLabels } from '../i18n/ar/history';
 import { litigationValueLabels } from '../i18n/ar/litigationLabels';
 import { fieldLabels } from '../i18n/ar/recordLabels';
 import { joinValues } from '../i18n/formatter';
@@ -27,6 +28,7 @@ const VALUE_LABELS: Record<string, Record<string, string> | undefined> = {
   yearKind: cases.yearKinds,
   capacity: cases.capacities,
   clientCapacity: cases.capacities,
+  decision: decisionLabels,
   ...litigationValueLabels,
 };
 

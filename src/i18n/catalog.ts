@@ -9,6 +9,7 @@ import { documents } from './ar/documents';
 import { errors, fieldErrors } from './ar/errors';
 import { fees } from './ar/fees';
 import { hearings } from './ar/hearings';
+import { history, search, trash } from './ar/history';
 import { home } from './ar/home';
 import { attention, clientUpdate, conflicts, powers, roll, stages, tasks } from './ar/litigation';
 import { matters } from './ar/matters';
@@ -35,6 +36,9 @@ export const CATALOG = {
   security,
   settings,
   subscription,
+  history,
+  search,
+  trash,
   messages,
   portal,
   portalAccess,

@@ -18,6 +18,7 @@ import { DocumentScreen } from '../screens/documents/DocumentScreen';
 import { UnsentDocumentsScreen } from '../screens/documents/UnsentDocumentsScreen';
 import { EarningsReportScreen } from '../screens/fees/EarningsReportScreen';
 import { ClientUpdateScreen } from '../screens/hearings/ClientUpdateScreen';
+import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MatterDetailScreen } from '../screens/matters/MatterDetailScreen';
 import { MatterFormScreen } from '../screens/matters/MatterFormScreen';
 import { MatterListScreen } from '../screens/matters/MatterListScreen';
@@ -31,6 +32,7 @@ import { ContactRequestsScreen } from '../screens/profiles/ContactRequestsScreen
 import { ProfileEditorScreen } from '../screens/profiles/ProfileEditorScreen';
 import { PublicProfileScreen } from '../screens/profiles/PublicProfileScreen';
 import { RollScreen } from '../screens/roll/RollScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
 import { AccountSecurityScreen } from '../screens/security/AccountSecurityScreen';
 import { DevicesScreen } from '../screens/security/DevicesScreen';
 import { DisplaySettingsScreen } from '../screens/settings/DisplaySettingsScreen';
@@ -45,6 +47,7 @@ import { TemplateFormScreen } from '../screens/templates/TemplateFormScreen';
 import { TemplateListScreen } from '../screens/templates/TemplateListScreen';
 import { ImportScreen } from '../screens/transfer/ImportScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
+import { TrashScreen } from '../screens/trash/TrashScreen';
 import { MemberTabs } from './MemberTabs';
 import { renderWithProfileLinks } from './ProfileLinks';
 import { Stack, STACK_OPTIONS } from './Stack';
@@ -103,6 +106,9 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="ContactRequests" component={ContactRequestsScreen} />
       <Stack.Screen name="Transfer" component={TransferScreen} />
       <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="Trash" component={TrashScreen} />
     </Stack.Navigator>
   );
 }

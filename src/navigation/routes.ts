@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@dosseh/domain';
 import type { Filing } from '@dosseh/domain';
 import type { TemplateFields } from '@dosseh/domain';
+import type { HistorySubject } from '@dosseh/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { MatterStatus } from '../stores/selectors/matterSelectors';
@@ -43,6 +44,9 @@ export type StackRoutes = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   CaseForm: { caseId?: string; clientId?: string };
   Sync: undefined;
+  Search: undefined;
+  History: HistorySubject;
+  Trash: undefined;
   TemplateList: { clientId?: string; caseId?: string };
   TemplateFill: { templateId: string; clientId?: string; caseId?: string };
   TemplateForm: { templateId?: string; initialFields?: TemplateFields };

@@ -1,4 +1,5 @@
 import type { ResourceName } from '@dosseh/domain';
+import { historyFieldLabels } from './history';
 import { litigationFieldLabels, litigationResourceLabels } from './litigationLabels';
 
 export const resourceLabels = {
@@ -63,4 +64,5 @@ export const fieldLabels = {
   sharedWithClient: 'المشاركة مع الموكل',
   deletedAt: 'تاريخ الحذف',
   ...litigationFieldLabels,
+  ...historyFieldLabels,
 };

@@ -72,6 +72,11 @@ function CaseMenu({ courtCase }: { courtCase: Case }): ReactElement {
           label: t('cases.editTitle'),
           onPress: () => navigation.navigate('CaseForm', { caseId: courtCase.id }),
         },
+        {
+          icon: 'time-outline',
+          label: t('history.title'),
+          onPress: () => navigation.navigate('History', { resource: 'cases', id: courtCase.id }),
+        },
         canEdit && {
           icon: 'trash-outline',
           label: t('cases.delete'),

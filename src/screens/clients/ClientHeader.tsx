@@ -53,6 +53,11 @@ export function ClientHeader({ client, caseCount }: { client: Client; caseCount:
                 label: t('clients.editTitle'),
                 onPress: () => navigation.navigate('ClientForm', { clientId: id }),
               },
+              {
+                icon: 'time-outline',
+                label: t('history.title'),
+                onPress: () => navigation.navigate('History', { resource: 'clients', id }),
+              },
               canEdit && {
                 icon: 'trash-outline',
                 label: t('clients.delete'),

@@ -11,7 +11,8 @@ import { describeDeadline } from '../../i18n/litigationDescriptions';
 import { DeadlineFields } from '../deadlines/DeadlineFields';
 import { deadlineFormSchema, getDeadlineFormValues, pickDeadlineTerms } from '../deadlines/deadlineForm';
 import { DeadlineDisclaimer, DeadlineSummary } from '../deadlines/DeadlineSummary';
-import type { DeadlineChoice, DeadlineChoices } from './useDeadlineChoices';
+import type { DeadlineChoice } from './deadlineChoices';
+import type { DeadlineChoices } from './useDeadlineChoices';
 
 interface TermsSheetProps {
   terms: DeadlineTerms;

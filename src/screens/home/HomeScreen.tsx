@@ -19,6 +19,7 @@ import { HearingResultSheet } from '../hearings/HearingResultSheet';
 import { OverdueSteps, useOverdueStepStatistic } from '../matters/OverdueSteps';
 import { SubscriptionBanner } from '../members/SubscriptionBanner';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { SearchButton } from '../search/SearchButton';
 import { HomeHeader } from './HomeHeader';
 
 const UPCOMING_DAY_COUNT = 7;
@@ -73,7 +74,17 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen>
       <ScreenList
-        header={<HomeHeader statistics={statistics} actions={<NotificationBell />} />}
+        header={
+          <HomeHeader
+            statistics={statistics}
+            actions={
+              <>
+                <SearchButton />
+                <NotificationBell />
+              </>
+            }
+          />
+        }
         items={hearings}
         renderItem={(hearing) => <HearingCard hearing={hearing} onEnterResult={setResultHearing} />}
         emptyState={<HomeEmptyState />}

@@ -104,6 +104,11 @@ export function MoreScreen(): ReactElement {
             onPress={() => navigation.navigate('Notifications')}
           />
           <ListRow icon="sync-outline" title={t('sync.title')} onPress={() => navigation.navigate('Sync')} />
+          <ListRow
+            icon="trash-outline"
+            title={t('trash.title')}
+            onPress={() => navigation.navigate('Trash')}
+          />
         </RowGroup>
         <RowGroup>
           <DisplaySettingsRow />
