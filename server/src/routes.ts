@@ -6,6 +6,7 @@ import { CONFLICT_ROUTES } from './conflicts/conflictRoutes';
 import { DOCUMENT_ROUTES } from './documents/documentRoutes';
 import { EXPORT_ROUTES } from './exports/exportRoutes';
 import { HEALTH_ROUTES } from './health/healthRoutes';
+import { HISTORY_ROUTES } from './history/historyRoutes';
 import type { Route } from './http/route';
 import { IMPORT_ROUTES } from './imports/importRoutes';
 import { MEMBER_ROUTES } from './members/memberRoutes';
@@ -34,5 +35,6 @@ export const ROUTES: readonly Route[] = [
   ...CONTACT_REQUEST_ROUTES,
   ...DOCUMENT_ROUTES,
   ...CONFLICT_ROUTES,
+  ...HISTORY_ROUTES,
   ...RECORD_ROUTES,
 ];

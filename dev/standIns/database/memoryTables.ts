@@ -40,9 +40,6 @@ export class MemoryTables {
   readonly portalCodes = new MemoryTable<PortalCode>(['officeId', 'clientId']);
   readonly portalSessions = new MemoryTable<PortalSession>(['id']);
   readonly profiles = new MemoryTable<Omit<Profile, 'officeId' | 'role'>>(['uid']);
-  readonly purgedFiles = new MemoryTable<InOffice<{ storagePath: string; purgedAt: number }>>([
-    'storagePath',
-  ]);
   readonly pushDevices = new MemoryTable<PushDevice>(['deviceId']);
   readonly records = new MemoryTable<InOffice<StoredRecord & { resource: ResourceName }>>([
     'officeId',
