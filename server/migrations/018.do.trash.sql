@@ -18,13 +18,3 @@ CREATE TABLE IF NOT EXISTS tombstones (
   PRIMARY KEY (officeId, id, resource),
   FOREIGN KEY (officeId) REFERENCES offices (officeId) ON DELETE CASCADE
 ) COLLATE utf8mb4_unicode_ci;
-
--- The files of purged documents, until the file storage has deleted them.
-CREATE TABLE IF NOT EXISTS purgedFiles (
-  officeId CHAR(36) COLLATE ascii_bin NOT NULL,
-  storagePath VARCHAR(200) COLLATE ascii_bin NOT NULL,
-  purgedAt BIGINT NOT NULL,
-  PRIMARY KEY (officeId, storagePath),
-  KEY purgedFilesByTime (purgedAt),
-  FOREIGN KEY (officeId) REFERENCES offices (officeId) ON DELETE CASCADE
-) COLLATE utf8mb4_unicode_ci;

@@ -6,17 +6,13 @@ export function createTrashRepository({
   changeLog,
   deletions,
   notifications,
-  purgedFiles,
   records,
   tombstones,
 }: MemoryTables): Synchronous<TrashRepository> {
   return {
     saveDeletions: (officeId, rows) => rows.forEach((row) => deletions.saveRow({ ...row, officeId })),
-    listDueOfficeIds: (deletedThrough, now) => {
-      const rows = [
-        ...deletions.listRows().filter(({ deletedAt }) => deletedAt <= deletedThrough),
-        ...purgedFiles.listRows().filter(({ purgedAt }) => purgedAt <= now),
-      ];
+    listDueOfficeIds: (deletedThrough) => {
+      const rows = deletions.listRows().filter(({ deletedAt }) => deletedAt <= deletedThrough);
       return [...new Set(rows.map((row) => row.officeId))];
     },
     takeDeletions: (officeId, deletedThrough, limit) => {
@@ -46,9 +42,5 @@ export function createTrashRepository({
         .filter(({ id }) => ids.includes(id))
         .map(({ officeId, ...tombstone }) => tombstone),
     saveTombstones: (officeId, rows) => rows.forEach((row) => tombstones.saveRow({ ...row, officeId })),
-    insertPurgedFiles: (officeId, storagePaths, purgedAt) =>
-      storagePaths.forEach((storagePath) => purgedFiles.saveRow({ officeId, storagePath, purgedAt })),
-    listPurgedFiles: (officeId) => purgedFiles.listRows({ officeId }).map((row) => row.storagePath),
-    deletePurgedFile: (officeId, storagePath) => purgedFiles.deleteRows({ officeId, storagePath }),
   };
 }

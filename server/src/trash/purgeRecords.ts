@@ -65,7 +65,7 @@ async function deleteWithDescendants(
   resource: ResourceName,
   records: readonly StoredRecord[],
 ): Promise<void> {
-  const { trash } = transaction.repositories;
+  const { files, trash } = transaction.repositories;
   const { officeId } = transaction.office;
   // A device drops a removed record's descendants by itself, except a client's: it may not yet know that a case
   // has moved to another client.
@@ -82,12 +82,15 @@ async function deleteWithDescendants(
     if (resource === 'hearings') await trash.deleteNotifications(officeId, 'hearingId', ids);
     if (resource === 'documents') {
       const storagePaths = batch.map(({ storagePath }) => String(storagePath));
-      await trash.insertPurgedFiles(officeId, storagePaths, transaction.now);
+      await files.scheduleDeletions(storagePaths, transaction.now);
     }
   }
 }
 
-/** Deletes `records` with their descendants, history and notifications, and removes them from every device. */
+/**
+ * Deletes `records` with their descendants, history and notifications, removes them from every device, and schedules
+ * the deletion of their files.
+ */
 export async function purgeRecords(
   transaction: OfficeTransaction,
   resource: ResourceName,

@@ -27,25 +27,13 @@ async function purgeBatch(transaction: OfficeTransaction): Promise<boolean> {
   return keys.length === DELETIONS_PER_TRANSACTION;
 }
 
-async function purgeOffice(context: ServerContext, officeId: string, signal?: AbortSignal): Promise<void> {
-  const { database, fileStorage } = context;
-  let hasMore = true;
-  while (hasMore && !signal?.aborted) hasMore = await runOfficeTransaction(context, officeId, purgeBatch);
-  // A file is deleted only after its row's deletion has committed, and stays listed until then for a retry.
-  for (const storagePath of await database.trash.listPurgedFiles(officeId)) {
-    if (signal?.aborted) return;
-    await fileStorage.deleteFile(storagePath);
-    await database.trash.deletePurgedFile(officeId, storagePath);
-  }
-}
-
 /** Purges the records deleted at least `TRASH_RETENTION_MS` ago. One office's failure does not affect the others. */
 export async function purgeExpiredRecords(context: ServerContext, signal?: AbortSignal): Promise<void> {
-  const now = context.clock.getTime();
-  for (const officeId of await context.database.trash.listDueOfficeIds(now - TRASH_RETENTION_MS, now)) {
-    if (signal?.aborted) return;
+  const deletedThrough = context.clock.getTime() - TRASH_RETENTION_MS;
+  for (const officeId of await context.database.trash.listDueOfficeIds(deletedThrough)) {
     try {
-      await purgeOffice(context, officeId, signal);
+      let hasMore = true;
+      while (hasMore && !signal?.aborted) hasMore = await runOfficeTransaction(context, officeId, purgeBatch);
     } catch (error) {
       context.logger.error({ err: error, officeId }, 'Purging an office failed');
     }

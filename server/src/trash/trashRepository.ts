@@ -16,8 +16,8 @@ export interface Tombstone extends RecordKey {
 
 export interface TrashRepository {
   saveDeletions: (officeId: string, deletions: readonly Deletion[]) => Promise<void>;
-  /** Returns the offices with a deletion at or before `deletedThrough`, or a file purged at or before `now`. */
-  listDueOfficeIds: (deletedThrough: number, now: number) => Promise<string[]>;
+  /** Returns the offices with a deletion at or before `deletedThrough`. */
+  listDueOfficeIds: (deletedThrough: number) => Promise<string[]>;
   /** Removes and returns up to `limit` deletions at or before `deletedThrough`. Needs the office's lock. */
   takeDeletions: (officeId: string, deletedThrough: number, limit: number) => Promise<RecordKey[]>;
   /** Deletes rows and their log entries, and returns the keys of those entries. */
@@ -33,9 +33,6 @@ export interface TrashRepository {
   ) => Promise<void>;
   listTombstones: (officeId: string, ids: readonly string[]) => Promise<Tombstone[]>;
   saveTombstones: (officeId: string, tombstones: readonly Tombstone[]) => Promise<void>;
-  insertPurgedFiles: (officeId: string, storagePaths: readonly string[], purgedAt: number) => Promise<void>;
-  listPurgedFiles: (officeId: string) => Promise<string[]>;
-  deletePurgedFile: (officeId: string, storagePath: string) => Promise<void>;
 }
 
 export function createTrashRepository(sql: SqlClient): TrashRepository {
@@ -45,11 +42,10 @@ export function createTrashRepository(sql: SqlClient): TrashRepository {
         'deletions',
         deletions.map((deletion) => ({ officeId, ...deletion })),
       ),
-    listDueOfficeIds: async (deletedThrough, now) => {
+    listDueOfficeIds: async (deletedThrough) => {
       const rows = await sql.selectRows<{ officeId: string }>(
-        `SELECT officeId FROM deletions WHERE deletedAt <= ?
-         UNION SELECT officeId FROM purgedFiles WHERE purgedAt <= ?`,
-        [deletedThrough, now],
+        'SELECT DISTINCT officeId FROM deletions FORCE INDEX (deletionsByTime) WHERE deletedAt <= ?',
+        [deletedThrough],
       );
       return rows.map((row) => row.officeId);
     },
@@ -89,23 +85,5 @@ export function createTrashRepository(sql: SqlClient): TrashRepository {
         'tombstones',
         tombstones.map((row) => ({ ...row, officeId, changeIds: JSON.stringify(row.changeIds) })),
       ),
-    insertPurgedFiles: (officeId, storagePaths, purgedAt) =>
-      sql.insertRows(
-        'purgedFiles',
-        storagePaths.map((storagePath) => ({ officeId, storagePath, purgedAt })),
-      ),
-    listPurgedFiles: async (officeId) => {
-      const rows = await sql.selectRows<{ storagePath: string }>(
-        'SELECT storagePath FROM purgedFiles WHERE officeId = ?',
-        [officeId],
-      );
-      return rows.map((row) => row.storagePath);
-    },
-    deletePurgedFile: async (officeId, storagePath) => {
-      await sql.runStatement('DELETE FROM purgedFiles WHERE officeId = ? AND storagePath = ?', [
-        officeId,
-        storagePath,
-      ]);
-    },
   };
 }
