@@ -1,9 +1,12 @@
+// docs/store-builds.md describes the settings and the reason for each permission.
 import type { ExpoConfig } from 'expo/config';
 
 const BRAND_TEAL = '#0B4D64';
 const BRAND_AMBER = '#F59E0B';
+const DISPLAY_NAME = 'دوسيه';
 
-// The camera's and the picker's plugins write the same keys, so both get these values.
+// Two plugins write each of these keys, so both get the same values.
+const FACE_ID_PERMISSION = { faceIDPermission: 'يستخدم دوسيه بصمة الوجه لفتح قفل التطبيق.' };
 const CAMERA_PERMISSIONS = {
   cameraPermission: 'يستخدم دوسيه الكاميرا لتصوير أوراق القضايا وحفظها في ملفاتها.',
   microphonePermission: false,
@@ -11,6 +14,8 @@ const CAMERA_PERMISSIONS = {
 
 const {
   API_URL,
+  APP_ID,
+  BUILD_NUMBER,
   OPERATOR_NAME,
   OPERATOR_CONTACT,
   DATA_PROTECTION_OFFICER,
@@ -18,6 +23,10 @@ const {
   GOOGLE_SERVICES_JSON,
   GOOGLE_SERVICES_PLIST,
 }: Record<string, string | undefined> = process.env;
+
+const appId = APP_ID || 'app.dosseh';
+const buildNumber = BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a positive integer');
 
 // These plugins throw without the Google services files, which only a native build needs.
 const firebasePlugins =
@@ -34,18 +43,43 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
-  ios: { bundleIdentifier: 'app.dosseh', googleServicesFile: GOOGLE_SERVICES_PLIST },
+  locales: { ar: { android: { app_name: DISPLAY_NAME } } },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    // The app calls only the system's own cryptography.
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'ar',
+      CFBundleDisplayName: DISPLAY_NAME,
+      // A development build reaches its server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: { NSPrivacyTracking: false },
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+  },
   android: {
-    package: 'app.dosseh',
+    package: appId,
+    versionCode: Number(buildNumber),
     // A restored backup would bring the files without their key.
     allowBackup: false,
     // Without these, Android delays reminders.
     permissions: ['android.permission.USE_EXACT_ALARM', 'android.permission.SCHEDULE_EXACT_ALARM'],
+    // Expo's template and libraries declare these by default.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: './assets/images/adaptive-icon.png', backgroundColor: BRAND_AMBER },
     googleServicesFile: GOOGLE_SERVICES_JSON,
   },
   plugins: [
-    ['expo-localization', { supportsRTL: true, forcesRTL: true }],
+    './plugins/withReleaseCheck',
+    './plugins/withIosBackupExclusion',
+    // A plugin's changes apply after those of the plugins that follow it.
+    './plugins/withoutPushEntitlement',
+    ['expo-localization', { supportsRTL: true, forcesRTL: true, supportedLocales: { ios: ['ar'] } }],
     [
       'expo-splash-screen',
       { image: './assets/images/splash-icon.png', imageWidth: 120, backgroundColor: BRAND_TEAL },
@@ -61,7 +95,10 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', { icon: './assets/images/notification-icon.png', color: BRAND_TEAL }],
     'expo-background-task',
-    ['expo-local-authentication', { faceIDPermission: 'يستخدم دوسيه بصمة الوجه لفتح قفل التطبيق.' }],
+    ['expo-local-authentication', FACE_ID_PERMISSION],
+    // Its rules keep the app's files out of Android's device-to-device transfer, which ignores `allowBackup`.
+    ['expo-secure-store', FACE_ID_PERMISSION],
+    ['expo-dev-client', { addGeneratedScheme: false }],
     ...firebasePlugins,
   ],
   extra: {
