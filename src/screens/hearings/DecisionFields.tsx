@@ -85,7 +85,13 @@ export function DecisionFields({ form }: { form: ResultForm }): ReactElement {
           />
         </FieldFrame>
       )}
-      <TextField control={form.control} name="result" kind="line" label={t('hearings.resultText')} />
+      <TextField
+        control={form.control}
+        name="result"
+        kind="line"
+        label={t('hearings.resultText')}
+        hint={t('portalAccess.shownInPortal')}
+      />
     </>
   );
 }
