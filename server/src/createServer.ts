@@ -3,13 +3,17 @@ import compression from 'compression';
 import express, { type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Server as HttpServer } from 'node:http';
-import { Server as SocketServer } from 'socket.io';
+import { Server as SocketServer, type ServerOptions } from 'socket.io';
 import type { ServerContext, ServerDependencies } from './context';
 import { refuseUnknownRoute, sendProblem } from './http/problemResponses';
 import { createRouter } from './http/route';
 import { createRequestLogger } from './logging';
 import { ROUTES } from './routes';
 import { acceptSockets, LiveUpdates } from './sync/liveUpdates';
+
+/** A device sends only its token. */
+const MAX_SOCKET_MESSAGE_BYTES = 4096;
+const IDLE_CHECK_INTERVAL_MS = 20;
 
 /** How requests reach the API. */
 export interface Transport {
@@ -18,17 +22,32 @@ export interface Transport {
   trustProxy: false | number | string;
   /** Runs before every route. */
   middleware: RequestHandler[];
+  /** Relays socket signals between instances. A single instance needs none. */
+  socketAdapter?: ServerOptions['adapter'];
 }
 
 export interface ApiServer {
   context: ServerContext;
-  /** Disconnects the sockets and closes the HTTP server. */
+  countSockets: () => number;
+  /** Disconnects the sockets, stops listening, and resolves once the open requests are answered. */
   close: () => Promise<void>;
+}
+
+async function closeServers(socketServer: SocketServer, httpServer: HttpServer): Promise<void> {
+  // Node closes only the connections that are idle now, and a proxy would keep using the others.
+  httpServer.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+  const timer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  await socketServer.close().finally(() => clearInterval(timer));
 }
 
 /** Attaches the API to `transport.httpServer`, which the caller then starts. */
 export function createServer(dependencies: ServerDependencies, transport: Transport): ApiServer {
-  const socketServer = new SocketServer({ transports: ['websocket'], serveClient: false });
+  const socketServer = new SocketServer({
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
+    adapter: transport.socketAdapter,
+  });
   const liveUpdates = new LiveUpdates(socketServer);
   const push = dependencies.createPushGateway({ ...dependencies, liveUpdates });
   const context: ServerContext = { ...dependencies, liveUpdates, push };
@@ -46,5 +65,9 @@ export function createServer(dependencies: ServerDependencies, transport: Transp
   transport.httpServer.on('request', app);
   socketServer.attach(transport.httpServer);
   acceptSockets(socketServer, context);
-  return { context, close: () => socketServer.close() };
+  return {
+    context,
+    countSockets: () => socketServer.sockets.sockets.size,
+    close: () => closeServers(socketServer, transport.httpServer),
+  };
 }

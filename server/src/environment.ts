@@ -1,7 +1,8 @@
 import { MAX_ASSISTANT_TIMEOUT_SECONDS } from '@dosseh/domain';
 import { z } from 'zod';
 import { OperatorError } from './command';
-import { fileStorageEnvironmentSchema } from './gateways/fileStorageSettings';
+
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({
@@ -10,8 +11,33 @@ export const databaseEnvironmentSchema = z.object({
   }),
 });
 
+export const fileStorageEnvironmentSchema = z.object({
+  FILE_ENCRYPTION_KEY: z.string().regex(/^[A-Za-z0-9+/]{43}=$/, 'must be 32 bytes in base64'),
+  FILE_STORAGE_URL: z
+    .string()
+    .regex(
+      /^(file:\/\/\/.+|s3:\/\/[a-z\d.-]+\/?)$/,
+      'must have the form file:///absolute/directory or s3://bucket',
+    ),
+  S3_ENDPOINT: z.url({ protocol: /^https?$/ }).optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+});
+export type FileStorageEnvironment = z.infer<typeof fileStorageEnvironmentSchema>;
+
+export const backupEnvironmentSchema = databaseEnvironmentSchema.extend({
+  ...fileStorageEnvironmentSchema.shape,
+  PREVIOUS_FILE_ENCRYPTION_KEY: fileStorageEnvironmentSchema.shape.FILE_ENCRYPTION_KEY.optional(),
+});
+export type BackupEnvironment = z.infer<typeof backupEnvironmentSchema>;
+
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
-  PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
+  HOST: z.string().optional(),
+  PORT: portSchema.default(8443),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'must be a redis:// or rediss:// URL' }).optional(),
   PUBLIC_URL: z.url({ protocol: /^https$/, error: 'must be an https:// URL' }),
   TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
   ...fileStorageEnvironmentSchema.shape,

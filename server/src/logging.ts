@@ -1,6 +1,9 @@
 import type { Request, RequestHandler, Response } from 'express';
+import { randomUUID } from 'node:crypto';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
+
+const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/i;
 
 /** Leaves out the message, because the messages of mysql2 and JSON errors quote request text. */
 function serializeError(error: unknown): object {
@@ -18,17 +21,28 @@ export function createLogger(destination?: DestinationStream): Logger {
   return pino({ serializers: { err: serializeError } }, destination);
 }
 
+/** Ignores an id that the caller sends, because it could hold any text. */
+function assignRequestId(_request: Request, response: Response): string {
+  const requestId = randomUUID();
+  response.setHeader('X-Request-Id', requestId);
+  return requestId;
+}
+
+/** The route's pattern and the path's first UUID stand in for the URL, which a caller can fill with any text. */
+function serializeResponse({ statusCode, locals, req }: Response<unknown, Record<string, unknown>>): object {
+  const { routePath, problemCode, officeId, uid, sessionId } = locals;
+  const targetId = UUID_PATTERN.exec(req.path)?.[0].toLowerCase();
+  return { statusCode, route: routePath, targetId, code: problemCode, officeId, uid, sessionId };
+}
+
 export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp<Request, Response>({
     logger,
     wrapSerializers: false,
+    genReqId: assignRequestId,
     serializers: {
-      req: (request: Request) => ({ method: request.method }),
-      // The route's pattern stands in for the URL, which a caller can fill with any text.
-      res: (response: Response) => ({
-        statusCode: response.statusCode,
-        route: response.locals.routePath as unknown,
-      }),
+      req: ({ id, method, ip }: Request) => ({ id, method, ip }),
+      res: serializeResponse,
       err: serializeError,
     },
   });

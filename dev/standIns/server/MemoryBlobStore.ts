@@ -23,4 +23,9 @@ export class MemoryBlobStore implements BlobStore {
     this.blobs.delete(key);
     return Promise.resolve();
   }
+
+  /** An interrupted write leaves nothing in memory. */
+  deletePartialBlobs(): Promise<void> {
+    return Promise.resolve();
+  }
 }

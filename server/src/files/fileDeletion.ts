@@ -53,12 +53,6 @@ export async function deleteScheduledFiles(
   }
 }
 
-/** Call after the commit that removed the last reference to `key`. */
-export async function discardFile(context: ServerContext, key: string): Promise<void> {
-  await context.database.files.scheduleDeletions([key], context.clock.getTime());
-  await deleteScheduledFiles(context, [key]);
-}
-
 export async function deleteDueFiles(context: ServerContext, signal?: AbortSignal): Promise<void> {
   await deleteScheduledFiles(
     context,

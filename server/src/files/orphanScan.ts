@@ -33,4 +33,5 @@ export async function scanForOrphanedFiles(context: ServerContext, signal?: Abor
     const orphanedKeys = keys.filter((key) => KEY_PATTERN.test(key) && !referencedKeys.has(key));
     await database.files.scheduleDeletions(orphanedKeys, clock.getTime() + ORPHAN_RETENTION_MS);
   }
+  await fileStorage.blobStore.deletePartialBlobs(clock.getTime() - DAY_MS);
 }

@@ -10,4 +10,6 @@ export interface BlobStore {
   listKeys: (prefix: string) => Promise<string[]>;
   /** Does nothing when no blob has `key`. */
   deleteBlob: (key: string) => Promise<void>;
+  /** Deletes what a crash left of the writes that began before the timestamp `startedBefore`. */
+  deletePartialBlobs: (startedBefore: number) => Promise<void>;
 }

@@ -6,10 +6,11 @@ import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { MemoryBlobStore } from '../../../dev/standIns/server/MemoryBlobStore';
+import { fileStorageEnvironmentSchema } from '../environment';
 import { DirectoryBlobStore } from './directoryBlobStore';
 import { SEGMENT_BYTES } from './fileEncryption';
 import { FileStorage } from './fileStorage';
-import { fileStorageEnvironmentSchema, openFileStorage } from './fileStorageSettings';
+import { openFileStorage } from './fileStorageSettings';
 
 const HEADER_BYTES = 33;
 const SEALED_SEGMENT_BYTES = SEGMENT_BYTES + 16;

@@ -1,6 +1,7 @@
 import { fileTypeFromStream } from 'file-type/node';
 import type { KeyObject } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import type { BlobStore } from './blobStore';
 import { decryptChunks, encryptChunks, type Chunks } from './fileEncryption';
 
@@ -40,6 +41,16 @@ export class FileStorage {
       objectMode: false,
     });
     return plaintext.once('close', () => ciphertext.destroy());
+  }
+
+  /** Resolves with false when the file is missing, unreadable, damaged or encrypted under another key. */
+  isFileIntact(key: string): Promise<boolean> {
+    return this.readFile(key)
+      .then((content) => finished(content.resume()))
+      .then(
+        () => true,
+        () => false,
+      );
   }
 
   /** Reads as much of the file as its type needs. Resolves with undefined for an unknown type. */

@@ -11,6 +11,7 @@ import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
+import { deleteScheduledFiles } from '../files/fileDeletion';
 import { formatProfilePrefix } from '../gateways/fileStorage';
 import { requireSubscription } from '../records/writeService';
 import type { Profile } from './profileRepository';
@@ -78,10 +79,13 @@ export async function setPhotoId(
   membership: Membership,
   photoId: string | null,
 ): Promise<OwnProfile> {
-  const { database, fileStorage } = context;
   const { uid, officeId, role, photoId: previousPhotoId, ...fields } = await loadProfile(context, membership);
-  await database.profiles.savePhotoId(uid, photoId, fields);
-  if (previousPhotoId !== null) await fileStorage.deleteFile(formatProfilePrefix(uid) + previousPhotoId);
+  const obsoleteKeys = previousPhotoId === null ? [] : [formatProfilePrefix(uid) + previousPhotoId];
+  await context.database.runTransaction(async ({ profiles, files }) => {
+    await profiles.savePhotoId(uid, photoId, fields);
+    await files.scheduleDeletions(obsoleteKeys, context.clock.getTime());
+  });
+  await deleteScheduledFiles(context, obsoleteKeys);
   return getOwnProfile(context, membership);
 }
 
