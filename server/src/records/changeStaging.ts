@@ -1,5 +1,6 @@
 import { createChange, mergeFields, parseNewFields, type Change, type Edit } from '@dosseh/domain';
 import { randomUUID } from 'node:crypto';
+import { findRecordRevocation } from '../backups/recordRevocation';
 import { logImportedValues } from '../imports/importHistory';
 import type { OfficeTransaction } from './officeTransaction';
 import type { StoredRecord } from './recordRepository';
@@ -36,6 +37,13 @@ export function stageChange(
 ): void {
   const { changeId, resource, id: recordId, fields, fieldTimestamps } = change;
   logImportedValues(transaction, resource, record);
+  const revocation = findRecordRevocation(resource, transaction.loader.getRecord(resource, recordId), record);
+  if (revocation !== undefined) {
+    // A restore repeats the revocation from this line.
+    transaction.commitCallbacks.push(({ logger }) =>
+      logger.info({ revocation: { ...revocation, officeId: transaction.office.officeId } }, 'Access revoked'),
+    );
+  }
   const version = transaction.stageRecord(resource, record);
   const receivedAt = transaction.now;
   transaction.stageLogEntry({

@@ -128,13 +128,13 @@ export class OfficeTransaction {
   }
 }
 
-/** Runs `work` under the office's lock, stores what it staged, and signals the office's devices. */
-export async function runOfficeTransaction<Result>(
-  context: ServerContext,
+/** Runs `work` under the office's lock and stores what it staged. It runs no commit callback. */
+export function commitOfficeTransaction<Result>(
+  context: Pick<ServerContext, 'database' | 'clock'>,
   officeId: string,
-  work: (transaction: OfficeTransaction) => Promise<Result>,
-): Promise<Result> {
-  const { result, commitCallbacks } = await context.database.runTransaction(async (repositories) => {
+  work: (transaction: OfficeTransaction) => Result | Promise<Result>,
+): Promise<{ result: Result; commitCallbacks: CommitCallback[] }> {
+  return context.database.runTransaction(async (repositories) => {
     const office = await repositories.offices.lockOffice(officeId);
     if (office === undefined) throw new ProblemError(403, 'office_required');
     const initialVersion = office.version;
@@ -146,6 +146,21 @@ export async function runOfficeTransaction<Result>(
     }
     return { result, commitCallbacks: transaction.commitCallbacks };
   });
-  for (const callback of commitCallbacks) await callback(context);
+}
+
+/** Commits `work`, and then runs its side effects. One that fails is logged, because the write has succeeded. */
+export async function runOfficeTransaction<Result>(
+  context: ServerContext,
+  officeId: string,
+  work: (transaction: OfficeTransaction) => Promise<Result>,
+): Promise<Result> {
+  const { result, commitCallbacks } = await commitOfficeTransaction(context, officeId, work);
+  for (const callback of commitCallbacks) {
+    try {
+      await callback(context);
+    } catch (error) {
+      context.logger.error({ err: error, officeId }, 'Commit callback failed');
+    }
+  }
   return result;
 }
