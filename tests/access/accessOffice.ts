@@ -3,8 +3,8 @@ import { signInClient } from '../support/portalFixtures';
 import { createMobile } from '../support/testServer';
 
 /** Returns an office with one case, and one caller of every kind. The owner is last, since it can destroy the rest. */
-export async function createAccessOffice(server) {
-  const owner = await server.createOwner();
+export async function createAccessOffice(server, existingOwner?) {
+  const owner = existingOwner ?? (await server.createOwner());
   const callers = {
     visitor: server.createCaller(),
     newMobile: await signInWithCode(server, createMobile()),

@@ -2,31 +2,13 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { ROUTES } from '../../server/src/routes';
 import { startTestServer } from '../support/testServer';
 import { createAccessOffice } from './accessOffice';
-import { ACCOUNT_ROWS } from './accountRows';
-import { FEATURE_ROWS } from './featureRows';
-import { createRecord, RECORD_ROWS, RESOURCES } from './recordRows';
+import { createRecord, RESOURCES } from './recordRows';
 import { MEMBERS } from './refusals';
-
-/**
- * A row describes one valid request and who is refused:
- * - `status`, `refusals`: the success status, and the status of each refused caller.
- * - `id`, `query`, `body`, `headers`: the request. `id` fills the path's parameter.
- * - `resource`: makes `id` that of a new record.
- * - `createInput(office)`: returns further parts of the request, anew for each caller.
- * - `isDestructive`: a success changes the callers, so the row gets offices of its own.
- */
-const ROWS = { ...ACCOUNT_ROWS, ...RECORD_ROWS, ...FEATURE_ROWS };
+import { createRequest, ROWS } from './routeRows';
 
 const server = await startTestServer();
 const sharedOffice = await createAccessOffice(server);
 afterAll(server.close);
-
-/** Returns the arguments of `sendRequest`. */
-async function createRequest(route, row, office) {
-  const [method, path] = route.split(' ');
-  const { id, query, body, headers } = { ...row, ...(await row.createInput?.(office)) };
-  return [method, `${path.replace(/:\w+/, id)}?${new URLSearchParams(query)}`, body, headers];
-}
 
 async function sendWhileExpired({ owner }, request) {
   const setEndDate = (date) =>

@@ -1,6 +1,7 @@
 import {
   invitationListSchema,
   memberSchema,
+  MINUTE_MS,
   tokenResponseSchema,
   type Invitation,
   type Member,
@@ -10,6 +11,9 @@ import {
   type TokenResponse,
 } from '@dosseh/domain';
 import { noContentSchema, type ApiClient } from './apiClient';
+
+// The server deletes all of the office's rows before it answers.
+const OFFICE_DELETION_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export function inviteMember(api: ApiClient, data: NewInvitation): Promise<Member> {
   return api.sendRequest(memberSchema, { method: 'post', url: '/members', data });
@@ -44,5 +48,10 @@ export function transferOffice(api: ApiClient, data: OfficeTransfer): Promise<To
 }
 
 export async function deleteOffice(api: ApiClient, password: string): Promise<void> {
-  await api.sendRequest(noContentSchema, { method: 'delete', url: '/office', data: { password } });
+  await api.sendRequest(noContentSchema, {
+    method: 'delete',
+    url: '/office',
+    data: { password },
+    timeout: OFFICE_DELETION_TIMEOUT_MS,
+  });
 }

@@ -93,7 +93,7 @@ export type DeviceSession = z.infer<typeof deviceSessionSchema>;
 
 export const deviceSessionListSchema = z.object({ items: z.array(deviceSessionSchema) });
 
-const ERASURE_CODES = ['member_removed', 'device_erased', 'account_deleted'] as const;
+export const ERASURE_CODES = ['member_removed', 'device_erased', 'account_deleted'] as const;
 
 /** The code of a 401 that orders the device to erase its local copy. */
 export type ErasureCode = (typeof ERASURE_CODES)[number];
