@@ -2,6 +2,7 @@ import { ProblemError } from '@dosseh/domain';
 import type { UserCaller } from '../auth/guards';
 import { confirmPassword } from '../auth/passwordService';
 import type { ServerContext } from '../context';
+import { deleteScheduledFiles, scheduleOwnerFiles } from '../files/fileDeletion';
 import { formatProfilePrefix } from '../gateways/fileStorage';
 import { endMembership, refuseOwner, saveMember } from '../members/membership';
 import { runOfficeTransaction, type OfficeTransaction } from '../records/officeTransaction';
@@ -28,12 +29,14 @@ export async function deleteAccount(
   for (const { officeId } of await context.database.members.listByMobile(session.mobile)) {
     await runOfficeTransaction(context, officeId, (transaction) => anonymizeMember(transaction, uid));
   }
-  await context.database.runTransaction(async ({ sessions, users, verificationCodes }) => {
-    await verificationCodes.deleteCode(session.mobile);
-    await sessions.anonymizeSessions(session.mobile, 'account_deleted');
-    if (!(await users.deleteUser(uid))) throw new ProblemError(409, 'already_in_office');
-    // Before the commit, so that a storage failure leaves an account whose deletion can be retried.
-    await context.fileStorage.deleteFiles(formatProfilePrefix(uid));
-  });
+  const keys = await context.database.runTransaction(
+    async ({ files, sessions, users, verificationCodes }) => {
+      await verificationCodes.deleteCode(session.mobile);
+      await sessions.anonymizeSessions(session.mobile, 'account_deleted');
+      if (!(await users.deleteUser(uid))) throw new ProblemError(409, 'already_in_office');
+      return scheduleOwnerFiles(context, files, [formatProfilePrefix(uid)]);
+    },
+  );
   context.liveUpdates.disconnectUser(uid);
+  await deleteScheduledFiles(context, keys);
 }

@@ -10,6 +10,7 @@ import type { MemberCaller, UserCaller } from '../auth/guards';
 import { confirmPassword } from '../auth/passwordService';
 import { issueToken } from '../auth/sessionService';
 import type { ServerContext } from '../context';
+import { deleteScheduledFiles, scheduleOwnerFiles } from '../files/fileDeletion';
 import { formatOfficePrefix, formatProfilePrefix } from '../gateways/fileStorage';
 import { requireMember, revokeMemberSessions, runOwnerTransaction, saveMember } from '../members/membership';
 import { requireSubscription } from '../records/writeService';
@@ -84,16 +85,16 @@ export async function deleteOffice(
 ): Promise<void> {
   await confirmPassword(context, caller, password);
   const { officeId } = caller.office;
-  await runOwnerTransaction(context, caller, async (transaction) => {
+  const keys = await runOwnerTransaction(context, caller, async (transaction) => {
     const members = (await transaction.listMembers()).filter(({ status }) => status === 'active');
     for (const { uid } of members) {
       await revokeMemberSessions(transaction, uid, caller.session.id);
       await transaction.repositories.profiles.deleteProfile(uid);
     }
     await transaction.repositories.offices.deleteOffice(officeId);
-    // Before the commit, so that a storage failure leaves an office whose deletion can be retried.
-    await context.fileStorage.deleteFiles(formatOfficePrefix(officeId));
-    for (const { uid } of members) await context.fileStorage.deleteFiles(formatProfilePrefix(uid));
+    const prefixes = [formatOfficePrefix(officeId), ...members.map(({ uid }) => formatProfilePrefix(uid))];
+    return scheduleOwnerFiles(context, transaction.repositories.files, prefixes);
   });
   context.liveUpdates.disconnectOffice(officeId);
+  await deleteScheduledFiles(context, keys);
 }
