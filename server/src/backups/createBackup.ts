@@ -1,0 +1,93 @@
+import type { Clock } from '@dosseh/domain';
+import { existsSync } from 'node:fs';
+import { link, mkdir, readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import { OperatorError } from '../command';
+import { getSchemaVersion } from '../database/migrations';
+import { SqlClient } from '../database/sqlClient';
+import type { BackupEnvironment } from '../environment';
+import { getOwnerPrefix, listAllReferencedKeys } from '../files/fileReferences';
+import { createFileRepository } from '../files/fileRepository';
+import type { BlobStore } from '../gateways/blobStore';
+import { DirectoryBlobStore } from '../gateways/directoryBlobStore';
+import { openDirectoryStorage, openFileStorage } from '../gateways/fileStorageSettings';
+import { DUMP_KEY, readManifest, writeManifest, type BackupReport } from './backupDirectory';
+import { runWithBackupLock } from './backupLock';
+import { runDatabaseTool, selectTools } from './databaseTools';
+
+export interface BackupOptions {
+  directory: string;
+  /** An earlier backup on the same file system. A stored file never changes, so its copy there is hard-linked. */
+  linkFrom?: string;
+}
+
+async function copyBlob(
+  source: BlobStore,
+  key: string,
+  { directory, linkFrom }: BackupOptions,
+): Promise<void> {
+  if (linkFrom !== undefined && existsSync(path.join(linkFrom, key))) {
+    await mkdir(path.join(directory, path.dirname(key)), { recursive: true, mode: 0o700 });
+    return link(path.join(linkFrom, key), path.join(directory, key));
+  }
+  try {
+    await new DirectoryBlobStore(directory).writeBlob(key, await source.readBlob(key));
+  } catch (error) {
+    // Under the lock, only a file that the snapshot does not refer to can vanish, such as a refused upload.
+    if ((await source.listKeys(getOwnerPrefix(key))).includes(key)) throw error;
+  }
+}
+
+async function prepareDirectory(
+  { directory, linkFrom }: BackupOptions,
+  encryptionKey: string,
+): Promise<void> {
+  if (linkFrom !== undefined) {
+    await readManifest(linkFrom);
+    if (!(await openDirectoryStorage(linkFrom, encryptionKey).isFileIntact(DUMP_KEY)))
+      throw new OperatorError(`${linkFrom} is damaged or has another FILE_ENCRYPTION_KEY: omit --link-from`);
+  }
+  await mkdir(directory, { recursive: true, mode: 0o700 });
+  if ((await readdir(directory)).length > 0) throw new OperatorError(`${directory} is not empty`);
+}
+
+/**
+ * Dumps one snapshot of the database and then copies the files. A file is stored before its row commits, and the
+ * lock defers deletions, so the copy has every file that the snapshot refers to.
+ */
+export async function createBackup(
+  environment: BackupEnvironment,
+  clock: Clock,
+  options: BackupOptions,
+): Promise<BackupReport> {
+  const { DATABASE_URL, FILE_ENCRYPTION_KEY } = environment;
+  const { blobStore } = openFileStorage(environment);
+  const backupStorage = openDirectoryStorage(options.directory, FILE_ENCRYPTION_KEY);
+  await prepareDirectory(options, FILE_ENCRYPTION_KEY);
+
+  const report = await runWithBackupLock(DATABASE_URL, async (connection): Promise<BackupReport> => {
+    const startedAt = new Date(clock.getTime()).toISOString();
+    const schemaVersion = await getSchemaVersion(connection);
+    if (schemaVersion === 0) throw new OperatorError('The database at DATABASE_URL has no Dosseh schema');
+    await runDatabaseTool((await selectTools(connection)).dump, DATABASE_URL, ({ stdout }) =>
+      pipeline(stdout, createGzip(), (dump: AsyncIterable<Buffer>) =>
+        backupStorage.writeFile(DUMP_KEY, dump),
+      ),
+    );
+    const referencedKeys = await listAllReferencedKeys(createFileRepository(new SqlClient(connection)));
+    const keys = new Set([
+      ...(await blobStore.listKeys('offices/')),
+      ...(await blobStore.listKeys('profiles/')),
+    ]);
+    for (const key of keys) await copyBlob(blobStore, key, options);
+    return {
+      manifest: { formatVersion: 1, startedAt, schemaVersion },
+      fileCount: keys.size,
+      missingKeys: referencedKeys.filter((key) => !keys.has(key)),
+    };
+  });
+  await writeManifest(options.directory, report.manifest);
+  return report;
+}
