@@ -1,6 +1,7 @@
-import type { ResourceName } from '@dosseh/domain';
+import { RESOURCE_NAMES, type Fields, type ResourceName } from '@dosseh/domain';
 import type { ChangeLogRepository } from '../../../server/src/records/changeLogRepository';
 import type {
+  RecordQuery,
   RecordRepository,
   StoredRecord,
   StoredRecordOf,
@@ -20,15 +21,31 @@ export function createRecordRepository({ records }: MemoryTables): Synchronous<R
     return records.listRows(where).map(({ officeId, resource, ...record }) => record);
   }
 
+  function listRecords(
+    officeId: string,
+    resource: ResourceName,
+    { where = {}, afterId = '', limit }: RecordQuery = {},
+  ): StoredRecordOf<ResourceName>[] {
+    return listStoredRecords({ officeId, resource })
+      .filter((record) => record.id > afterId)
+      .filter((record) =>
+        Object.entries(where).every(([field, values]) => [values].flat().includes(String(record[field]))),
+      )
+      .sort((first, second) => (first.id < second.id ? -1 : 1))
+      .slice(0, limit) as StoredRecordOf<ResourceName>[];
+  }
+
   return {
-    listRecords: (officeId, resource, { where = {}, afterId = '', limit } = {}) =>
-      listStoredRecords({ officeId, resource })
-        .filter((record) => record.id > afterId)
-        .filter((record) =>
-          Object.entries(where).every(([field, values]) => [values].flat().includes(String(record[field]))),
-        )
-        .sort((first, second) => (first.id < second.id ? -1 : 1))
-        .slice(0, limit) as StoredRecordOf<ResourceName>[],
+    listRecords,
+    listPartialRecords: (officeId, resource, columns, query) =>
+      listRecords(officeId, resource, query).map((record) => {
+        const fields: Fields = Object.fromEntries(columns.map((column) => [column, record[column]]));
+        return fields as typeof record;
+      }),
+    listChangedResources: (officeId, afterVersion) =>
+      RESOURCE_NAMES.filter((resource) =>
+        listStoredRecords({ officeId, resource }).some(({ version }) => version > afterVersion),
+      ),
     listChangedRecords: (officeId, resource, range) =>
       selectRange(listStoredRecords({ officeId, resource }), range).map(
         ({ version, fieldTimestamps, ...record }) => record,

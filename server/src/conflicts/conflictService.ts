@@ -10,7 +10,30 @@ import {
 } from '@dosseh/domain';
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
+import { forEachYielding } from '../iteration';
 import { RecordLoader } from '../records/recordLoader';
+import type { RecordRepository, StoredRecordOf } from '../records/recordRepository';
+
+/** Returns the undeleted records whose name matches `name`. Only the matches are read whole. */
+async function listMatchingRecords<Name extends 'clients' | 'litigants'>(
+  records: RecordRepository,
+  officeId: string,
+  resource: Name,
+  name: string,
+): Promise<StoredRecordOf<Name>[]> {
+  const nameParts = splitNameParts(name);
+  const rows = await records.listPartialRecords<'clients' | 'litigants', 'id' | 'name'>(officeId, resource, [
+    'id',
+    'name',
+  ]);
+  const ids: string[] = [];
+  await forEachYielding(rows, (row) => {
+    if (doNamesMatch(nameParts, splitNameParts(row.name))) ids.push(row.id);
+  });
+  if (ids.length === 0) return [];
+  const matches = await records.listRecords(officeId, resource, { where: { id: ids } });
+  return matches.filter(({ deletedAt }) => deletedAt === null);
+}
 
 /** Searches the whole office. Of a case that `member` may not read, it reveals only that one matches. */
 export async function checkConflicts(
@@ -18,16 +41,12 @@ export async function checkConflicts(
   { office: { officeId }, member }: Membership,
   { name, party }: ConflictQuery,
 ): Promise<ConflictReport> {
-  const nameParts = splitNameParts(name);
-  const isMatch = (record: { name: string; deletedAt: number | null }): boolean =>
-    record.deletedAt === null && doNamesMatch(nameParts, splitNameParts(record.name));
-
   if (party === 'opponent') {
-    const clients = await database.records.listRecords(officeId, 'clients');
-    return { matches: clients.filter(isMatch).map(toClientMatch), hasRestrictedMatch: false };
+    const clients = await listMatchingRecords(database.records, officeId, 'clients', name);
+    return { matches: clients.map(toClientMatch), hasRestrictedMatch: false };
   }
 
-  const litigants = (await database.records.listRecords(officeId, 'litigants')).filter(isMatch);
+  const litigants = await listMatchingRecords(database.records, officeId, 'litigants', name);
   const loader = new RecordLoader(database.records, officeId);
   await loader.loadRecords(litigants.map(({ caseId }) => ({ resource: 'cases', id: caseId })));
 

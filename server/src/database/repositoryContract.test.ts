@@ -84,6 +84,42 @@ describe.each(DATABASE_KINDS)('the %s repositories', async (kind) => {
     expect(rows[0]).not.toHaveProperty('fieldTimestamps');
   });
 
+  it('list only the named columns of records', async () => {
+    const { id } = await owner.createCase({ assignedUids: [owner.uid] });
+    expect(
+      await database.records.listPartialRecords(owner.officeId, 'cases', ['id', 'assignedUids']),
+    ).toStrictEqual([{ id, assignedUids: [owner.uid] }]);
+  });
+
+  it('list the resources that changed after a version, within one office', async () => {
+    const { id: caseId } = await owner.createCase();
+    const { version } = await database.offices.findOffice(owner.officeId);
+    await owner.createRecord('notes', { caseId, text: 'س' });
+    const listResources = database.records.listChangedResources;
+    expect(await listResources(owner.officeId, 0)).toEqual(['clients', 'cases', 'notes']);
+    expect(await listResources(owner.officeId, version)).toEqual(['notes']);
+    expect(await listResources(randomUUID(), 0)).toEqual([]);
+  });
+
+  it('return each type of field in a version range as it was saved', async () => {
+    const caseFields = {
+      court: "O'Neil \\ ? 📁",
+      caseYear: null,
+      feesShared: true,
+      assignedUids: [owner.uid],
+    };
+    const paymentFields = {
+      caseId: (await owner.createCase(caseFields)).id,
+      date: '2027-01-05',
+      amount: 1234.56,
+    };
+    const { createdAt } = await owner.createRecord('payments', paymentFields);
+    const listRecords = (resource) =>
+      database.records.listChangedRecords(owner.officeId, resource, { after: 0, through: 100 });
+    expect(await listRecords('cases')).toMatchObject([caseFields]);
+    expect(await listRecords('payments')).toMatchObject([{ ...paymentFields, createdAt }]);
+  });
+
   it('find logged change ids within one office', async () => {
     const change = owner.createChange('clients', randomUUID(), { name: 'س' });
     await owner.pushChanges([change]);

@@ -1,6 +1,7 @@
 import { escapeId, type Connection, type ResultSetHeader, type RowDataPacket } from 'mysql2/promise';
 
 type SqlValues = Parameters<Connection['query']>[1];
+type PreparedValues = (string | number)[];
 
 /** In UTF-16 code units, each at most 3 bytes once escaped: well below `max_allowed_packet`, 16 MiB on MariaDB. */
 const MAX_INSERT_TEXT_LENGTH = 2_000_000;
@@ -22,7 +23,7 @@ function* splitByTextLength(rows: readonly unknown[][]): Generator<unknown[][]> 
 
 /** Runs plain SQL on a pool or on one connection. `?` stands for a value and `??` for an identifier. */
 export class SqlClient {
-  constructor(private readonly connection: Pick<Connection, 'query'>) {}
+  constructor(private readonly connection: Pick<Connection, 'query' | 'execute'>) {}
 
   async selectRows<Row>(sql: string, values: SqlValues = []): Promise<Row[]> {
     const [rows] = await this.connection.query<RowDataPacket[]>(sql, values);
@@ -33,9 +34,18 @@ export class SqlClient {
     return (await this.selectRows<Row>(sql, values))[0];
   }
 
-  /** Returns the rows of a join with each table's columns under the table's name. */
-  async selectRowsByTable<Row>(sql: string, values: SqlValues = []): Promise<Row[]> {
-    const [rows] = await this.connection.query<RowDataPacket[]>({ sql, nestTables: true }, values);
+  /**
+   * Like `selectRows`, as a prepared statement, which is cheaper to plan and to decode. Each connection keeps
+   * it, so `sql` must be one of a fixed set of texts. It cannot contain `??`.
+   */
+  async selectPreparedRows<Row>(sql: string, values: PreparedValues): Promise<Row[]> {
+    const [rows] = await this.connection.execute<RowDataPacket[]>(sql, values);
+    return rows as Row[];
+  }
+
+  /** Like `selectPreparedRows`, for a join: each table's columns are under the table's name. */
+  async selectRowsByTable<Row>(sql: string, values: PreparedValues): Promise<Row[]> {
+    const [rows] = await this.connection.execute<RowDataPacket[]>({ sql, nestTables: true }, values);
     return rows as Row[];
   }
 

@@ -1,12 +1,14 @@
 import {
   getDefinition,
   listColumns,
+  RESOURCE_NAMES,
   type AnyRecord,
   type Fields,
   type FieldTimestamps,
   type RecordOf,
   type ResourceName,
 } from '@dosseh/domain';
+import { escapeId } from 'mysql2/promise';
 import { z } from 'zod';
 import type { SqlClient } from '../database/sqlClient';
 
@@ -35,6 +37,15 @@ export interface RecordRepository {
     resource: Name,
     query?: RecordQuery,
   ) => Promise<StoredRecordOf<Name>[]>;
+  /** Like `listRecords`, with `columns` alone. */
+  listPartialRecords: <Name extends ResourceName, Column extends keyof RecordOf<Name> & string>(
+    officeId: string,
+    resource: Name,
+    columns: readonly Column[],
+    query?: RecordQuery,
+  ) => Promise<Pick<RecordOf<Name>, Column>[]>;
+  /** Returns the resources that have a record above `afterVersion`, parents first. */
+  listChangedResources: (officeId: string, afterVersion: number) => Promise<ResourceName[]>;
   listChangedRecords: (officeId: string, resource: ResourceName, range: VersionRange) => Promise<AnyRecord[]>;
   saveRecords: (officeId: string, resource: ResourceName, records: readonly StoredRecord[]) => Promise<void>;
 }
@@ -42,6 +53,7 @@ export interface RecordRepository {
 /** Converts rows in place: a boolean column holds 0 or 1, and an array column holds JSON. */
 export function decodeRows<Row extends Fields>(schema: z.ZodObject, rows: Fields[]): Row[] {
   for (const [column, field] of Object.entries<unknown>(schema.shape)) {
+    if (rows[0]?.[column] === undefined) continue;
     const type = field instanceof z.ZodDefault ? field.unwrap() : field;
     if (type instanceof z.ZodBoolean) for (const row of rows) row[column] = row[column] === 1;
     if (type instanceof z.ZodArray) for (const row of rows) row[column] = JSON.parse(row[column] as string);
@@ -57,26 +69,47 @@ function listStoredColumns(resource: ResourceName): string[] {
   return [...listColumns(resource), 'fieldTimestamps', 'version'];
 }
 
+/** Each subquery reads one entry of the table's version index. */
+const LATEST_VERSIONS_SQL = `SELECT ${RESOURCE_NAMES.map(
+  (resource) =>
+    `(SELECT MAX(version) FROM ${escapeId(resource)} WHERE officeId = ?) AS ${escapeId(resource)}`,
+).join(', ')}`;
+
 export function createRecordRepository(sql: SqlClient): RecordRepository {
+  function selectColumns(
+    officeId: string,
+    resource: ResourceName,
+    columns: readonly string[],
+    { where = {}, afterId = '', limit = Number.MAX_SAFE_INTEGER }: RecordQuery = {},
+  ): Promise<Fields[]> {
+    const conditions = Object.entries(where);
+    return sql.selectRows(
+      `SELECT ?? FROM ?? WHERE officeId = ? AND id > ? ${'AND ?? IN (?) '.repeat(conditions.length)}
+       ORDER BY id LIMIT ?`,
+      [columns, resource, officeId, afterId, ...conditions.flat(), limit],
+    );
+  }
+
   return {
-    listRecords: async (
-      officeId,
-      resource,
-      { where = {}, afterId = '', limit = Number.MAX_SAFE_INTEGER } = {},
-    ) => {
-      const conditions = Object.entries(where);
-      const rows = await sql.selectRows<Fields>(
-        `SELECT ?? FROM ?? WHERE officeId = ? AND id > ? ${'AND ?? IN (?) '.repeat(conditions.length)}
-         ORDER BY id LIMIT ?`,
-        [listStoredColumns(resource), resource, officeId, afterId, ...conditions.flat(), limit],
-      );
+    listRecords: async (officeId, resource, query) => {
+      const rows = await selectColumns(officeId, resource, listStoredColumns(resource), query);
       for (const row of rows) row.fieldTimestamps = JSON.parse(row.fieldTimestamps as string);
       return decodeRows(getDefinition(resource).schema, rows);
     },
+    listPartialRecords: async (officeId, resource, columns, query) =>
+      decodeRows(getDefinition(resource).schema, await selectColumns(officeId, resource, columns, query)),
+    listChangedResources: async (officeId, afterVersion) => {
+      const [latestVersions] = await sql.selectPreparedRows<Record<ResourceName, number | null>>(
+        LATEST_VERSIONS_SQL,
+        RESOURCE_NAMES.map(() => officeId),
+      );
+      return RESOURCE_NAMES.filter((resource) => (latestVersions?.[resource] ?? 0) > afterVersion);
+    },
     listChangedRecords: async (officeId, resource, { after, through }) => {
-      const rows = await sql.selectRows<Fields>(
-        'SELECT ?? FROM ?? WHERE officeId = ? AND version > ? AND version <= ? ORDER BY version',
-        [listColumns(resource), resource, officeId, after, through],
+      const rows = await sql.selectPreparedRows<Fields>(
+        `SELECT ${escapeId(listColumns(resource))} FROM ${escapeId(resource)}
+         WHERE officeId = ? AND version > ? AND version <= ? ORDER BY version`,
+        [officeId, after, through],
       );
       return decodeRows(getDefinition(resource).schema, rows);
     },

@@ -1,48 +1,93 @@
 import {
   canReadAllCases,
+  canReadRecord,
   canReadResource,
   encodeTable,
   getControllingCaseId,
-  RESOURCE_NAMES,
+  type AnyRecord,
+  type Case,
   type OfficeDetails,
   type PullResponse,
   type RecordPage,
   type RecordTable,
   type ResetReason,
+  type ResourceName,
 } from '@dosseh/domain';
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
 import type { Repositories } from '../database/database';
-import { RecordLoader } from '../records/recordLoader';
 import type { VersionRange } from '../records/recordRepository';
 import { decodeCursor, encodeCursor, getAccessKey, type Cursor } from './cursor';
 
 /** Each version belongs to at most one row, so this bounds the rows of a page. */
 const VERSIONS_PER_PAGE = 5000;
 
+interface ChangedRows {
+  resource: ResourceName;
+  rows: AnyRecord[];
+}
+
 function getResetReason(cursor: Cursor, { office, member }: Membership): ResetReason | null {
   if (cursor.accessKey !== getAccessKey(member)) return 'access_changed';
   return cursor.epoch !== office.epoch || cursor.version > office.version ? 'backup_restored' : null;
 }
 
-async function readPage(
-  { records, removals }: Repositories,
+/** Returns the assignments of the cases that control `changedRows`, by case id. */
+async function loadAssignments(
+  { records }: Repositories,
   { office, member }: Membership,
+  changedRows: readonly ChangedRows[],
+): Promise<Map<string | null, Pick<Case, 'assignedUids'>>> {
+  if (canReadAllCases(member)) return new Map();
+  const caseIds = new Set(
+    changedRows.flatMap(({ resource, rows }) =>
+      rows.flatMap((row) => getControllingCaseId(resource, row) ?? []),
+    ),
+  );
+  if (caseIds.size === 0) return new Map();
+  const cases = await records.listPartialRecords(office.officeId, 'cases', ['id', 'assignedUids'], {
+    where: { id: [...caseIds] },
+  });
+  return new Map(cases.map((courtCase) => [courtCase.id, courtCase]));
+}
+
+async function readTables(
+  repositories: Repositories,
+  membership: Membership,
+  range: VersionRange,
+): Promise<RecordTable[]> {
+  const { records } = repositories;
+  const { office, member } = membership;
+  const changedResources = await records.listChangedResources(office.officeId, range.after);
+  const changedRows = await Promise.all(
+    changedResources
+      .filter((resource) => canReadResource(member, resource))
+      .map(async (resource) => ({
+        resource,
+        rows: await records.listChangedRecords(office.officeId, resource, range),
+      })),
+  );
+  // Assignments are read after the rows, so a row written after a lawyer lost its case is never sent.
+  const assignments = await loadAssignments(repositories, membership, changedRows);
+  return changedRows.flatMap(({ resource, rows }) => {
+    const readableRows = rows.filter((row) =>
+      canReadRecord(member, resource, row, assignments.get(getControllingCaseId(resource, row))),
+    );
+    return readableRows.length > 0 ? encodeTable(resource, readableRows) : [];
+  });
+}
+
+async function readPage(
+  repositories: Repositories,
+  membership: Membership,
   range: VersionRange,
 ): Promise<RecordPage> {
   if (range.after === range.through) return { tables: [], removals: [] };
-  const loader = new RecordLoader(records, office.officeId);
-  const tables: RecordTable[] = [];
-  for (const resource of RESOURCE_NAMES.filter((name) => canReadResource(member, name))) {
-    const rows = await records.listChangedRecords(office.officeId, resource, range);
-    if (!canReadAllCases(member)) {
-      const caseIds = rows.flatMap((row) => getControllingCaseId(resource, row) ?? []);
-      await loader.loadRecords(caseIds.map((id) => ({ resource: 'cases', id })));
-    }
-    const readableRows = rows.filter((row) => loader.isReadable(member, resource, row));
-    if (readableRows.length > 0) tables.push(encodeTable(resource, readableRows));
-  }
-  return { tables, removals: await removals.listRemovals(office.officeId, member.uid, range) };
+  const [tables, removals] = await Promise.all([
+    readTables(repositories, membership, range),
+    repositories.removals.listRemovals(membership.office.officeId, membership.member.uid, range),
+  ]);
+  return { tables, removals };
 }
 
 async function getOfficeDetails({ database }: ServerContext, { office }: Membership): Promise<OfficeDetails> {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { ANY_MEMBER } from '../auth/guards';
 import { defineRoute, type Route } from '../http/route';
 import { pullChanges } from './pullService';
-import { pushChanges } from './pushService';
+import { pushChangesIsolatingDataErrors } from './pushIsolation';
 
 export const SYNC_ROUTES: Route[] = [
   defineRoute({
@@ -25,7 +25,7 @@ export const SYNC_ROUTES: Route[] = [
     successStatus: 200,
     response: pushResponseSchema,
     handle: async (context, { caller, body }) => ({
-      results: await pushChanges(context, caller, body.changes),
+      results: await pushChangesIsolatingDataErrors(context, caller, body.changes),
     }),
   }),
 ];
