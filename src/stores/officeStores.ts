@@ -5,13 +5,12 @@ import type { AppServices } from '../services/appServices';
 import { openDocumentStorage } from '../services/documents/documentStorage';
 import { listOfficeReminders } from '../services/reminders/officeReminders';
 import type { EncryptedDirectory } from '../services/storage/encryptedDirectory';
-import { openReplica } from '../services/sync/replica';
-import { syncReplica } from '../services/sync/syncReplica';
 import { createCaptureStore, type CaptureState } from './captureStore';
 import { createDocumentStore, type DocumentState } from './documentStore';
 import { createNotificationStore, type NotificationState } from './notificationStore';
-import { createRecordStore, type RecordState } from './recordStore';
+import type { RecordState } from './recordStore';
 import { createReminderStore, type ReminderState } from './reminderStore';
+import { openReplicaStores } from './replicaStores';
 import { createSyncStore, type SyncState } from './syncStore';
 
 /** The stores that exist while a member is signed in. */
@@ -20,6 +19,8 @@ export interface OfficeStores {
   /** The server's time as the device estimates it. */
   clock: Clock;
   recordStore: StoreApi<RecordState>;
+  /** Only the navigator reads it, to show today's hearings until `recordStore` has loaded. */
+  previewStore: StoreApi<RecordState> | null;
   syncStore: StoreApi<SyncState>;
   documentStore: StoreApi<DocumentState>;
   captureStore: StoreApi<CaptureState>;
@@ -35,16 +36,16 @@ export async function openOfficeStores(
   directory: EncryptedDirectory,
   uid: string,
 ): Promise<OfficeStores> {
-  const replica = await openReplica(services, directory, uid);
-  const documentStorage = await openDocumentStorage(services, api, directory);
-  const { checkpoint } = replica.confirmed;
+  const onSave = (): void => void syncStore.getState().requestSync();
+  const [{ replica, recordStore, previewStore, runRound, loadRecords }, documentStorage] = await Promise.all([
+    openReplicaStores(services, api, { directory, uid, onSave }),
+    openDocumentStorage(services, api, directory),
+  ]);
+  await loadRecords(new AbortController().signal);
+  const { checkpoint } = replica.preview ?? replica.confirmed;
 
-  const recordStore = createRecordStore(replica, () => void syncStore.getState().requestSync());
   const syncStore = createSyncStore(services, api, {
-    runRound: async (signal) => {
-      await syncReplica(replica, api, signal).finally(recordStore.getState().publishChanges);
-      return replica.queue.saveCount === 0;
-    },
+    runRound,
     getTime: () => replica.clock.getTime(),
     lastSyncedAt: checkpoint.isComplete ? checkpoint.serverTime : null,
   });
@@ -75,6 +76,7 @@ export async function openOfficeStores(
     uid,
     clock: replica.clock,
     recordStore,
+    previewStore,
     syncStore,
     documentStore,
     captureStore,

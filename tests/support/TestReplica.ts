@@ -2,7 +2,7 @@ import { FakeCoreServices } from '../../dev/standIns/app/FakeCoreServices';
 import { createNetworkError } from '../../dev/standIns/app/FakeDevice';
 import { ApiClient } from '../../src/services/api/apiClient';
 import { openLocalCopy } from '../../src/services/storage/localCopy';
-import { openReplica, queueEdits } from '../../src/services/sync/replica';
+import { loadReplica, openReplica, queueEdits } from '../../src/services/sync/replica';
 import { syncReplica } from '../../src/services/sync/syncReplica';
 import { NODE_TRANSPORTS } from './nodeTransports';
 
@@ -35,6 +35,7 @@ export class TestReplica {
       await openLocalCopy(this.services, 'test'),
       this.member.uid,
     );
+    await loadReplica(this.replica, new AbortController().signal);
   }
 
   saveEdits(edits) {

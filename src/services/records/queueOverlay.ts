@@ -1,6 +1,5 @@
 import {
   decodeTable,
-  formatRecordKey,
   getDefinition,
   isResourceName,
   type AnyRecord,
@@ -10,6 +9,7 @@ import {
   type ResourceName,
 } from '@dosseh/domain';
 import { RecordCache } from './recordCache';
+import { RecordKeyMap } from './recordKeyMap';
 
 /** A record that has queued changes, with the server's version of it. */
 interface PendingRecord extends RecordKey {
@@ -17,34 +17,33 @@ interface PendingRecord extends RecordKey {
   changes: Change[];
 }
 
-export function getChangeTime(change: Change): number {
+export function getChangeTime(change: Pick<Change, 'fieldTimestamps'>): number {
   return Math.max(0, ...Object.values(change.fieldTimestamps));
 }
 
 /** Keeps `cache` equal to the confirmed records with the queued changes applied on top. */
 export class QueueOverlay {
   readonly cache = new RecordCache();
-  private readonly pendingRecords = new Map<string, PendingRecord>();
+  private readonly pendingRecords = new RecordKeyMap<PendingRecord>();
 
   constructor(private readonly uid: string) {}
 
-  isPending(key: RecordKey): boolean {
-    return this.findPendingRecord(key) !== undefined;
+  isPending({ resource, id }: RecordKey): boolean {
+    return this.pendingRecords.getValue(resource, id) !== undefined;
+  }
+
+  isFieldPending({ resource, id }: RecordKey, field: string): boolean {
+    return this.pendingRecords.getValue(resource, id)?.changes.some(({ fields }) => field in fields) ?? false;
   }
 
   addChange(change: Change): void {
     const { resource, id } = change;
-    const pending = this.findPendingRecord(change) ?? {
-      resource,
-      id,
-      confirmedRecord: this.cache.getStoredRecord(resource, id),
-      changes: [],
-    };
-    this.refreshRecord({ ...pending, changes: [...pending.changes, change] });
+    const changes = [...(this.pendingRecords.getValue(resource, id)?.changes ?? []), change];
+    this.refreshRecord({ resource, id, confirmedRecord: this.getConfirmedRecord(resource, id), changes });
   }
 
   removeChange(change: Change): void {
-    const pending = this.findPendingRecord(change);
+    const pending = this.pendingRecords.getValue(change.resource, change.id);
     if (pending !== undefined)
       this.refreshRecord({ ...pending, changes: pending.changes.filter((other) => other !== change) });
   }
@@ -56,45 +55,52 @@ export class QueueOverlay {
     for (const { resource, columns } of tables) {
       if (!isResourceName(resource)) continue;
       for (const record of decodeTable(resource, columns))
-        this.setConfirmedRecord({ resource, id: record.id }, record);
+        this.setConfirmedRecord(resource, record.id, record);
     }
   }
 
-  setConfirmedRecord(key: RecordKey, confirmedRecord: AnyRecord | undefined): void {
-    const pending = this.findPendingRecord(key);
-    if (pending === undefined) this.cache.setRecord(key.resource, key.id, confirmedRecord);
+  getConfirmedRecord(resource: ResourceName, id: string): AnyRecord | undefined {
+    const pending = this.pendingRecords.getValue(resource, id);
+    return pending === undefined ? this.cache.getStoredRecord(resource, id) : pending.confirmedRecord;
+  }
+
+  setConfirmedRecord(resource: ResourceName, id: string, confirmedRecord: AnyRecord | undefined): void {
+    const pending = this.pendingRecords.getValue(resource, id);
+    if (pending === undefined) this.cache.setRecord(resource, id, confirmedRecord);
     else this.refreshRecord({ ...pending, confirmedRecord });
   }
 
-  listConfirmedRecords(resource: ResourceName): AnyRecord[] {
-    return [...this.cache.getStoredRecords(resource).values()].flatMap((record) => {
-      const pending = this.findPendingRecord({ resource, id: record.id });
-      return pending === undefined ? record : (pending.confirmedRecord ?? []);
-    });
-  }
-
-  private findPendingRecord(key: RecordKey): PendingRecord | undefined {
-    return this.pendingRecords.size === 0 ? undefined : this.pendingRecords.get(formatRecordKey(key));
+  /** Yields the confirmed records in batches of at most `batchSize`. Saves may happen between batches. */
+  *readConfirmedBatches(resource: ResourceName, batchSize: number): Generator<AnyRecord[]> {
+    const batch: AnyRecord[] = [];
+    for (const id of this.cache.getStoredRecords(resource).keys()) {
+      const record = this.getConfirmedRecord(resource, id);
+      if (record !== undefined && batch.push(record) === batchSize) yield batch.splice(0);
+    }
+    if (batch.length > 0) yield batch;
   }
 
   private dropWithDescendants(key: RecordKey): void {
-    this.setConfirmedRecord(key, undefined);
+    this.setConfirmedRecord(key.resource, key.id, undefined);
+    // The server names each removed child of a client, because a case may have moved to another client.
+    if (key.resource === 'clients') return;
     for (const childKey of this.cache.listChildKeys(key)) this.dropWithDescendants(childKey);
   }
 
   private refreshRecord(pending: PendingRecord): void {
-    if (pending.changes.length === 0) this.pendingRecords.delete(formatRecordKey(pending));
-    else this.pendingRecords.set(formatRecordKey(pending), pending);
+    const { resource, id, changes } = pending;
+    if (changes.length === 0) this.pendingRecords.deleteValue(resource, id);
+    else this.pendingRecords.setValue(resource, id, pending);
 
     let record = pending.confirmedRecord;
-    for (const change of pending.changes) {
+    for (const change of changes) {
       record ??= this.createRecord(change);
       record &&= { ...record, ...change.fields };
     }
-    this.cache.setRecord(pending.resource, pending.id, record);
+    this.cache.setRecord(resource, id, record);
   }
 
-  /** Returns undefined when `change` only edits a record that the device no longer has. */
+  /** Returns undefined when `change` only edits a record that the device does not have. */
   private createRecord(change: Change): AnyRecord | undefined {
     const fields = getDefinition(change.resource).schema.safeParse(change.fields).data;
     return (

@@ -1,10 +1,12 @@
-import { officeDetailsSchema, recordPageSchema, type RecordPage } from '@dosseh/domain';
+import { countTableRows, officeDetailsSchema, recordPageSchema, type RecordPage } from '@dosseh/domain';
 import { z } from 'zod';
-import { DamagedFileError, formatSequence, type EncryptedDirectory } from './encryptedDirectory';
+import { formatSequence, type EncryptedDirectory } from './encryptedDirectory';
 
 /** How far the copy has synced. The newest segment's checkpoint is the current one. */
-const checkpointSchema = z.object({
+export const checkpointSchema = z.object({
   cursor: z.string(),
+  /** The server's time when it issued `cursor`. No confirmed value is newer. */
+  cursorTime: z.int(),
   /** The resources and columns that the app knew when it pulled up to `cursor`. */
   schemaKey: z.string(),
   /** Whether a pull has ever reached the last page. */
@@ -21,14 +23,17 @@ const segmentSchema = z.object({
   checkpoint: checkpointSchema,
   page: recordPageSchema,
 });
+type Segment = z.infer<typeof segmentSchema>;
 
 /** The confirmed records on disk, as append-only pages that are replayed in order. */
 export class SegmentLog {
   private firstSequence = 1;
-  private lastSequence = 0;
+  private lastSequence: number;
   private readonly rowCountsBySequence = new Map<number, number>();
 
-  constructor(private readonly directory: EncryptedDirectory) {}
+  constructor(private readonly directory: EncryptedDirectory) {
+    this.lastSequence = Number(directory.listNames().at(-1) ?? 0);
+  }
 
   get nextSequence(): number {
     return this.lastSequence + 1;
@@ -42,28 +47,15 @@ export class SegmentLog {
     return [...this.rowCountsBySequence.values()].reduce((sum, rowCount) => sum + rowCount, 0);
   }
 
-  /**
-   * Replays every page and returns the checkpoint. Returns null when the log is empty, or was damaged and is
-   * now empty; the caller then discards the pages that it received.
-   */
-  async replayPages(applyPage: (page: RecordPage) => void): Promise<Checkpoint | null> {
-    const lastName = this.directory.listNames().at(-1);
-    if (lastName === undefined) return null;
-    try {
-      const { firstSequence, checkpoint } = await this.directory.readJson(lastName, segmentSchema);
-      for (let sequence = firstSequence; sequence <= Number(lastName); sequence += 1) {
-        const { page } = await this.directory.readJson(formatSequence(sequence), segmentSchema);
-        applyPage(page);
-        this.registerSegment(sequence, page);
-      }
-      this.deleteSegmentsBefore(firstSequence);
-      return checkpoint;
-    } catch (error) {
-      if (!(error instanceof DamagedFileError)) throw error;
-      this.directory.deleteAllFiles();
-      this.rowCountsBySequence.clear();
-      this.lastSequence = 0;
-      return null;
+  /** Reads one file at a time, oldest first, until `signal` aborts. Throws a `DamagedFileError` at a damaged one. */
+  async replaySegments(applySegment: (segment: Segment) => void, signal: AbortSignal): Promise<void> {
+    if (this.lastSequence === 0) return;
+    const { firstSequence } = await this.readSegment(this.lastSequence);
+    this.deleteSegmentsBefore(firstSequence);
+    for (let sequence = firstSequence; sequence <= this.lastSequence && !signal.aborted; sequence += 1) {
+      const segment = await this.readSegment(sequence);
+      applySegment(segment);
+      this.registerSegment(sequence, segment.page);
     }
   }
 
@@ -74,15 +66,24 @@ export class SegmentLog {
     firstSequence = this.firstSequence,
   ): Promise<void> {
     await this.directory.writeJson(formatSequence(this.nextSequence), { firstSequence, checkpoint, page });
-    this.registerSegment(this.nextSequence, page);
+    this.lastSequence += 1;
+    this.registerSegment(this.lastSequence, page);
     if (firstSequence > this.firstSequence) this.deleteSegmentsBefore(firstSequence);
   }
 
+  /** Later segments continue the sequence. */
+  deleteAllSegments(): void {
+    this.deleteSegmentsBefore(this.nextSequence);
+  }
+
+  private readSegment(sequence: number): Promise<Segment> {
+    return this.directory.readJson(formatSequence(sequence), segmentSchema);
+  }
+
   private registerSegment(sequence: number, { tables }: RecordPage): void {
-    this.lastSequence = sequence;
     this.rowCountsBySequence.set(
       sequence,
-      tables.reduce((sum, table) => sum + (table.columns.id?.length ?? 0), 0),
+      tables.reduce((sum, table) => sum + countTableRows(table), 0),
     );
   }
 

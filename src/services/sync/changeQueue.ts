@@ -14,33 +14,34 @@ export type Rejection = z.infer<typeof rejectionSchema>;
 
 /** The changes that no pull has confirmed yet, and those that the server refused. */
 export class ChangeQueue {
-  /** Changes that the server has accepted or refused. Forgetting an acceptance only causes a harmless replay. */
-  private readonly answeredChanges = new WeakSet<Change>();
+  /** The queued changes that the server has not refused, oldest first. */
+  private readonly visibleChanges = new Set<Change>();
+  /** Forgetting an acknowledgement only causes a harmless replay. */
+  private acknowledgedChanges = new WeakSet<Change>();
+  private readonly rejectedChanges = new WeakSet<Change>();
+  private overlay: QueueOverlay | undefined;
   private lastTimestamp = 0;
   private lastAppend: Promise<unknown> = Promise.resolve();
 
   private constructor(
     private readonly saves: StoredList<Save>,
     readonly rejections: StoredList<Rejection>,
-    private readonly overlay: QueueOverlay,
     private readonly clock: ChangeClock,
     private readonly createId: () => string,
   ) {}
 
   static async load(
     directory: EncryptedDirectory,
-    overlay: QueueOverlay,
     clock: ChangeClock,
     createId: () => string,
   ): Promise<ChangeQueue> {
     const saves = await StoredList.load(directory.openSubdirectory('queue'), saveSchema);
     const rejections = await StoredList.load(directory.openSubdirectory('rejections'), rejectionSchema);
-    const queue = new ChangeQueue(saves, rejections, overlay, clock, createId);
+    const queue = new ChangeQueue(saves, rejections, clock, createId);
     const rejectedChangeIds = new Set(rejections.listItems().map(({ change }) => change.changeId));
-    for (const change of queue.listUnsentChanges()) {
-      queue.lastTimestamp = Math.max(queue.lastTimestamp, getChangeTime(change));
-      if (rejectedChangeIds.has(change.changeId)) queue.answeredChanges.add(change);
-      else overlay.addChange(change);
+    for (const change of saves.listItems().flatMap(({ changes }) => changes)) {
+      if (rejectedChangeIds.has(change.changeId)) queue.rejectedChanges.add(change);
+      else queue.showChange(change);
     }
     return queue;
   }
@@ -53,22 +54,40 @@ export class ChangeQueue {
     return this.saves.damagedFileCount;
   }
 
+  /** Identifies the visible changes, and is the same after a restart. */
+  get revision(): string {
+    return `${this.visibleChanges.size}/${[...this.visibleChanges].at(-1)?.changeId ?? ''}`;
+  }
+
+  /** Applies the queued changes to `overlay`, which from then on receives the later ones in place of any other. */
+  attachOverlay(overlay: QueueOverlay): void {
+    this.overlay = overlay;
+    for (const change of this.visibleChanges) overlay.addChange(change);
+  }
+
   listUnsentChanges(): Change[] {
-    return this.saves
-      .listItems()
-      .flatMap(({ changes }) => changes.filter((change) => !this.answeredChanges.has(change)));
+    return [...this.visibleChanges].filter((change) => this.isUnsent(change));
   }
 
   /** Resolves once the edits are on disk and visible. Concurrent calls take effect in call order. */
   appendEdits(edits: readonly Pick<Change, 'resource' | 'id' | 'fields'>[]): Promise<void> {
-    const append = this.waitForAppends().then(async () => {
-      this.lastTimestamp = this.clock.getTimestampAfter(this.saves.size === 0 ? 0 : this.lastTimestamp);
-      const changes = edits.map((edit) => createChange(edit, this.createId(), this.lastTimestamp));
-      await this.saves.appendItem({ changes });
-      for (const change of changes) this.overlay.addChange(change);
+    return this.appendSave(() => {
+      const timestamp = this.clock.getTimestampAfter(this.lastTimestamp);
+      return edits.map((edit) => createChange(edit, this.createId(), timestamp));
     });
-    this.lastAppend = append;
-    return append;
+  }
+
+  /** Like `appendEdits`, but the changes keep their timestamps, so they lose to any later edit. */
+  appendEarlierChanges(changes: readonly Omit<Change, 'changeId'>[]): Promise<void> {
+    return this.appendSave(() =>
+      changes.map(({ resource, id, fields, fieldTimestamps }) => ({
+        resource,
+        id,
+        changeId: this.createId(),
+        fields,
+        fieldTimestamps,
+      })),
+    );
   }
 
   /** A failed append rejects for its own caller, not here. */
@@ -77,22 +96,54 @@ export class ChangeQueue {
   }
 
   acknowledgeChange(change: Change): void {
-    this.answeredChanges.add(change);
+    this.acknowledgedChanges.add(change);
+  }
+
+  /** Makes the next push send every queued change again. */
+  forgetAcknowledgements(): void {
+    this.acknowledgedChanges = new WeakSet();
   }
 
   /** Moves `change`, with its text, to the "not saved" list. */
   async rejectChange(change: Change, problem: Problem): Promise<void> {
     await this.rejections.appendItem({ change, problem });
-    this.answeredChanges.add(change);
-    this.overlay.removeChange(change);
+    this.rejectedChanges.add(change);
+    this.hideChange(change);
   }
 
   /** Call only after a pull that started after the acknowledgements has completed. */
   removeAnsweredSaves(): void {
     for (const save of this.saves.listItems()) {
-      if (!save.changes.every((change) => this.answeredChanges.has(change))) return;
+      if (save.changes.some((change) => this.isUnsent(change))) return;
       this.saves.removeItem(save);
-      for (const change of save.changes) this.overlay.removeChange(change);
+      for (const change of save.changes) this.hideChange(change);
     }
+  }
+
+  private appendSave(createChanges: () => Change[]): Promise<void> {
+    const append = this.waitForAppends().then(async () => {
+      // With an empty queue, a timestamp from a wrong clock must not carry over to later changes.
+      if (this.saves.size === 0) this.lastTimestamp = 0;
+      const changes = createChanges();
+      await this.saves.appendItem({ changes });
+      for (const change of changes) this.showChange(change);
+    });
+    this.lastAppend = append;
+    return append;
+  }
+
+  private isUnsent(change: Change): boolean {
+    return !this.acknowledgedChanges.has(change) && !this.rejectedChanges.has(change);
+  }
+
+  private showChange(change: Change): void {
+    this.lastTimestamp = Math.max(this.lastTimestamp, getChangeTime(change));
+    this.visibleChanges.add(change);
+    this.overlay?.addChange(change);
+  }
+
+  private hideChange(change: Change): void {
+    this.visibleChanges.delete(change);
+    this.overlay?.removeChange(change);
   }
 }

@@ -1,15 +1,17 @@
 import {
   deriveId,
   encodeTable,
-  formatRecordKey,
   listColumns,
   RESOURCE_NAMES,
   type PullResponse,
   type RecordKey,
+  type RecordPage,
 } from '@dosseh/domain';
 import { QueueOverlay } from '../records/queueOverlay';
-import type { EncryptedDirectory } from '../storage/encryptedDirectory';
+import { DamagedFileError, type EncryptedDirectory } from '../storage/encryptedDirectory';
 import { SegmentLog, type Checkpoint } from '../storage/segmentLog';
+import type { LostRecordList } from './lostRecords';
+import { Replacement } from './replacement';
 
 const ROWS_PER_SEGMENT = 5000;
 const MAX_EXTRA_SEGMENT_COUNT = 100;
@@ -21,8 +23,11 @@ const SCHEMA_KEY = deriveId(
   'schemaKey',
 );
 
+const EMPTY_PAGE: RecordPage = { removals: [], tables: [] };
+
 const EMPTY_CHECKPOINT: Checkpoint = {
   cursor: '',
+  cursorTime: 0,
   schemaKey: SCHEMA_KEY,
   isComplete: false,
   office: null,
@@ -30,61 +35,78 @@ const EMPTY_CHECKPOINT: Checkpoint = {
   clockOffsetMs: 0,
 };
 
-/** A full pull in progress. The old records and the old stored cursor stay until its last page. */
-interface Replacement {
-  cursor: string;
-  firstSequence: number;
-  receivedKeys: Set<string>;
-}
-
 /** What the server has confirmed, on disk and in the overlay. Only one call may run at a time. */
 export class ConfirmedRecords {
+  readonly overlay: QueueOverlay;
+  /** Incomplete until `loadSegments` has finished, so that a partial load never looks like a whole copy. */
+  checkpoint = EMPTY_CHECKPOINT;
+  isLoaded = false;
+  private readonly log: SegmentLog;
   private replacement: Replacement | null = null;
 
-  private constructor(
-    private readonly log: SegmentLog,
-    readonly overlay: QueueOverlay,
-    public checkpoint: Checkpoint,
-  ) {}
-
-  /** A damaged segment gives an empty copy, which the next pull fills. */
-  static async load(directory: EncryptedDirectory, uid: string): Promise<ConfirmedRecords> {
-    const log = new SegmentLog(directory.openSubdirectory('segments'));
-    const overlay = new QueueOverlay(uid);
-    const checkpoint = await log.replayPages((page) => overlay.applyPage(page));
-    return checkpoint === null
-      ? new ConfirmedRecords(log, new QueueOverlay(uid), EMPTY_CHECKPOINT)
-      : new ConfirmedRecords(log, overlay, checkpoint);
+  constructor(
+    directory: EncryptedDirectory,
+    private readonly uid: string,
+    private readonly lostRecords: LostRecordList,
+  ) {
+    this.overlay = new QueueOverlay(uid);
+    this.log = new SegmentLog(directory.openSubdirectory('segments'));
   }
 
-  /** A copy that an earlier release pulled lacks the newer resources and fields, so it is pulled afresh. */
+  /** Changes with every write to the disk. It is known before the segments are loaded. */
+  get revision(): number {
+    return this.log.nextSequence;
+  }
+
   get cursor(): string {
-    return this.replacement?.cursor ?? (this.isOutdated ? '' : this.checkpoint.cursor);
+    return this.replacement?.cursor ?? this.checkpoint.cursor;
   }
 
-  private get isOutdated(): boolean {
-    return this.checkpoint.schemaKey !== SCHEMA_KEY;
+  /**
+   * Call before any other method. A damaged segment gives an empty copy, which the next pull fills.
+   * `onLoad` runs in the same step that makes the copy complete.
+   */
+  async loadSegments(signal: AbortSignal, onLoad: () => void): Promise<void> {
+    let checkpoint = EMPTY_CHECKPOINT;
+    try {
+      await this.log.replaySegments((segment) => {
+        this.overlay.applyPage(segment.page);
+        checkpoint = segment.checkpoint;
+      }, signal);
+    } catch (error) {
+      await new Replacement(this.overlay, this.log.nextSequence, null).dropMissingRecords();
+      if (!(error instanceof DamagedFileError)) throw error;
+      this.log.deleteAllSegments();
+      checkpoint = EMPTY_CHECKPOINT;
+    }
+    if (signal.aborted) return;
+    this.checkpoint = checkpoint;
+    this.isLoaded = true;
+    onLoad();
   }
 
-  async applyPullResponse(response: PullResponse, clockOffsetMs: number): Promise<void> {
-    const { cursor, hasMore, serverTime, removals, tables } = response;
-    if (response.reset !== null || (this.isOutdated && this.replacement === null)) {
-      this.replacement = { cursor: '', firstSequence: this.log.nextSequence, receivedKeys: new Set() };
+  /** Resolves with whether another page must be pulled. */
+  async applyPullResponse(response: PullResponse, clockOffsetMs: number): Promise<boolean> {
+    const { cursor, hasMore, serverTime, removals, tables, reset } = response;
+    if (reset !== null) this.startReplacement(response);
+    if (this.replacement === null && this.checkpoint.schemaKey !== SCHEMA_KEY) {
+      // An earlier release pulled without the newer resources and fields. Its cursor was sent to detect a restore.
+      this.startReplacement(response);
+      return true;
     }
     const details = { office: response.office ?? this.checkpoint.office, serverTime, clockOffsetMs };
     const isComplete = this.checkpoint.isComplete || !hasMore;
-    const checkpoint = { ...details, cursor, schemaKey: SCHEMA_KEY, isComplete };
+    const checkpoint = { ...details, cursor, cursorTime: serverTime, schemaKey: SCHEMA_KEY, isComplete };
 
     if (this.replacement === null) {
       if (this.differsFromStored(checkpoint)) await this.storePage({ removals, tables }, checkpoint);
-      return;
+      return hasMore;
     }
+    await this.replacement.receiveTables(tables);
     await this.storePage({ removals, tables }, { ...this.checkpoint, ...details });
-    this.replacement.cursor = cursor;
-    for (const { resource, columns } of tables) {
-      for (const id of columns.id ?? []) this.replacement.receivedKeys.add(`${resource}/${String(id)}`);
-    }
-    if (!hasMore) await this.finishReplacement(this.replacement, checkpoint);
+    if (hasMore) this.replacement.cursor = cursor;
+    else await this.finishReplacement(this.replacement, checkpoint);
+    return hasMore;
   }
 
   /** Drops a record that the member may no longer read, with its descendants. */
@@ -92,25 +114,25 @@ export class ConfirmedRecords {
     return this.storePage({ removals: [{ resource, id }], tables: [] }, this.checkpoint);
   }
 
-  /** Rewrites the log once it has far more segments or rows than the records need. */
-  async compactIfNeeded(): Promise<void> {
-    const rowCount = RESOURCE_NAMES.reduce(
-      (sum, name) => sum + this.overlay.cache.getStoredRecords(name).size,
-      0,
-    );
+  /** Whether the log has far more segments or rows than the records need. */
+  needsCompaction(): boolean {
+    const { cache } = this.overlay;
+    const rowCount = RESOURCE_NAMES.reduce((sum, name) => sum + cache.getStoredRecords(name).size, 0);
     const maxSegmentCount = MAX_EXTRA_SEGMENT_COUNT + (2 * rowCount) / ROWS_PER_SEGMENT;
-    if (this.log.segmentCount <= maxSegmentCount && this.log.rowCount <= 2 * rowCount + ROWS_PER_SEGMENT)
-      return;
+    return this.log.segmentCount > maxSegmentCount || this.log.rowCount > 2 * rowCount + ROWS_PER_SEGMENT;
+  }
 
+  /** Rewrites the log one segment at a time. The old segments stay until the last new one is on disk. */
+  async compactSegments(): Promise<void> {
     const firstSequence = this.log.nextSequence;
     for (const resource of RESOURCE_NAMES) {
-      const records = this.overlay.listConfirmedRecords(resource);
-      for (let start = 0; start < records.length; start += ROWS_PER_SEGMENT) {
-        const table = encodeTable(resource, records.slice(start, start + ROWS_PER_SEGMENT));
-        await this.log.appendPage({ removals: [], tables: [table] }, this.checkpoint);
-      }
+      for (const records of this.overlay.readConfirmedBatches(resource, ROWS_PER_SEGMENT))
+        await this.log.appendPage(
+          { removals: [], tables: [encodeTable(resource, records)] },
+          this.checkpoint,
+        );
     }
-    await this.log.appendPage({ removals: [], tables: [] }, this.checkpoint, firstSequence);
+    await this.log.appendPage(EMPTY_PAGE, this.checkpoint, firstSequence);
   }
 
   /** Most pulls are empty, and are worth a segment only when the stored times have become inaccurate. */
@@ -123,26 +145,24 @@ export class ConfirmedRecords {
     );
   }
 
-  private async storePage(
-    page: Pick<PullResponse, 'removals' | 'tables'>,
-    checkpoint: Checkpoint,
-  ): Promise<void> {
+  private async storePage(page: RecordPage, checkpoint: Checkpoint): Promise<void> {
     await this.log.appendPage(page, checkpoint);
     this.overlay.applyPage(page);
     this.checkpoint = checkpoint;
   }
 
-  private async finishReplacement(
-    { firstSequence, receivedKeys }: Replacement,
-    checkpoint: Checkpoint,
-  ): Promise<void> {
-    await this.log.appendPage({ removals: [], tables: [] }, checkpoint, firstSequence);
-    for (const resource of RESOURCE_NAMES) {
-      for (const { id } of this.overlay.listConfirmedRecords(resource)) {
-        if (!receivedKeys.has(formatRecordKey({ resource, id })))
-          this.overlay.setConfirmedRecord({ resource, id }, undefined);
-      }
-    }
+  private startReplacement({ reset, office }: PullResponse): void {
+    const isRestore = reset === 'backup_restored' || Boolean(this.replacement?.restore);
+    const member = (office ?? this.checkpoint.office)?.members.find(({ uid }) => uid === this.uid);
+    const { lostRecords, checkpoint } = this;
+    const restore = isRestore && member ? { member, lostRecords, cursorTime: checkpoint.cursorTime } : null;
+    this.replacement = new Replacement(this.overlay, this.log.nextSequence, restore);
+  }
+
+  private async finishReplacement(replacement: Replacement, checkpoint: Checkpoint): Promise<void> {
+    await replacement.saveMissingRecords();
+    await this.log.appendPage(EMPTY_PAGE, checkpoint, replacement.firstSequence);
+    await replacement.dropMissingRecords();
     this.checkpoint = checkpoint;
     this.replacement = null;
   }

@@ -1,7 +1,7 @@
 import { MAX_PUSH_CHANGE_COUNT, type Change, type ChangeResult } from '@dosseh/domain';
 import type { ApiClient } from '../api/apiClient';
 import { pullPage, pushChanges } from '../api/syncApi';
-import type { Replica } from './replica';
+import { loadReplica, savePreviews, type Replica } from './replica';
 
 // Keeps a request well under the server's size limit, and short enough for a weak network.
 const MAX_BATCH_JSON_LENGTH = 400_000;
@@ -39,7 +39,7 @@ async function applyResult(
   if (status === 403) await confirmed.dropRecord(change);
 }
 
-export async function pushQueue(replica: Replica, api: ApiClient, signal: AbortSignal): Promise<void> {
+async function pushQueue(replica: Replica, api: ApiClient, signal: AbortSignal): Promise<void> {
   for (const batch of splitIntoBatches(replica.queue.listUnsentChanges())) {
     const results = await pushChanges(api, batch, signal);
     for (const [index, change] of batch.entries()) {
@@ -49,23 +49,33 @@ export async function pushQueue(replica: Replica, api: ApiClient, signal: AbortS
   }
 }
 
-export async function pullRecords(
-  { confirmed, clock }: Replica,
+async function pullRecords(
+  { confirmed, queue, clock }: Replica,
   api: ApiClient,
   signal: AbortSignal,
 ): Promise<void> {
   let hasMore = true;
   while (hasMore) {
     const response = await pullPage(api, confirmed.cursor, signal);
-    await confirmed.applyPullResponse(response, clock.setServerTime(response.serverTime));
-    hasMore = response.hasMore;
+    // The backup may be older than a change that the server acknowledged.
+    if (response.reset === 'backup_restored') queue.forgetAcknowledgements();
+    hasMore = await confirmed.applyPullResponse(response, clock.setServerTime(response.serverTime));
   }
 }
 
 /** Runs one round of sync. Rounds on one replica must not overlap. */
 export async function syncReplica(replica: Replica, api: ApiClient, signal: AbortSignal): Promise<void> {
-  await pushQueue(replica, api, signal);
+  await loadReplica(replica, signal);
+  if (signal.aborted) return;
+  try {
+    // Before any request, so that the next start has a preview even if the network hangs.
+    await savePreviews(replica);
+  } finally {
+    // A full disk must not keep the queue from reaching the server.
+    await pushQueue(replica, api, signal);
+  }
   await pullRecords(replica, api, signal);
   replica.queue.removeAnsweredSaves();
-  await replica.confirmed.compactIfNeeded();
+  if (replica.confirmed.needsCompaction()) await replica.confirmed.compactSegments();
+  await savePreviews(replica);
 }

@@ -1,19 +1,6 @@
-import { addCalendarDays, hasResult, toCairoDate, type CalendarDate, type Hearing } from '@dosseh/domain';
-import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
-import { compareText } from '../../utils/collections';
-
-const HEARINGS_BY_DATE: RecordIndex<'hearings'> = {
-  resource: 'hearings',
-  getKey: (hearing) => toCairoDate(hearing.dateTime),
-};
-
-function compareHearings(first: Hearing, second: Hearing): number {
-  return first.dateTime - second.dateTime || compareText(first.id, second.id);
-}
-
-export function listHearingsOnDate(records: RecordCache, date: CalendarDate): Hearing[] {
-  return records.listByIndex(HEARINGS_BY_DATE, date).sort(compareHearings);
-}
+import { hasResult, toCairoDate, toDayNumber, type CalendarDate, type Hearing } from '@dosseh/domain';
+import { compareHearings, getHearingsByDay } from '../../services/records/hearingsByDay';
+import type { RecordCache } from '../../services/records/recordCache';
 
 /** Returns the hearings of `dayCount` days from `firstDate` on, earliest first. */
 export function listHearingsInDays(
@@ -21,9 +8,17 @@ export function listHearingsInDays(
   firstDate: CalendarDate,
   dayCount: number,
 ): Hearing[] {
-  return Array.from({ length: dayCount }, (_, offset) =>
-    listHearingsOnDate(records, addCalendarDays(firstDate, offset)),
-  ).flat();
+  const hearingsByDay = getHearingsByDay(records);
+  const firstDayNumber = toDayNumber(firstDate);
+  const days = Array.from({ length: dayCount }, (_, offset) =>
+    hearingsByDay.listItems(firstDayNumber + offset),
+  );
+  // `concat` copies in bulk, whereas `flat` visits each element.
+  return new Array<Hearing>().concat(...days);
+}
+
+export function listHearingsOnDate(records: RecordCache, date: CalendarDate): Hearing[] {
+  return [...getHearingsByDay(records).listItems(toDayNumber(date))];
 }
 
 /** Earliest first. */

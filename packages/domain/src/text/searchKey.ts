@@ -23,8 +23,16 @@ export function toSearchKey(text: string): string {
     .toLowerCase();
 }
 
+/** Splits `query` into search keys, none of them empty. */
+export function listSearchTokens(query: string): string[] {
+  return query
+    .split(/[\s/\-،,]+/)
+    .map(toSearchKey)
+    .filter((token) => token !== '');
+}
+
 /** Returns a predicate that accepts a search key containing every token of `query`. */
 export function createSearchMatcher(query: string): (searchKey: string) => boolean {
-  const tokens = query.split(/[\s/\-،,]+/).map(toSearchKey);
+  const tokens = listSearchTokens(query);
   return (searchKey) => tokens.every((token) => searchKey.includes(token));
 }

@@ -11,6 +11,15 @@ const FIRST_SUMMER_TIME_YEAR = 2023;
 const THURSDAY = 4;
 const APRIL = 4;
 const OCTOBER = 10;
+const EPOCH_YEAR = 1970;
+const AVERAGE_YEAR_MS = 365.2425 * DAY_MS;
+
+interface TimeRange {
+  start: number;
+  end: number;
+}
+
+const summerRangesByYear = new Map<number, TimeRange>();
 
 /** Returns UTC midnight of the last `weekday` in `month` (1 to 12). */
 function findLastWeekday(year: number, month: number, weekday: number): number {
@@ -19,12 +28,29 @@ function findLastWeekday(year: number, month: number, weekday: number): number {
 }
 
 /** Summer time runs from the start of April's last Friday to the end of October's last Thursday. */
+function getSummerRange(year: number): TimeRange {
+  let range = summerRangesByYear.get(year);
+  if (range === undefined) {
+    range = {
+      start: findLastWeekday(year, APRIL, FRIDAY) - STANDARD_OFFSET_MS,
+      end: findLastWeekday(year, OCTOBER, THURSDAY) + DAY_MS - SUMMER_OFFSET_MS,
+    };
+    summerRangesByYear.set(year, range);
+  }
+  return range;
+}
+
 export function getCairoOffsetMs(timestamp: number): number {
-  const year = new Date(timestamp).getUTCFullYear();
+  // `year` is off by one only around 1 January, which is standard time in either year.
+  const year = EPOCH_YEAR + Math.floor(timestamp / AVERAGE_YEAR_MS);
   if (year < FIRST_SUMMER_TIME_YEAR) return STANDARD_OFFSET_MS;
-  const summerStart = findLastWeekday(year, APRIL, FRIDAY) - STANDARD_OFFSET_MS;
-  const summerEnd = findLastWeekday(year, OCTOBER, THURSDAY) + DAY_MS - SUMMER_OFFSET_MS;
-  return timestamp >= summerStart && timestamp < summerEnd ? SUMMER_OFFSET_MS : STANDARD_OFFSET_MS;
+  const { start, end } = getSummerRange(year);
+  return timestamp >= start && timestamp < end ? SUMMER_OFFSET_MS : STANDARD_OFFSET_MS;
+}
+
+/** Equals `toDayNumber(toCairoDate(timestamp))`, without formatting a date. */
+export function toCairoDayNumber(timestamp: number): number {
+  return Math.floor((timestamp + getCairoOffsetMs(timestamp)) / DAY_MS);
 }
 
 export function toCairoDate(timestamp: number): CalendarDate {

@@ -11,6 +11,11 @@ export function toUtcDate(timestamp: number): CalendarDate {
   return new Date(timestamp).toISOString().slice(0, 10);
 }
 
+/** Returns the number of days from 1970-01-01 to `date`. */
+export function toDayNumber(date: CalendarDate): number {
+  return Date.parse(date) / DAY_MS;
+}
+
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
   return toUtcDate(Date.parse(date) + dayCount * DAY_MS);
 }

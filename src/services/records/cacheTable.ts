@@ -1,0 +1,92 @@
+import type { AnyRecord, ResourceName } from '@dosseh/domain';
+import { IdGroups } from './idGroups';
+
+/** An argument is undefined when the record was not, or is no longer, visible. */
+export type RecordObserver<Item> = (previous: Item | undefined, next: Item | undefined) => void;
+
+/** `field` of a record in `child` holds the id of a record in `parent`. */
+interface Relation {
+  parent: CacheTable;
+  child: CacheTable;
+  field: string;
+  childIds: IdGroups;
+}
+
+/** One resource's records. A record is visible while it is not deleted and its parents are visible. */
+export class CacheTable {
+  readonly records = new Map<string, AnyRecord>();
+  readonly parentRelations: Relation[] = [];
+  readonly childRelations: Relation[] = [];
+  private readonly hiddenIds = new Set<string>();
+  private readonly observers: RecordObserver<AnyRecord>[] = [];
+  private visibleRecords: readonly AnyRecord[] | null = null;
+
+  constructor(readonly resource: ResourceName) {}
+
+  get visibleCount(): number {
+    return this.records.size - this.hiddenIds.size;
+  }
+
+  addParent(field: string, parent: CacheTable): void {
+    const relation = { parent, child: this, field, childIds: new IdGroups() };
+    this.parentRelations.push(relation);
+    parent.childRelations.push(relation);
+  }
+
+  getVisibleRecord(id: string): AnyRecord | undefined {
+    return this.hiddenIds.has(id) ? undefined : this.records.get(id);
+  }
+
+  listVisibleRecords(): readonly AnyRecord[] {
+    return (this.visibleRecords ??= [...this.records.values()].filter(({ id }) => !this.hiddenIds.has(id)));
+  }
+
+  addObserver(observer: RecordObserver<AnyRecord>): void {
+    this.records.forEach((record, id) => {
+      if (!this.hiddenIds.has(id)) observer(undefined, record);
+    });
+    this.observers.push(observer);
+  }
+
+  setRecord(id: string, record: AnyRecord | undefined): void {
+    const previous = this.records.get(id);
+    for (const { field, childIds } of this.parentRelations)
+      childIds.moveId(id, previous?.[field], record?.[field]);
+    if (record === undefined) this.records.delete(id);
+    else this.records.set(id, record);
+    this.refreshVisibility(id, previous, record);
+  }
+
+  private refreshVisibility(
+    id: string,
+    previousRecord: AnyRecord | undefined,
+    record: AnyRecord | undefined,
+  ): void {
+    const wasHidden = this.hiddenIds.delete(id);
+    const isHidden = record !== undefined && (record.deletedAt !== null || this.hasHiddenParent(record));
+    if (isHidden) this.hiddenIds.add(id);
+
+    const previous = wasHidden ? undefined : previousRecord;
+    const next = isHidden ? undefined : record;
+    if (next === previous) return;
+    this.visibleRecords = null;
+    for (const observer of this.observers) observer(previous, next);
+    if (previous === undefined || next === undefined) this.refreshChildren(id);
+  }
+
+  private refreshChildren(id: string): void {
+    for (const { child, childIds } of this.childRelations) {
+      for (const childId of childIds.listIds(id)) {
+        const childRecord = child.records.get(childId);
+        child.refreshVisibility(childId, childRecord, childRecord);
+      }
+    }
+  }
+
+  private hasHiddenParent(record: AnyRecord): boolean {
+    return this.parentRelations.some(({ field, parent }) => {
+      const parentId = record[field];
+      return typeof parentId === 'string' && parent.getVisibleRecord(parentId) === undefined;
+    });
+  }
+}

@@ -1,0 +1,24 @@
+import { RESOURCE_NAMES, type ResourceName } from '@dosseh/domain';
+
+/** Values by resource and id. A lookup builds no string, which matters on a path that every record takes. */
+export class RecordKeyMap<Value> {
+  private readonly mapsByResource = new Map<ResourceName, Map<string, Value>>();
+
+  getValue(resource: ResourceName, id: string): Value | undefined {
+    return this.mapsByResource.get(resource)?.get(id);
+  }
+
+  setValue(resource: ResourceName, id: string, value: Value): void {
+    const valuesById = this.mapsByResource.get(resource) ?? new Map<string, Value>();
+    this.mapsByResource.set(resource, valuesById.set(id, value));
+  }
+
+  deleteValue(resource: ResourceName, id: string): void {
+    this.mapsByResource.get(resource)?.delete(id);
+  }
+
+  /** A resource's values come after those of every resource that it points at. */
+  listValues(): Value[] {
+    return RESOURCE_NAMES.flatMap((resource) => [...(this.mapsByResource.get(resource)?.values() ?? [])]);
+  }
+}
