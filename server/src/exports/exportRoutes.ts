@@ -1,6 +1,7 @@
 import { MIME_TYPES, toCairoDate, type Clock } from '@dosseh/domain';
 import { OWNER_ONLY } from '../auth/guards';
 import { defineRoute, type Route } from '../http/route';
+import { limitHeavyRequests } from '../limits/heavyRequests';
 import { runSpreadsheetJob } from '../spreadsheets/jobQueue';
 import { prepareExport, writeArchive } from './exportService';
 
@@ -14,7 +15,7 @@ export const EXPORT_ROUTES: Route[] = [
     method: 'get',
     path: '/exports/workbook',
     summary: "Download all of the office's records as a workbook",
-    guard: OWNER_ONLY,
+    guard: limitHeavyRequests(OWNER_ONLY),
     successStatus: 200,
     response: MIME_TYPES.xlsx,
     handle: async (context, { caller, response }) => {
@@ -26,7 +27,7 @@ export const EXPORT_ROUTES: Route[] = [
     method: 'get',
     path: '/exports/archive',
     summary: 'Download the workbook and every document as a zip',
-    guard: OWNER_ONLY,
+    guard: limitHeavyRequests(OWNER_ONLY),
     successStatus: 200,
     response: 'application/zip',
     handle: async (context, { caller, response }) => {

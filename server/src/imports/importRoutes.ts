@@ -15,6 +15,7 @@ import { z } from 'zod';
 import { OWNER_ONLY } from '../auth/guards';
 import { receiveMultipart } from '../http/multipart';
 import { defineRoute, type Route } from '../http/route';
+import { limitHeavyRequests } from '../limits/heavyRequests';
 import { idParamsSchema } from '../records/recordRoutes';
 import { runSpreadsheetJob } from '../spreadsheets/jobQueue';
 import type { ImportUpload } from './importFile';
@@ -72,7 +73,7 @@ export const IMPORT_ROUTES: Route[] = [
     method: 'post',
     path: '/imports/preview',
     summary: 'Read an xlsx or CSV file, and store nothing',
-    guard: OWNER_ONLY,
+    guard: limitHeavyRequests(OWNER_ONLY),
     multipartBody,
     successStatus: 200,
     response: importPreviewSchema,
@@ -85,7 +86,7 @@ export const IMPORT_ROUTES: Route[] = [
     method: 'post',
     path: '/imports',
     summary: 'Store the new clients, cases and hearings of a file, all or none',
-    guard: OWNER_ONLY,
+    guard: limitHeavyRequests(OWNER_ONLY),
     multipartBody: multipartBody.omit({ limit: true }),
     successStatus: 201,
     response: importSummarySchema,
@@ -117,7 +118,7 @@ export const IMPORT_ROUTES: Route[] = [
     method: 'get',
     path: '/imports/sample',
     summary: 'Download a sample workbook for an import',
-    guard: OWNER_ONLY,
+    guard: limitHeavyRequests(OWNER_ONLY),
     successStatus: 200,
     response: MIME_TYPES.xlsx,
     handle: async ({ clock }, { response }) => {
