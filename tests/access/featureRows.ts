@@ -41,6 +41,16 @@ const getClientInput = ({ clientId }) => ({ id: clientId });
 export const FEATURE_ROWS = {
   'GET /sync/pull': { status: 200, refusals: MEMBERS },
   'POST /sync/push': { status: 200, refusals: MEMBERS, body: { changes: [] } },
+  'GET /clients/:id/history': {
+    status: 200,
+    refusals: { ...MEMBERS, otherOwner: 404 },
+    createInput: getClientInput,
+  },
+  'GET /cases/:id/history': {
+    status: 200,
+    refusals: { ...MEMBERS, ...CASE_DATA, otherOwner: 404 },
+    createInput: ({ caseId }) => ({ id: caseId }),
+  },
   'PUT /notifications/device': { status: 204, refusals: MEMBERS },
   'GET /notifications': { status: 200, refusals: MEMBERS },
   'POST /notifications/read': { status: 204, refusals: MEMBERS, body: { readThrough: 0 } },
