@@ -14,6 +14,7 @@ export function SyncBanner(): ReactElement {
   const failure = useSyncStore((state) => state.failure);
   const pendingCount = useRecordStore((state) => (failure === null ? 0 : state.pendingSaveCount));
   const rejectedCount = useRecordStore((state) => state.rejections.length);
+  const hasLostRecords = useRecordStore((state) => state.lostRecords.length > 0);
   const openSync = (): void => navigation.navigate('Sync');
 
   return (
@@ -21,6 +22,7 @@ export function SyncBanner(): ReactElement {
       {isReadOnly && (
         <Banner tone="error" icon="lock-closed-outline" message={t('errors.subscription_expired')} />
       )}
+      {hasLostRecords && <Banner tone="error" message={t('sync.lost.banner')} onPress={openSync} />}
       {rejectedCount > 0 && (
         <Banner tone="error" message={t('sync.rejectedCount', { count: rejectedCount })} onPress={openSync} />
       )}

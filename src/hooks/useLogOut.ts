@@ -15,13 +15,15 @@ export function useLogOut(): () => void {
   const documentCount = useUnsentDocumentCount();
 
   function getWarning(): string {
-    const { pendingSaveCount: count, rejections } = recordStore.getState();
+    const { pendingSaveCount: count, rejections, lostRecords } = recordStore.getState();
     const pending = joinValues(
       count > 0 && t('sync.pendingCount', { count }),
       documentCount > 0 && t('documents.unsentCount', { count: documentCount }),
     );
     if (pending !== '') return t('more.logOutWithPendingMessage', { pending });
-    return t(rejections.length > 0 ? 'more.logOutWithRejectedMessage' : 'more.logOutMessage');
+    return t(
+      rejections.length + lostRecords.length > 0 ? 'more.logOutWithRejectedMessage' : 'more.logOutMessage',
+    );
   }
 
   return useAction(async () => {

@@ -16,6 +16,7 @@ import { AppLockGate } from '../screens/security/AppLockGate';
 import { AuthNavigator } from './AuthNavigator';
 import { MemberNavigator } from './MemberNavigator';
 import { PortalNavigator } from './PortalNavigator';
+import { PreviewProvider } from './previewLayout';
 import { ProfileLinkProvider } from './ProfileLinks';
 
 function SessionNavigator(): ReactElement {
@@ -56,7 +57,9 @@ function SessionNavigator(): ReactElement {
       return (
         <OfficeStoresContext value={session.officeStores}>
           <AppLockGate>
-            <MemberNavigator />
+            <PreviewProvider>
+              <MemberNavigator />
+            </PreviewProvider>
           </AppLockGate>
         </OfficeStoresContext>
       );

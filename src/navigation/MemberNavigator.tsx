@@ -49,6 +49,7 @@ import { ImportScreen } from '../screens/transfer/ImportScreen';
 import { TransferScreen } from '../screens/transfer/TransferScreen';
 import { TrashScreen } from '../screens/trash/TrashScreen';
 import { MemberTabs } from './MemberTabs';
+import { renderWhenLoaded } from './previewLayout';
 import { renderWithProfileLinks } from './ProfileLinks';
 import { Stack, STACK_OPTIONS } from './Stack';
 
@@ -56,7 +57,11 @@ export function MemberNavigator(): ReactElement {
   const hasCompleteCopy = useRecordStore((state) => state.office !== null);
   if (!hasCompleteCopy) return <FirstSyncScreen />;
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS} layout={renderWithProfileLinks}>
+    <Stack.Navigator
+      screenOptions={STACK_OPTIONS}
+      layout={renderWithProfileLinks}
+      screenLayout={renderWhenLoaded}
+    >
       <Stack.Screen name="Tabs" component={MemberTabs} />
       <Stack.Screen name="ClientDetail" component={ClientDetailScreen} />
       <Stack.Screen name="ClientForm" component={ClientFormScreen} />

@@ -8,6 +8,7 @@ import { ClientListScreen } from '../screens/clients/ClientListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
+import { renderWhenLoaded } from './previewLayout';
 import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -16,7 +17,7 @@ export function MemberTabs(): ReactElement {
   const { t } = useFormatter();
   useMemberNotifications();
   return (
-    <Tab.Navigator tabBar={(props) => <FloatingTabBar {...props} />}>
+    <Tab.Navigator screenLayout={renderWhenLoaded} tabBar={(props) => <FloatingTabBar {...props} />}>
       <Tab.Screen
         name="Home"
         component={HomeScreen}

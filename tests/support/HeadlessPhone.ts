@@ -1,4 +1,4 @@
-import { onTestFinished } from 'vitest';
+import { onTestFinished, vi } from 'vitest';
 import { FakeFileServices } from '../../dev/standIns/app/FakeFileServices';
 import { writeSession } from '../../src/services/storage/storedSession';
 import { createAppStores } from '../../src/stores/appStores';
@@ -38,7 +38,9 @@ export class HeadlessPhone {
   async openApp() {
     await this.sessionState.retainSession();
     onTestFinished(() => this.sessionState.releaseSession());
-    return this.sessionState.session.officeStores;
+    const { officeStores } = this.sessionState.session;
+    if (officeStores) await vi.waitUntil(() => officeStores.recordStore.getState().isLoaded, 30_000);
+    return officeStores;
   }
 
   listReminders() {

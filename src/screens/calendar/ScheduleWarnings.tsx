@@ -12,6 +12,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMemberLabels, useOffice } from '../../hooks/useOffice';
+import { useRecordStore } from '../../hooks/useOfficeStores';
 import { useRecords } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';
 import type { RecordCache } from '../../services/records/recordCache';
@@ -46,6 +47,7 @@ interface ScheduleWarningsProps {
 export function ScheduleWarnings({ caseId, date, time }: ScheduleWarningsProps): ReactElement {
   const { t } = useFormatter();
   const { members } = useOffice();
+  const isPreview = useRecordStore((state) => state.previewDate !== null);
 
   function selectConflicts(records: RecordCache): CourtConflict[] {
     const courtCase = records.getRecord('cases', caseId);
@@ -62,7 +64,11 @@ export function ScheduleWarnings({ caseId, date, time }: ScheduleWarningsProps):
       {date !== null && getWeekday(date) === FRIDAY && (
         <Banner tone="warning" message={t('calendar.fridayWarning')} />
       )}
-      <CourtConflictBanner selectConflicts={selectConflicts} />
+      {isPreview ? (
+        <Banner tone="info" message={t('sync.conflictCheckPending')} />
+      ) : (
+        <CourtConflictBanner selectConflicts={selectConflicts} />
+      )}
     </>
   );
 }

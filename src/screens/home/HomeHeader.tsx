@@ -15,7 +15,8 @@ const CARD_OVERLAP = 38;
 
 export interface Statistic {
   label: string;
-  count: number;
+  /** Null while it is not known. */
+  count: number | null;
   onPress?: () => void;
 }
 
@@ -24,7 +25,7 @@ function StatisticCard({ label, count, onPress }: Statistic): ReactElement {
   return (
     <Card onPress={onPress} style={useIsLargeText() ? styles.wideCard : styles.card}>
       <AppText size="xl" weight="bold" color="primary" maxScale={1.5}>
-        {formatNumber(count)}
+        {count === null ? '…' : formatNumber(count)}
       </AppText>
       <AppText size="xs" color="textSecondary" isCentered>
         {label}
