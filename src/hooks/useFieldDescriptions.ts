@@ -4,6 +4,7 @@ import { cases } from '../i18n/ar/cases';
 import { decisionLabels } from '../i18n/ar/history';
 import { litigationValueLabels } from '../i18n/ar/litigationLabels';
 import { fieldLabels } from '../i18n/ar/recordLabels';
+import { templates } from '../i18n/ar/templates';
 import { joinValues } from '../i18n/formatter';
 import { describeCase, describeReminder } from '../i18n/recordDescriptions';
 import { hasKey } from '../utils/collections';
@@ -19,6 +20,7 @@ export interface FieldDescription {
 
 const TIMESTAMP_FIELDS = ['dateTime', 'nextDate', 'deletedAt'];
 const AMOUNT_FIELDS = ['agreed', 'amount'];
+const NUMBERED_TEXT_FIELDS = ['caseNumber', 'circuit', 'nationalId', 'powerNumber', 'referenceNumber'];
 const MEMBER_FIELDS = ['assignedUids', 'ownerUid', 'assigneeUid'];
 
 const VALUE_LABELS: Record<string, Record<string, string> | undefined> = {
@@ -29,6 +31,7 @@ const VALUE_LABELS: Record<string, Record<string, string> | undefined> = {
   capacity: cases.capacities,
   clientCapacity: cases.capacities,
   decision: decisionLabels,
+  kind: templates.kinds,
   ...litigationValueLabels,
 };
 
@@ -47,6 +50,8 @@ export function useFieldDescriptions(): (fields: Fields) => FieldDescription[] {
       return courtCase && describeCase(formatter, courtCase);
     }
     if (field === 'mobile') return formatter.formatMobile(value);
+    if (NUMBERED_TEXT_FIELDS.includes(field)) return formatter.formatDigits(value);
+    if (field === 'sessionTime') return formatter.formatTime(value);
     if (MEMBER_FIELDS.includes(field)) return getMemberLabel(value).shortName;
     return (
       VALUE_LABELS[field]?.[value] ??

@@ -59,6 +59,7 @@ export const fieldLabels = {
   matterId: 'العمل',
   dueDate: 'آخر موعد',
   done: 'تم الإنجاز',
+  kind: 'نوع الصيغة',
   body: 'نص الصيغة',
   phone: 'رقم الهاتف',
   sharedWithClient: 'المشاركة مع الموكل',
