@@ -48,7 +48,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.{ts,tsx}', '{src,packages,server,dev}/**/*.{ts,tsx}'],
+    files: ['*.{ts,tsx}', '{src,packages,plugins,server,dev}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     extends: [typescript.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname } },

@@ -21,6 +21,7 @@ import { createRemovalRepository } from '../records/removalRepository';
 import { createTrashRepository } from '../trash/trashRepository';
 import type { Database, Repositories } from './database';
 import { SqlClient } from './sqlClient';
+import { enforceSqlMode } from './sqlMode';
 
 const CONNECTION_OPTIONS: ConnectionOptions = {
   charset: 'utf8mb4_unicode_ci',
@@ -79,6 +80,7 @@ export async function runWithConnection<Result>(
 export async function connectMysqlDatabase(databaseUrl: string): Promise<Database> {
   await runWithConnection(databaseUrl, (connection) => connection.ping());
   const pool = createPool({ ...CONNECTION_OPTIONS, uri: databaseUrl });
+  enforceSqlMode(pool);
   return {
     ...createRepositories(new SqlClient(pool)),
     runTransaction: async (work) => {

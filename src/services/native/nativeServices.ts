@@ -3,6 +3,7 @@ import axios from 'axios';
 import { randomUUID } from 'expo-crypto';
 import { connectLiveUpdates } from '../api/liveConnection';
 import type { AppServices } from '../appServices';
+import { scopeToInstallation } from '../storage/installationSecureStore';
 import { nativeAppInfo } from './appInfo';
 import { nativeAppLinks } from './appLinks';
 import { nativeBackgroundTask } from './backgroundTask';
@@ -35,7 +36,7 @@ export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
   printFonts: nativePrintFonts,
   notifications: nativeNotificationCenter,
   screenLock: nativeScreenLock,
-  secureStore: nativeSecureStore,
+  secureStore: scopeToInstallation(nativeSecureStore, nativeFileStore),
   systemActions: nativeSystemActions,
   DateTimePicker: NativeDateTimePicker,
 };
