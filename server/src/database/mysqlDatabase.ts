@@ -33,6 +33,11 @@ const CONNECTION_OPTIONS: ConnectionOptions = {
   stringifyObjects: true,
 };
 
+function getConnectionOptions(databaseUrl: string): ConnectionOptions {
+  // Without TLS, MySQL's password exchange needs its RSA key, which is safe to fetch only over loopback.
+  const isLoopback = ['127.0.0.1', 'localhost', '[::1]'].includes(new URL(databaseUrl).hostname);
+  return { ...CONNECTION_OPTIONS, uri: databaseUrl, allowPublicKeyRetrieval: isLoopback };
+}
 function createRepositories(sql: SqlClient): Repositories {
   return {
     assistantRuns: createAssistantRunRepository(sql),
@@ -63,8 +68,7 @@ export async function runWithConnection<Result>(
   work: (connection: Connection) => Promise<Result>,
 ): Promise<Result> {
   const connection = await createConnection({
-    ...CONNECTION_OPTIONS,
-    uri: databaseUrl,
+    ...getConnectionOptions(databaseUrl),
     multipleStatements: true,
   }).catch((error: NodeJS.ErrnoException) => {
     const { host } = new URL(databaseUrl);
@@ -79,7 +83,7 @@ export async function runWithConnection<Result>(
 
 export async function connectMysqlDatabase(databaseUrl: string): Promise<Database> {
   await runWithConnection(databaseUrl, (connection) => connection.ping());
-  const pool = createPool({ ...CONNECTION_OPTIONS, uri: databaseUrl });
+  const pool = createPool(getConnectionOptions(databaseUrl));
   enforceSqlMode(pool);
   return {
     ...createRepositories(new SqlClient(pool)),
