@@ -1,6 +1,7 @@
 import { dateField, idField, systemClock, toWesternDigits } from '@dosseh/domain';
 import { Command, InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
+import { addBackupCommands } from './backups/backupCommands';
 import { runCommand } from './command';
 import type { Database } from './database/database';
 import { migrateDatabase } from './database/migrations';
@@ -71,5 +72,7 @@ program
     await runWithDatabase((database) => setSubscription({ database, clock: systemClock }, officeId, until));
     console.log(`Office ${officeId} is subscribed until ${until}`);
   });
+
+addBackupCommands(program);
 
 runCommand(() => program.parseAsync());

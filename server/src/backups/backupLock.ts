@@ -17,8 +17,11 @@ export function runWithBackupLock<Result>(
     );
     if (row?.isLocked !== 1) throw new OperatorError('Another backup, restore or migration is running');
     const result = await work(connection);
-    // Rejects when the connection, and the lock with it, was lost during `work`.
-    await connection.query(`DO RELEASE_LOCK(${BACKUP_LOCK_SQL})`);
+    await connection.query(`DO RELEASE_LOCK(${BACKUP_LOCK_SQL})`).catch((cause: unknown) => {
+      throw new OperatorError('Lost the connection to the database, and its lock: run the command again', {
+        cause,
+      });
+    });
     return result;
   });
 }

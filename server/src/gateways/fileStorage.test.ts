@@ -1,5 +1,5 @@
 import { createSecretKey, randomBytes } from 'node:crypto';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Readable } from 'node:stream';
@@ -66,6 +66,16 @@ describe('a directory blob store', () => {
     const write = new DirectoryBlobStore(directory).writeBlob('a', Readable.from(generateFailingContent()));
     await expect(write).rejects.toThrow();
     expect(readdirSync(directory)).toEqual([]);
+  });
+
+  it('deletes only the partial files from before the given time', async () => {
+    const directory = createDirectory();
+    for (const [name, time] of Object.entries({ blob: 1000, 'old.partial': 1000, 'new.partial': 3000 })) {
+      writeFileSync(path.join(directory, name), '');
+      utimesSync(path.join(directory, name), new Date(time), new Date(time));
+    }
+    await new DirectoryBlobStore(directory).deletePartialBlobs(2000);
+    expect(readdirSync(directory)).toEqual(['blob', 'new.partial']);
   });
 
   it('refuses a key outside its directory', async () => {

@@ -66,8 +66,4 @@ export class FileStorage {
   deleteFile(key: string): Promise<void> {
     return this.blobStore.deleteBlob(key);
   }
-
-  async deleteFiles(prefix: string): Promise<void> {
-    for (const key of await this.blobStore.listKeys(prefix)) await this.deleteFile(key);
-  }
 }

@@ -3,6 +3,7 @@ import {
   DeleteObjectCommand,
   GetObjectCommand,
   ListMultipartUploadsCommand,
+  ListPartsCommand,
   paginateListObjectsV2,
   S3Client,
 } from '@aws-sdk/client-s3';
@@ -73,9 +74,12 @@ export class S3BlobStore implements BlobStore {
   /** Handles one page of 1,000 uploads per call. */
   async deletePartialBlobs(startedBefore: number): Promise<void> {
     const { Uploads = [] } = await this.client.send(new ListMultipartUploadsCommand({ Bucket: this.bucket }));
-    for (const { Key, UploadId, Initiated } of Uploads) {
-      if (Initiated !== undefined && Initiated.getTime() < startedBefore)
-        await this.client.send(new AbortMultipartUploadCommand({ Bucket: this.bucket, Key, UploadId }));
+    for (const { Key, UploadId } of Uploads) {
+      const upload = { Bucket: this.bucket, Key, UploadId };
+      // The first part dates the upload, because SeaweedFS omits `Initiated` from the list.
+      const startTime = (await this.client.send(new ListPartsCommand(upload))).Parts?.[0]?.LastModified;
+      if (startTime !== undefined && startTime.getTime() < startedBefore)
+        await this.client.send(new AbortMultipartUploadCommand(upload));
     }
   }
 }
