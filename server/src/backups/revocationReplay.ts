@@ -28,6 +28,7 @@ const idsSchema = z.object({
 
 const logLineSchema = z.object({
   time: z.number(),
+  msg: z.string(),
   req: z.object({ method: z.string() }).optional(),
   res: idsSchema.extend({ statusCode: z.number(), route: z.string().optional() }).optional(),
   revocation: idsSchema.extend(recordRevocationSchema.shape).optional(),
@@ -55,15 +56,30 @@ function parseLogLine(text: string): z.infer<typeof logLineSchema> | undefined {
   }
 }
 
-function toRevocation({ time, req, res, revocation }: z.infer<typeof logLineSchema>): Revocation | undefined {
+function toRevocation({
+  time,
+  msg,
+  req,
+  res,
+  revocation,
+}: z.infer<typeof logLineSchema>): Revocation | undefined {
   if (revocation !== undefined) {
     const action: RevocationAction = {
       changeOffice: (transaction) => repeatRecordRevocation(transaction, revocation),
     };
     return { time, ids: revocation, action };
   }
-  const action = REQUEST_ACTIONS[`${req?.method} ${res?.route}`];
-  return action && res && res.statusCode < 300 ? { time, ids: res, action } : undefined;
+  const route = `${req?.method} ${res?.route}`;
+  const action = REQUEST_ACTIONS[route];
+  if (action === undefined || !res?.sessionId) return undefined;
+  if (res.statusCode >= 400 && res.statusCode < 500) return undefined;
+  // An aborted request is logged with its route's success status, whether or not it was later refused.
+  if (msg === 'request completed') return { time, ids: res, action };
+  return {
+    time,
+    ids: res,
+    action: { followUp: `NOT REPEATED: ${route} was interrupted, and may have taken effect` },
+  };
 }
 
 /** Finds the revocations after the timestamp `since` in the standard output of the server's instances. */
