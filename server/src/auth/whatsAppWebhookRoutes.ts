@@ -17,6 +17,14 @@ const WHATSAPP_SIGNATURE: Guard<Buffer> = {
   },
 };
 
+function parseJsonBody(body: Buffer): unknown {
+  try {
+    return JSON.parse(body.toString());
+  } catch {
+    throw new ProblemError(400, 'malformed_request');
+  }
+}
+
 export const WHATSAPP_WEBHOOK_ROUTES: Route[] = [
   defineRoute({
     method: 'get',
@@ -45,7 +53,7 @@ export const WHATSAPP_WEBHOOK_ROUTES: Route[] = [
     successStatus: 200,
     response: z.object({}),
     handle: async (context, { caller: signedBody }) => {
-      for (const messageId of listFailedMessageIds(JSON.parse(signedBody.toString()))) {
+      for (const messageId of listFailedMessageIds(parseJsonBody(signedBody))) {
         await recordFailedDelivery(context, messageId);
       }
       return {};

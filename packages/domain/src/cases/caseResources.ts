@@ -5,6 +5,7 @@ import {
   idField,
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
+  textField,
 } from '../records/fields';
 import type { RecordMetadata, ResourceDefinition } from '../records/resourceDefinition';
 import { removeDirectionMarks, toWesternDigits } from '../text';
@@ -12,8 +13,7 @@ import { CAPACITIES, CASE_STATUSES, COURT_KINDS, COURT_LEVELS, YEAR_KINDS } from
 
 const MAX_ASSIGNED_LAWYER_COUNT = 50;
 
-const numberedTextField = z
-  .string()
+const numberedTextField = textField
   .overwrite((text) => toWesternDigits(removeDirectionMarks(text)).trim())
   .max(MAX_NAME_LENGTH)
   .default('');

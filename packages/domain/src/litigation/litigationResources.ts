@@ -6,6 +6,7 @@ import {
   dateField,
   idField,
   MAX_NAME_LENGTH,
+  textField,
 } from '../records/fields';
 import type { RecordMetadata, ResourceDefinition } from '../records/resourceDefinition';
 import { removeDirectionMarks, toWesternDigits } from '../text';
@@ -17,8 +18,7 @@ export const POWER_KINDS = ['litigation', 'general', 'special'] as const;
 export const TASK_KINDS = ['administrative', 'bailiff_paper', 'expert_session'] as const;
 export const SERVICE_OUTCOMES = ['served', 'addressee_not_found', 'serve_again'] as const;
 
-const registerNumberField = z
-  .string()
+const registerNumberField = textField
   .overwrite((text) => toWesternDigits(removeDirectionMarks(text)).trim())
   .max(MAX_NUMBER_LENGTH);
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idField, timestampField } from '../records/fields';
+import { idField, textField, timestampField } from '../records/fields';
 import type { RecordMetadata, ResourceDefinition } from '../records/resourceDefinition';
 
 export const MAX_MESSAGE_LENGTH = 5000;
@@ -7,7 +7,7 @@ export const MAX_MESSAGE_LENGTH = 5000;
 export const messageSchema = z.object({
   clientId: idField,
   /** Empty only in a message that links to a document. */
-  text: z.string().trim().max(MAX_MESSAGE_LENGTH),
+  text: textField.trim().max(MAX_MESSAGE_LENGTH),
   documentId: idField.nullable().default(null),
   senderRole: z.enum(['office', 'client']).default('office'),
   /** Null until the server has the message. It increases strictly within a thread. */

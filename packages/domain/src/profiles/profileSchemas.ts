@@ -6,6 +6,7 @@ import {
   idField,
   MAX_NAME_LENGTH,
   mobileField,
+  textField,
 } from '../records/fields';
 import { normalizeDigitString } from '../text';
 
@@ -20,7 +21,7 @@ function isFreeOfMobiles(value: string | string[]): boolean {
 }
 
 const nameListField = z
-  .array(z.string().trim().min(1))
+  .array(textField.trim().min(1))
   .overwrite((names) => [...new Set(names)])
   .max(MAX_LIST_LENGTH, 'too_many_profile_items')
   .default([])

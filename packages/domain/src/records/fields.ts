@@ -35,11 +35,17 @@ export const optionalMobileField = normalizedMobile
   .refine((text) => text === '' || parseMobile(text) !== null, 'invalid_mobile')
   .default('');
 
+/**
+ * The base of all free text. A paste that is cut inside an emoji leaves a lone surrogate, which the database's JSON
+ * columns refuse, so it becomes U+FFFD, as it does in UTF-8.
+ */
+export const textField = z.string().overwrite((text) => text.replace(/[\ud800-\udfff]/gu, '\ufffd'));
+
 export function createRequiredTextField(maxLength: number): z.ZodString {
-  return z.string().trim().min(1).max(maxLength);
+  return textField.trim().min(1).max(maxLength);
 }
 
 /** Absent text is the empty string, never null. */
 export function createOptionalTextField(maxLength: number): z.ZodDefault<z.ZodString> {
-  return z.string().trim().max(maxLength).default('');
+  return textField.trim().max(maxLength).default('');
 }
