@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+/** Bounds the response to a request that has thousands of unknown fields. */
+const MAX_FIELD_ERROR_COUNT = 50;
+
 const fieldErrorSchema = z.object({ field: z.string(), code: z.string() });
 export type FieldError = z.infer<typeof fieldErrorSchema>;
 
@@ -47,5 +50,6 @@ function toFieldErrors(issue: z.core.$ZodIssue): FieldError[] {
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input, { error: getIssueCode });
   if (result.success) return result.data;
-  throw new ProblemError(422, 'validation_failed', { errors: result.error.issues.flatMap(toFieldErrors) });
+  const errors = result.error.issues.flatMap(toFieldErrors).slice(0, MAX_FIELD_ERROR_COUNT);
+  throw new ProblemError(422, 'validation_failed', { errors });
 }

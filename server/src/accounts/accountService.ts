@@ -9,7 +9,7 @@ import {
 } from '@dosseh/domain';
 import { randomUUID } from 'node:crypto';
 import type { UserCaller } from '../auth/guards';
-import { confirmPassword, hashPassword, unlockPassword } from '../auth/passwordService';
+import { confirmPassword, hashNewPassword, unlockPassword } from '../auth/passwordService';
 import type { Caller } from '../auth/sessionRepository';
 import { issueToken } from '../auth/sessionService';
 import type { ServerContext } from '../context';
@@ -28,7 +28,7 @@ export async function createAccount(
     uid: randomUUID(),
     mobile: session.mobile,
     name,
-    passwordHash: await hashPassword(password),
+    passwordHash: await hashNewPassword(password, 'password'),
     privacyConsentAt: context.clock.getTime(),
     officeId: null,
   };
@@ -79,7 +79,7 @@ export async function changePassword(
   ) {
     throw createFieldProblem('currentPassword', 'required');
   }
-  const passwordHash = await hashPassword(newPassword);
+  const passwordHash = await hashNewPassword(newPassword, 'newPassword');
   await context.database.runTransaction(async ({ users, sessions }) => {
     await users.setPasswordHash(uid, passwordHash);
     await sessions.revokeOtherSessions(uid, session.id, 'password_changed');

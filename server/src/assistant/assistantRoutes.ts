@@ -2,6 +2,7 @@ import { assistantReplySchema, assistantRequestSchema, documentContentSchema, id
 import { z } from 'zod';
 import { ANY_MEMBER } from '../auth/guards';
 import { defineRoute, type Route } from '../http/route';
+import { limitHeavyRequests } from '../limits/heavyRequests';
 import { getDocumentContent, runAssistant } from './assistantService';
 
 export const ASSISTANT_ROUTES: Route[] = [
@@ -19,7 +20,7 @@ export const ASSISTANT_ROUTES: Route[] = [
     method: 'get',
     path: '/assistant/documents/:id',
     summary: "Get a document's text, or its page count when it can be sent only as images",
-    guard: ANY_MEMBER,
+    guard: limitHeavyRequests(ANY_MEMBER),
     params: z.object({ id: idField }),
     successStatus: 200,
     response: documentContentSchema,

@@ -1,4 +1,6 @@
 import { canManageOffice, HOUR_MS, ProblemError } from '@dosseh/domain';
+import type { Request } from 'express';
+import { getAddressKey } from '../http/ipAddress';
 import type { Guard } from '../http/route';
 import { consumeAttempt, type AttemptLimit } from '../limits/attemptService';
 import type { Caller, Membership, Session } from './sessionRepository';
@@ -13,8 +15,16 @@ export interface MemberCaller extends Membership {
   session: Session;
 }
 
+/** Adds the caller's ids to the request's log line. For a portal client, `uid` is the client's id. */
+export function setLoggedCaller(
+  { res }: Request,
+  ids: { sessionId: string; uid: string | null; officeId: string | undefined },
+): void {
+  if (res !== undefined) Object.assign(res.locals, ids);
+}
+
 // Generous, because a mobile carrier puts many users behind one address.
-export const IP_ADDRESS_LIMIT: AttemptLimit = {
+const IP_ADDRESS_LIMIT: AttemptLimit = {
   name: 'ipAddress',
   maxAttemptCount: 3000,
   durationMs: HOUR_MS,
@@ -26,7 +36,7 @@ export const IP_ADDRESS_LIMIT: AttemptLimit = {
 export const ANYONE_RATE_LIMITED: Guard<null> = {
   name: 'anyone',
   authorize: async (context, request) => {
-    await consumeAttempt(context, IP_ADDRESS_LIMIT, request.ip ?? '');
+    await consumeAttempt(context, IP_ADDRESS_LIMIT, getAddressKey(request));
     return null;
   },
 };
@@ -34,7 +44,12 @@ export const ANYONE_RATE_LIMITED: Guard<null> = {
 /** A verified mobile number, with or without an account. */
 export const ANY_SESSION: Guard<Caller> = {
   name: 'session',
-  authorize: (context, request) => authenticateToken(context, getBearerToken(request)),
+  authorize: async (context, request) => {
+    const caller = await authenticateToken(context, getBearerToken(request));
+    const { id: sessionId, uid } = caller.session;
+    setLoggedCaller(request, { sessionId, uid, officeId: caller.membership?.office.officeId });
+    return caller;
+  },
 };
 
 export const ANY_USER: Guard<UserCaller> = {

@@ -10,6 +10,7 @@ import { hash, verify } from '@node-rs/argon2';
 import type { User } from '../accounts/userRepository';
 import type { ServerContext } from '../context';
 import { clearAttempts, consumeAttempt, type AttemptLimit } from '../limits/attemptService';
+import { isCommonPassword } from './commonPasswords';
 import type { Caller } from './sessionRepository';
 import { startSession } from './sessionService';
 
@@ -29,6 +30,12 @@ function normalizePassword(password: string): string {
 /** Uses the library's defaults: argon2id with 19 MiB of memory and 2 iterations. */
 export function hashPassword(password: string): Promise<string> {
   return hash(normalizePassword(password));
+}
+
+/** Hashes a password that a user chose. Throws a 422 problem on `field` when it is easy to guess. */
+export function hashNewPassword(password: string, field: string): Promise<string> {
+  if (isCommonPassword(normalizePassword(password))) throw createFieldProblem(field, 'password_too_common');
+  return hashPassword(password);
 }
 
 export function unlockPassword(context: ServerContext, mobile: string): Promise<void> {

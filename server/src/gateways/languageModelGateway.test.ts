@@ -117,3 +117,9 @@ it.each([
     code: 'timeout',
   });
 });
+
+it('follows no redirect', async () => {
+  respond = (response) => response.writeHead(307, { Location: '/elsewhere' }).end();
+  await expect(createCompletion()).rejects.toMatchObject({ reason: 'unavailable' });
+  expect(requests).toHaveLength(1);
+});

@@ -82,6 +82,8 @@ export class OpenAiCompatibleGateway implements LanguageModelGateway {
       apiKey: settings.apiKey,
       maxRetries: 0,
       logLevel: 'off',
+      // A redirect would send case text to a host that the operator did not name.
+      fetchOptions: { redirect: 'error' },
     });
   }
 

@@ -5,7 +5,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 import { CloudApiWhatsAppGateway } from './whatsAppGateway';
 
 /** Starts a local provider that gives `reply`, or never answers without one. */
-async function startProvider(status, reply) {
+async function startProvider(status, reply, headers = {}) {
   const requests = [];
   const provider = http.createServer(async (request, response) => {
     requests.push({
@@ -13,7 +13,10 @@ async function startProvider(status, reply) {
       authorization: request.headers.authorization,
       body: await json(request),
     });
-    if (reply) response.writeHead(status, { 'Content-Type': 'application/json' }).end(JSON.stringify(reply));
+    if (reply)
+      response
+        .writeHead(status, { 'Content-Type': 'application/json', ...headers })
+        .end(JSON.stringify(reply));
   });
   await once(provider.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => provider.close().closeAllConnections());
@@ -62,6 +65,12 @@ describe('CloudApiWhatsAppGateway', () => {
       error: { message: 'Refused', type: 'OAuthException', code },
     });
     await expect(gateway.sendCode('+201000000123', '482901')).rejects.toMatchObject({ code });
+  });
+
+  it('follows no redirect', async () => {
+    const { gateway, requests } = await startProvider(307, {}, { Location: '/elsewhere' });
+    await expect(gateway.sendCode('+201000000123', '482901')).rejects.toThrow();
+    expect(requests).toHaveLength(1);
   });
 
   it('rejects after its timeout', async () => {

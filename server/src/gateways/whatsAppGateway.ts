@@ -44,6 +44,7 @@ export class CloudApiWhatsAppGateway implements WhatsAppGateway {
     const parameters = [{ type: 'text', text: code }];
     const response = await fetch(`${apiUrl.replace(/\/$/, '')}/${phoneNumberId}/messages`, {
       method: 'POST',
+      redirect: 'error',
       headers: { Authorization: `Bearer ${accessToken}`, 'Content-Type': 'application/json' },
       signal: AbortSignal.timeout(timeoutMs ?? DEFAULT_TIMEOUT_MS),
       body: JSON.stringify({

@@ -1,4 +1,4 @@
-import { ANY_MEMBER, ANY_SESSION } from '../auth/guards';
+import { ANY_MEMBER, ANY_SESSION, setLoggedCaller } from '../auth/guards';
 import { getBearerToken } from '../auth/tokens';
 import type { Guard } from '../http/route';
 import type { PortalSession } from './portalAccessRepository';
@@ -7,7 +7,11 @@ import { authenticatePortalToken, isPortalToken } from './portalSessionService';
 /** Portal sessions have a table of their own, so neither kind of token passes the other's guard. */
 export const CLIENT_ONLY: Guard<PortalSession> = {
   name: 'client',
-  authorize: (context, request) => authenticatePortalToken(context, getBearerToken(request)),
+  authorize: async (context, request) => {
+    const session = await authenticatePortalToken(context, getBearerToken(request));
+    setLoggedCaller(request, { sessionId: session.id, uid: session.clientId, officeId: session.officeId });
+    return session;
+  },
 };
 
 function allowClients<Caller>(guard: Guard<Caller>): Guard<Caller | PortalSession> {

@@ -5,6 +5,7 @@ import {
   readMarksSchema,
 } from '@dosseh/domain';
 import { ANY_MEMBER, ANYONE_RATE_LIMITED } from '../auth/guards';
+import { getAddressKey } from '../http/ipAddress';
 import { defineRoute, type Route } from '../http/route';
 import { idParamsSchema } from '../records/recordRoutes';
 import { listContactRequests, sendContactRequest } from './contactRequestService';
@@ -21,7 +22,7 @@ export const CONTACT_REQUEST_ROUTES: Route[] = [
     successStatus: 201,
     response: createdIdSchema,
     handle: async (context, { params, body, request }) => {
-      await sendContactRequest(context, params.uid, body, request.ip ?? '');
+      await sendContactRequest(context, params.uid, body, getAddressKey(request));
       return { id: body.id };
     },
   }),

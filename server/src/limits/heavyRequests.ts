@@ -1,0 +1,24 @@
+import { HOUR_MS } from '@dosseh/domain';
+import type { MemberCaller } from '../auth/guards';
+import type { Guard } from '../http/route';
+import { consumeAttempt, type AttemptLimit } from './attemptService';
+
+const HEAVY_REQUEST_LIMIT: AttemptLimit = {
+  name: 'heavyRequest',
+  maxAttemptCount: 300,
+  durationMs: HOUR_MS,
+  status: 429,
+  code: 'rate_limited',
+};
+
+/** Wraps the guard of a route that parses or builds a whole file, on workers that all offices share. */
+export function limitHeavyRequests(guard: Guard<MemberCaller>): Guard<MemberCaller> {
+  return {
+    name: guard.name,
+    authorize: async (context, request) => {
+      const caller = await guard.authorize(context, request);
+      await consumeAttempt(context, HEAVY_REQUEST_LIMIT, caller.member.uid);
+      return caller;
+    },
+  };
+}
