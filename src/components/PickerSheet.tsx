@@ -1,5 +1,5 @@
 import { createSearchMatcher, toSearchKey } from '@dosseh/domain';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useFormatter } from '../hooks/useFormatter';
 import { memoizeByIdentity } from '../utils/collections';
 import { BottomSheet } from './BottomSheet';
@@ -45,24 +45,31 @@ export function PickerSheet({
   const hasCustomValue =
     allowsCustomValue && customValue !== '' && !options.some(({ id }) => id === customValue);
 
-  function pickOption(id: string): void {
-    onClose();
-    onPick(id);
-  }
+  const pickOption = useCallback(
+    (id: string) => {
+      onClose();
+      onPick(id);
+    },
+    [onClose, onPick],
+  );
+  const renderOption = useCallback(
+    ({ id, label, description }: PickerOption) => (
+      <ListRow
+        title={label}
+        subtitle={description}
+        hasChevron={false}
+        trailing={id === selectedId && <Icon name="checkmark-circle" color="primary" />}
+        onPress={() => pickOption(id)}
+      />
+    ),
+    [pickOption, selectedId],
+  );
 
   return (
     <BottomSheet title={title} onClose={onClose} hasOwnList>
       <ScreenList
-        items={options.filter((option) => isMatch(getOptionSearchKey(option)))}
-        renderItem={({ id, label, description }) => (
-          <ListRow
-            title={label}
-            subtitle={description}
-            hasChevron={false}
-            trailing={id === selectedId && <Icon name="checkmark-circle" color="primary" />}
-            onPress={() => pickOption(id)}
-          />
-        )}
+        items={query === '' ? options : options.filter((option) => isMatch(getOptionSearchKey(option)))}
+        renderItem={renderOption}
         emptyState={
           !hasCustomValue && (
             <EmptyState

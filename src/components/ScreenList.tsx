@@ -1,6 +1,7 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useMemo, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 import { ADD_BUTTON_SIZE, SPACING } from '../constants/theme';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { createThemedStyles } from '../hooks/useTheme';
@@ -16,7 +17,8 @@ interface ScrollingProps {
 
 interface ScreenListProps<Item> extends ScrollingProps {
   items: readonly Item[];
-  renderItem: (item: Item, index: number) => ReactNode;
+  /** Memoize it, or return a memoized component, so that an unchanged row does not render again. */
+  renderItem: (item: Item) => ReactNode;
   emptyState?: ReactNode;
   /** Content after the rows. */
   footer?: ReactNode;
@@ -42,6 +44,20 @@ function useScrolling({ header, hasAddButton }: ScrollingProps): {
   };
 }
 
+/** Calls `renderItem` again only when that function or a field of `item` has changed. */
+function ItemRow<Item>({
+  item,
+  renderItem,
+}: { item: Item } & Pick<ScreenListProps<Item>, 'renderItem'>): ReactElement {
+  const styles = useStyles();
+  const getStableItem = useShallow((value: Item) => value);
+  const stableItem = getStableItem(item);
+  return useMemo(
+    () => <View style={styles.row}>{renderItem(stableItem)}</View>,
+    [stableItem, renderItem, styles],
+  );
+}
+
 /** A screen's virtualized list. Its last row scrolls clear of the tab bar and the home bar. */
 export function ScreenList<Item extends { id: string }>({
   items,
@@ -57,8 +73,10 @@ export function ScreenList<Item extends { id: string }>({
       <FlatList
         {...scrollProps}
         data={items}
+        // Android would detach a row that the keyboard pushes out of view, which closes a sheet that the row opened.
+        removeClippedSubviews={false}
         keyExtractor={(item) => item.id}
-        renderItem={({ item, index }) => <View style={styles.row}>{renderItem(item, index)}</View>}
+        renderItem={({ item }) => <ItemRow item={item} renderItem={renderItem} />}
         ListHeaderComponent={
           <>
             {props.header}

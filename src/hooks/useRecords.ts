@@ -1,16 +1,36 @@
 import type { RecordOf, ResourceName } from '@dosseh/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import type { RecordCache } from '../services/records/recordCache';
 import type { RecordState } from '../stores/recordStore';
+import { areSlicesEqual } from '../utils/slices';
 import { useServices } from './useAppStores';
-import { useRecordStore } from './useOfficeStores';
+import { useOfficeStores, useRecordStore } from './useOfficeStores';
+
+interface Selection<Slice> {
+  selector: (records: RecordCache) => Slice;
+  records: RecordCache;
+  revision: number;
+  slice: Slice;
+}
 
 /**
  * Renders again when the selected value changes. The comparison is one level deep, so `selector` may build a
- * new array or object of records and primitives, but no nested ones.
+ * new array or object of records and primitives, but no nested ones. It runs once per change to the records,
+ * and once per render unless it is memoized.
  */
 export function useRecords<Slice>(selector: (records: RecordCache) => Slice): Slice {
-  return useRecordStore((state) => selector(state.records));
+  const lastSelection = useRef<Selection<Slice>>(null);
+  return useStore(useOfficeStores().recordStore, ({ records }) => {
+    const last = lastSelection.current;
+    const { revision } = records;
+    if (last?.selector === selector && last.records === records && last.revision === revision)
+      return last.slice;
+    const nextSlice = selector(records);
+    const slice = last !== null && areSlicesEqual(last.slice, nextSlice) ? last.slice : nextSlice;
+    lastSelection.current = { selector, records, revision, slice };
+    return slice;
+  });
 }
 
 export function useRecord<Name extends ResourceName>(

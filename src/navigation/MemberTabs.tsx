@@ -10,6 +10,7 @@ import { MoreScreen } from '../screens/more/MoreScreen';
 import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
 import { renderWhenLoaded } from './previewLayout';
 import type { TabRoutes } from './routes';
+import { TabScope } from './TabScope';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -17,7 +18,10 @@ export function MemberTabs(): ReactElement {
   const { t } = useFormatter();
   useMemberNotifications();
   return (
-    <Tab.Navigator screenLayout={renderWhenLoaded} tabBar={(props) => <FloatingTabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={(props) => <TabScope>{renderWhenLoaded(props)}</TabScope>}
+      tabBar={(props) => <FloatingTabBar {...props} />}
+    >
       <Tab.Screen
         name="Home"
         component={HomeScreen}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useToday } from '../../hooks/useClock';
 import { useIsReadOnly } from '../../hooks/useOffice';
 import { useRecords } from '../../hooks/useRecords';
@@ -29,12 +29,16 @@ export function useAttention(): Attention {
   const [selected, setSelected] = useState<AttentionItem | null>(null);
   const closeSheet = (): void => setSelected(null);
 
-  function openItem(item: AttentionItem): void {
-    const { kind, id, caseId } = item;
-    if (kind === 'unreturnedPaper' || kind === 'overdueTask') navigation.navigate('TaskForm', { taskId: id });
-    else if (isReadOnly && caseId !== null) navigation.navigate('CaseDetail', { caseId });
-    else setSelected(item);
-  }
+  const openItem = useCallback(
+    (item: AttentionItem) => {
+      const { kind, id, caseId } = item;
+      if (kind === 'unreturnedPaper' || kind === 'overdueTask')
+        navigation.navigate('TaskForm', { taskId: id });
+      else if (isReadOnly && caseId !== null) navigation.navigate('CaseDetail', { caseId });
+      else setSelected(item);
+    },
+    [navigation, isReadOnly],
+  );
 
   const sheet = selected && (
     <>

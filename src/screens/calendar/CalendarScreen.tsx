@@ -1,6 +1,6 @@
 import { listMonthWeeks, listWeekDates, type CalendarDate } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AddButton } from '../../components/AddButton';
 import { Banner } from '../../components/Banner';
@@ -18,11 +18,17 @@ import { useEditAction, useMemberLabels, useOffice } from '../../hooks/useOffice
 import { useOfficeStores } from '../../hooks/useOfficeStores';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { listCalendarItems } from './calendarItems';
+import { listCalendarItems } from '../../stores/selectors/calendarItems';
+import { CalendarItemCard } from './CalendarItemCard';
 import { DayGrid } from './DayGrid';
 import { DayHeading } from './DayHeading';
 import { MemberLegend } from './MemberLegend';
 import { CALENDAR_MODES, PeriodNavigator, type CalendarMode } from './PeriodNavigator';
+
+/** Today is stored as no date, so that the selection moves on at midnight. */
+function toSelectedDate(date: CalendarDate, today: CalendarDate): CalendarDate | undefined {
+  return date === today ? undefined : date;
+}
 
 function CalendarView({
   initialDate,
@@ -36,15 +42,15 @@ function CalendarView({
   const { reminderStore } = useOfficeStores();
   const getMemberLabel = useMemberLabels();
   const today = useToday();
-  const [date = today, setSelectedDate] = useState(initialDate);
   const [mode, setMode] = useState<CalendarMode>('month');
-  const [isWeekListed, setIsWeekListed] = useState(false);
+  const [{ date = today, isWeekListed }, setSelection] = useState({ date: initialDate, isWeekListed: false });
   const [filterUid, setFilterUid] = useState<string | null>(null);
   const addAppointment = useEditAction(t('calendar.addAppointment'), () =>
     navigation.navigate('AppointmentForm', { date }),
   );
 
-  const filter = { members: useOffice().members, uid: filterUid };
+  const { members } = useOffice();
+  const filter = useMemo(() => ({ members, uid: filterUid }), [members, filterUid]);
   const weekDates = listWeekDates(date);
   // Each day that has items contributes its date, as a heading, and then the items.
   const entries = useRecords((records) =>
@@ -54,21 +60,24 @@ function CalendarView({
     }),
   );
 
-  /** Today is stored as no date, so that the selection moves on at midnight. */
   function setDate(nextDate: CalendarDate): void {
-    setSelectedDate(nextDate === today ? undefined : nextDate);
+    setSelection({ date: toSelectedDate(nextDate, today), isWeekListed });
   }
 
   function selectMode(nextMode: CalendarMode): void {
     setMode(nextMode);
-    setIsWeekListed(nextMode === 'week');
+    setSelection((selection) => ({ ...selection, isWeekListed: nextMode === 'week' }));
   }
 
-  /** In week mode, a tap on the selected day returns to the whole week. */
-  function selectDay(day: CalendarDate): void {
-    setIsWeekListed(mode === 'week' && day === date && !isWeekListed);
-    setDate(day);
-  }
+  // In week mode, a tap on the selected day returns to the whole week.
+  const selectDay = useCallback(
+    (day: CalendarDate) =>
+      setSelection((selection) => ({
+        date: toSelectedDate(day, today),
+        isWeekListed: mode === 'week' && day === (selection.date ?? today) && !selection.isWeekListed,
+      })),
+    [mode, today],
+  );
 
   return (
     <Screen>
@@ -87,9 +96,13 @@ function CalendarView({
       />
       <ScreenList
         hasAddButton
-        items={entries.map((entry) => ({ id: typeof entry === 'string' ? entry : entry.id, entry }))}
+        items={entries.map((entry) => ({ id: typeof entry === 'string' ? entry : entry.record.id, entry }))}
         renderItem={({ entry }) =>
-          typeof entry === 'string' ? <DayHeading date={entry} filter={filter} /> : entry.renderCard()
+          typeof entry === 'string' ? (
+            <DayHeading date={entry} filter={filter} />
+          ) : (
+            <CalendarItemCard item={entry} />
+          )
         }
         emptyState={
           <Card>

@@ -1,5 +1,5 @@
 import { FRIDAY, getWeekday, type CalendarDate } from '@dosseh/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
@@ -9,7 +9,7 @@ import { useMemberLabels } from '../../hooks/useOffice';
 import { useRecords } from '../../hooks/useRecords';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { joinValues } from '../../i18n/formatter';
-import { listCalendarItems, type CalendarFilter } from './calendarItems';
+import { summarizeDay, type CalendarFilter } from '../../stores/selectors/calendarItems';
 import { MemberDot } from './MemberDot';
 
 const MAX_DOT_COUNT = 4;
@@ -25,15 +25,18 @@ interface DayCellProps {
 }
 
 /** A day of the grid, with a dot for each member who has something on it. */
-export function DayCell({ date, filter, isSelected, isToday, onSelect }: DayCellProps): ReactElement {
+export const DayCell = memo(function DayCell({
+  date,
+  filter,
+  isSelected,
+  isToday,
+  onSelect,
+}: DayCellProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { t, formatDate, formatDigits } = useFormatter();
   const getMemberLabel = useMemberLabels();
-  const [itemCount, ...uids] = useRecords((records): [number, ...string[]] => {
-    const items = listCalendarItems(records, date, filter);
-    return [items.length, ...new Set(items.flatMap((item) => item.listUids(records, filter.members)))];
-  });
+  const [itemCount, ...uids] = useRecords((records) => summarizeDay(records, date, filter));
   const markedMembers = filter.members.filter(
     ({ uid }) => uids.includes(uid) && (filter.uid === null || filter.uid === uid),
   );
@@ -68,7 +71,7 @@ export function DayCell({ date, filter, isSelected, isToday, onSelect }: DayCell
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({

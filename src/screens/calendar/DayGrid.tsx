@@ -6,7 +6,7 @@ import { Expanded } from '../../components/Layout';
 import { SPACING } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { SHORT_WEEKDAY_NAMES } from '../../i18n/ar/calendar';
-import type { CalendarFilter } from './calendarItems';
+import type { CalendarFilter } from '../../stores/selectors/calendarItems';
 import { DayCell } from './DayCell';
 
 const MAX_WEEKDAY_SCALE = 1.2;

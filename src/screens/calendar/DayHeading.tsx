@@ -8,7 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords } from '../../hooks/useRecords';
 import { listCourtAppearances } from '../../stores/selectors/calendarSelectors';
 import { listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
-import type { CalendarFilter } from './calendarItems';
+import type { CalendarFilter } from '../../stores/selectors/calendarItems';
 import { CourtConflictBanner } from './ScheduleWarnings';
 
 /** Repeats the two-courts warning, because a reassignment or a colleague's entry can cause a conflict too. */

@@ -7,7 +7,7 @@ import { RADIUS, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMemberLabels } from '../../hooks/useOffice';
 import { createThemedStyles } from '../../hooks/useTheme';
-import type { CalendarFilter } from './calendarItems';
+import type { CalendarFilter } from '../../stores/selectors/calendarItems';
 import { MemberDot } from './MemberDot';
 
 interface MemberLegendProps {

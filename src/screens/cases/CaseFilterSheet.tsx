@@ -7,7 +7,8 @@ import { Picker } from '../../components/form/PickerField';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useLawyerOptions } from '../../hooks/usePickerOptions';
 import { useRecords } from '../../hooks/useRecords';
-import type { CaseFilter } from '../../stores/selectors/caseSelectors';
+import type { CaseFilter } from '../../stores/selectors/caseList';
+import { listUsedCourts } from '../../stores/selectors/caseSelectors';
 
 interface CaseFilterSheetProps {
   filter: CaseFilter;
@@ -17,9 +18,7 @@ interface CaseFilterSheetProps {
 
 export function CaseFilterSheet({ filter, onChange, onClose }: CaseFilterSheetProps): ReactElement {
   const { t } = useFormatter();
-  const courts = useRecords((records) =>
-    [...new Set(records.listRecords('cases').map(({ court }) => court))].sort(),
-  );
+  const courts = [...useRecords(listUsedCourts)].sort();
   const lawyerOptions = [{ value: null, label: t('common.all') }, ...useLawyerOptions()];
 
   return (

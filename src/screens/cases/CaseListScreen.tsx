@@ -1,6 +1,6 @@
 import { CASE_STATUSES } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Chip, ScrollingChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,21 +12,26 @@ import { SearchField } from '../../components/SearchField';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
-import { useRecords } from '../../hooks/useRecords';
-import { filterCases, type CaseFilter } from '../../stores/selectors/caseSelectors';
+import { useRecord, useRecords } from '../../hooks/useRecords';
+import { createCaseListSelector, NO_CASE_FILTER, type CaseFilter } from '../../stores/selectors/caseList';
 import { CaseCard } from './CaseCard';
 import { CaseFilterSheet } from './CaseFilterSheet';
 
-const NO_FILTER: CaseFilter = { query: '', status: null, court: null, assignedUid: null };
+const listMatchingCases = createCaseListSelector();
+
+const ListedCase = memo(function ListedCase({ id }: { id: string }): ReactElement | undefined {
+  const courtCase = useRecord('cases', id);
+  return courtCase && <CaseCard courtCase={courtCase} />;
+});
 
 export function CaseListScreen(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, setFilter] = useState(NO_CASE_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const cases = useRecords((records) => filterCases(records, filter));
-  const hasCases = useRecords((records) => records.listRecords('cases').length > 0);
-  const hasClients = useRecords((records) => records.listRecords('clients').length > 0);
+  const cases = useRecords((records) => listMatchingCases(records, filter));
+  const hasCases = useRecords((records) => records.countRecords('cases') > 0);
+  const hasClients = useRecords((records) => records.countRecords('clients') > 0);
   const updateFilter = (changes: Partial<CaseFilter>): void => setFilter({ ...filter, ...changes });
 
   // A case needs a client.
@@ -68,7 +73,7 @@ export function CaseListScreen(): ReactElement {
       </Header>
       <ScreenList
         items={cases}
-        renderItem={(courtCase) => <CaseCard courtCase={courtCase} />}
+        renderItem={({ id }) => <ListedCase id={id} />}
         hasAddButton
         emptyState={
           hasCases ? (
@@ -76,7 +81,7 @@ export function CaseListScreen(): ReactElement {
               icon="search-outline"
               title={t('common.noResults')}
               message={t('cases.noMatchesMessage')}
-              action={{ label: t('cases.clearFilter'), onPress: () => setFilter(NO_FILTER) }}
+              action={{ label: t('cases.clearFilter'), onPress: () => setFilter(NO_CASE_FILTER) }}
             />
           ) : (
             <EmptyState

@@ -17,18 +17,18 @@ import type { PickerOption } from '../../components/PickerSheet';
 import { AS_USER_INPUT } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords } from '../../hooks/useRecords';
-import { sortCases } from '../../stores/selectors/caseSelectors';
+import { listUsedCourts } from '../../stores/selectors/caseSelectors';
 import type { CaseForm } from './caseForm';
 
 const CLASSIFICATION_OPTIONS = CLASSIFICATIONS.map((name) => ({ id: name, label: name }));
 
 /** Returns the courts of the office's latest cases, custom ones included, and then the directory. */
 function useCourtOptions(): PickerOption[] {
-  const cases = useRecords((records) => sortCases(records.listRecords('cases')));
+  const usedCourts = useRecords(listUsedCourts);
   return useMemo(() => {
-    const names = new Set([...cases.map(({ court }) => court), ...COURTS.map(({ name }) => name)]);
+    const names = new Set([...usedCourts, ...COURTS.map(({ name }) => name)]);
     return [...names].map((name) => ({ id: name, label: name }));
-  }, [cases]);
+  }, [usedCourts]);
 }
 
 /** Where the case is heard and how it is cited. */

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -12,10 +12,32 @@ import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { listDoneDeadlines, listOpenDeadlines } from '../../stores/selectors/deadlineSelectors';
+import {
+  getScheduledDeadline,
+  listDoneDeadlines,
+  listOpenDeadlines,
+} from '../../stores/selectors/deadlineSelectors';
 import { DeadlineFormSheet } from './DeadlineFormSheet';
 import { DeadlineRow } from './DeadlineRow';
 import { DeadlineSheet } from './DeadlineSheet';
+
+interface ListedDeadlineProps {
+  id: string;
+  onSelect: (id: string) => void;
+}
+
+const ListedDeadline = memo(function ListedDeadline({
+  id,
+  onSelect,
+}: ListedDeadlineProps): ReactElement | null {
+  const deadline = useRecords((records) => getScheduledDeadline(records, id));
+  if (deadline === undefined) return null;
+  return (
+    <RowGroup>
+      <DeadlineRow deadline={deadline} showsCase onPress={() => onSelect(id)} />
+    </RowGroup>
+  );
+});
 
 export function DeadlineListScreen({ navigation }: ScreenProps<'DeadlineList'>): ReactElement {
   const { t } = useFormatter();
@@ -44,12 +66,8 @@ export function DeadlineListScreen({ navigation }: ScreenProps<'DeadlineList'>):
       </Header>
       <ScreenList
         hasAddButton
-        items={showsDone ? [...deadlines].reverse() : deadlines}
-        renderItem={(deadline) => (
-          <RowGroup>
-            <DeadlineRow deadline={deadline} showsCase onPress={() => setSelectedId(deadline.id)} />
-          </RowGroup>
-        )}
+        items={deadlines}
+        renderItem={({ id }) => <ListedDeadline id={id} onSelect={setSelectedId} />}
         emptyState={
           <EmptyState
             icon="alarm-outline"

@@ -1,6 +1,6 @@
 import { hasResult, toCairoDate, type Hearing } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -46,15 +46,19 @@ export function HearingsTab({ courtCase, header }: CaseTabProps): ReactElement {
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const addHearing = useEditAction(t('hearings.add'), () => setSheet({ kind: 'form' }));
   const closeSheet = (): void => setSheet(null);
+  const renderHearing = useCallback(
+    (hearing: Hearing) => (
+      <PastHearingCard hearing={hearing} onPress={() => setSheet({ kind: 'menu', hearing })} />
+    ),
+    [],
+  );
 
   return (
     <>
       <ScreenList
         header={header}
         items={hearings.filter(hasResult).reverse()}
-        renderItem={(hearing) => (
-          <PastHearingCard hearing={hearing} onPress={() => setSheet({ kind: 'menu', hearing })} />
-        )}
+        renderItem={renderHearing}
         footer={<CaseFollowUp courtCase={courtCase} />}
         emptyState={
           hearings.length === 0 ? (

@@ -27,7 +27,7 @@ const UPCOMING_DAY_COUNT = 7;
 function HomeEmptyState(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
-  const hasClients = useRecords((records) => records.listRecords('clients').length > 0);
+  const hasClients = useRecords((records) => records.countRecords('clients') > 0);
   const addClient = useEditAction(t('clients.addFirst'), () => navigation.navigate('ClientForm', {}));
   const openCalendar = {
     label: t('home.openCalendar'),

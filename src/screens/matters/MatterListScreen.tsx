@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Chip, ScrollingChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,20 +10,29 @@ import { SyncBanner } from '../../components/SyncBanner';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { filterMatters, MATTER_STATUSES, type MatterStatus } from '../../stores/selectors/matterSelectors';
+import {
+  listMatchingMatters,
+  MATTER_STATUSES,
+  type MatterStatus,
+} from '../../stores/selectors/matterSelectors';
 import { MatterCard } from './MatterCard';
+
+const ListedMatter = memo(function ListedMatter({ id }: { id: string }): ReactElement | undefined {
+  const matter = useRecord('matters', id);
+  return matter && <MatterCard matter={matter} />;
+});
 
 export function MatterListScreen({ route, navigation }: ScreenProps<'MatterList'>): ReactElement {
   const { t } = useFormatter();
   const today = useToday();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<MatterStatus | null>(route.params?.status ?? null);
-  const matters = useRecords((records) => filterMatters(records, { query, status }, today));
+  const matters = useRecords((records) => listMatchingMatters(records, { query, status, today }));
   const { hasMatters, hasClients } = useRecords((records) => ({
-    hasMatters: records.listRecords('matters').length > 0,
-    hasClients: records.listRecords('clients').length > 0,
+    hasMatters: records.countRecords('matters') > 0,
+    hasClients: records.countRecords('clients') > 0,
   }));
   // A matter needs a client.
   const addAction = useEditAction(t(hasClients ? 'matters.add' : 'clients.addFirst'), () =>
@@ -69,7 +78,7 @@ export function MatterListScreen({ route, navigation }: ScreenProps<'MatterList'
       </Header>
       <ScreenList
         items={matters}
-        renderItem={(matter) => <MatterCard matter={matter} />}
+        renderItem={({ id }) => <ListedMatter id={id} />}
         hasAddButton
         emptyState={emptyState}
       >

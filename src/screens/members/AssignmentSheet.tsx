@@ -1,4 +1,4 @@
-import { pickChangedFields, type Case, type Edit } from '@dosseh/domain';
+import { listCaseLawyerUids, pickChangedFields, type Case, type Edit } from '@dosseh/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -11,7 +11,6 @@ import { useOffice } from '../../hooks/useOffice';
 import { useLawyerOptions } from '../../hooks/usePickerOptions';
 import { useSaveEdits } from '../../hooks/useRecords';
 import { useWorkloadText } from '../../hooks/useWorkloadText';
-import { listResponsibleUids } from '../../stores/selectors/workloadSelectors';
 import { toggleItem } from '../../utils/collections';
 import { showToast } from '../../utils/toast';
 import { CheckboxRow } from './CheckboxRow';
@@ -41,7 +40,7 @@ export function AssignmentSheet({ cases, onAssigned, onClose }: AssignmentSheetP
     defaultValues: { uids: [], keepsLawyers: false },
     onSubmit: async ({ uids, keepsLawyers }) => {
       const edits = cases.map((courtCase): Edit => {
-        const keptUids = keepsLawyers ? listResponsibleUids(members, courtCase) : [];
+        const keptUids = keepsLawyers ? listCaseLawyerUids(courtCase, members) : [];
         const assignedUids = [...new Set([...keptUids, ...uids])];
         return {
           resource: 'cases',

@@ -1,5 +1,5 @@
-import { shortenCourtName, type Case } from '@dosseh/domain';
-import { useState, type ReactElement } from 'react';
+import { listCaseLawyerUids, shortenCourtName, type Case } from '@dosseh/domain';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -18,36 +18,43 @@ import { useLawyerOptions } from '../../hooks/usePickerOptions';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';
 import { describeCase } from '../../i18n/recordDescriptions';
-import { filterCases } from '../../stores/selectors/caseSelectors';
-import { listResponsibleUids } from '../../stores/selectors/workloadSelectors';
+import { createCaseListSelector, NO_CASE_FILTER } from '../../stores/selectors/caseList';
 import { toggleItem } from '../../utils/collections';
 import { AssignmentSheet } from './AssignmentSheet';
 import { CheckboxRow } from './CheckboxRow';
 
+const listMatchingCases = createCaseListSelector();
+
 interface SelectableCaseProps {
-  courtCase: Case;
+  id: string;
   isChecked: boolean;
-  onToggle: () => void;
+  onToggle: (id: string) => void;
 }
 
-function SelectableCase({ courtCase, ...checkboxProps }: SelectableCaseProps): ReactElement {
+const SelectableCase = memo(function SelectableCase({
+  id,
+  isChecked,
+  onToggle,
+}: SelectableCaseProps): ReactElement | null {
   const formatter = useFormatter();
   const getMemberLabel = useMemberLabels();
-  const client = useRecord('clients', courtCase.clientId);
-  const lawyerNames = listResponsibleUids(useOffice().members, courtCase).map(
-    (uid) => getMemberLabel(uid).shortName,
-  );
+  const { members } = useOffice();
+  const courtCase = useRecord('cases', id);
+  const client = useRecord('clients', courtCase?.clientId);
+  if (courtCase === undefined) return null;
+  const lawyerNames = listCaseLawyerUids(courtCase, members).map((uid) => getMemberLabel(uid).shortName);
   return (
     <Card>
       <CheckboxRow
-        {...checkboxProps}
+        isChecked={isChecked}
+        onToggle={() => onToggle(id)}
         title={describeCase(formatter, courtCase)}
         subtitle={`${joinValues(client?.name, shortenCourtName(courtCase.court))}\n${joinValues(...lawyerNames)}`}
         trailing={<PendingBadge resource="cases" id={courtCase.id} />}
       />
     </Card>
   );
-}
+});
 
 export function CaseDistributionScreen(): ReactElement {
   const { t } = useFormatter();
@@ -57,11 +64,12 @@ export function CaseDistributionScreen(): ReactElement {
   const [lawyerUid, setLawyerUid] = useState<string | null>(null);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
   const [isAssigning, setIsAssigning] = useState(false);
-  const cases = useRecords((records) =>
-    filterCases(records, { query, status: null, court: null, assignedUid: null }).filter(
-      (courtCase) => lawyerUid === null || listResponsibleUids(members, courtCase).includes(lawyerUid),
-    ),
+  const isIncluded = useCallback(
+    (courtCase: Case) => lawyerUid === null || listCaseLawyerUids(courtCase, members).includes(lawyerUid),
+    [lawyerUid, members],
   );
+  const toggleCase = useCallback((id: string) => setSelectedIds((ids) => toggleItem(ids, id)), []);
+  const cases = useRecords((records) => listMatchingCases(records, { ...NO_CASE_FILTER, query, isIncluded }));
   const selectedCases = useRecords((records) =>
     selectedIds.flatMap((id) => records.getRecord('cases', id) ?? []),
   );
@@ -89,12 +97,8 @@ export function CaseDistributionScreen(): ReactElement {
       </Header>
       <ScreenList
         items={cases}
-        renderItem={(courtCase) => (
-          <SelectableCase
-            courtCase={courtCase}
-            isChecked={selectedIds.includes(courtCase.id)}
-            onToggle={() => setSelectedIds((ids) => toggleItem(ids, courtCase.id))}
-          />
+        renderItem={({ id }) => (
+          <SelectableCase id={id} isChecked={selectedIds.includes(id)} onToggle={toggleCase} />
         )}
         emptyState={
           <EmptyState

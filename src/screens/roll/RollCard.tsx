@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -10,13 +10,18 @@ import type { RollColumn, RollRow } from './rollRows';
 
 const DETAIL_COLUMNS: RollColumn[] = ['client', 'opponents', 'previousHearing', 'requiredAction', 'result'];
 
-export function RollCard({
-  row: { heading, cells, powers },
-  onPress,
-}: {
-  row: RollRow;
-  onPress: () => void;
-}): ReactElement {
+/** The row's fields are separate props, because the screen rebuilds every row object after a change. */
+type RollCardProps = Omit<RollRow, 'cells'> &
+  RollRow['cells'] & { onOpen: (hearingId: string, caseId: string) => void };
+
+export const RollCard = memo(function RollCard({
+  id,
+  caseId,
+  heading,
+  powers,
+  onOpen,
+  ...cells
+}: RollCardProps): ReactElement {
   const { t } = useFormatter();
   return (
     <Column gap="sm">
@@ -25,7 +30,7 @@ export function RollCard({
           {heading}
         </AppText>
       )}
-      <Card onPress={onPress}>
+      <Card onPress={() => onOpen(id, caseId)}>
         <SpreadRow>
           <AppText weight="bold">{cells.citation}</AppText>
           {cells.rollNumber === '' ? (
@@ -49,4 +54,4 @@ export function RollCard({
       </Card>
     </Column>
   );
-}
+});

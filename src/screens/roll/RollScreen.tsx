@@ -1,6 +1,5 @@
 import { addCalendarDays, canReadAllCases } from '@dosseh/domain';
-import { useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useCallback, useState, type ReactElement } from 'react';
 import { BottomBar } from '../../components/BottomBar';
 import { Button } from '../../components/Button';
 import { Chip, ScrollingChipRow } from '../../components/Chip';
@@ -15,10 +14,10 @@ import { SyncBanner } from '../../components/SyncBanner';
 import { useAction } from '../../hooks/useAction';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsReadOnly, useMember, useOffice } from '../../hooks/useOffice';
-import { useOfficeStores } from '../../hooks/useOfficeStores';
 import { usePdfActions, type PdfFile } from '../../hooks/usePdfActions';
 import { useLawyerOptions } from '../../hooks/usePickerOptions';
 import { usePrintPage } from '../../hooks/usePrintPage';
+import { useRecords } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { HearingFormSheet } from '../hearings/HearingFormSheet';
@@ -67,17 +66,23 @@ export function RollScreen({ route, navigation }: ScreenProps<'Roll'>): ReactEle
   const lawyerOptions = useLawyerOptions();
   // A lawyer's phone holds only their own cases, so it cannot produce the office's roll.
   const [lawyerUid, setLawyerUid] = useState(canReadAllCases(member) ? null : member.uid);
-  const [editedRow, setEditedRow] = useState<RollRow | null>(null);
-  // The rows draw on six resources, so the screen subscribes to the whole store and rebuilds one day.
-  const { records } = useStore(useOfficeStores().recordStore);
-  const rows = listRollRows(records, formatter, { date, lawyerUid, members });
+  const [editedIds, setEditedIds] = useState<{ hearingId: string; caseId: string } | null>(null);
+  const rows = useRecords<RollRow[]>(
+    useCallback(
+      (records) => listRollRows(records, formatter, { date, lawyerUid, members }),
+      [formatter, date, lawyerUid, members],
+    ),
+  );
   const dateText = formatter.formatDate(date, { hasWeekday: true });
   const lawyerName = lawyerOptions.find(({ value }) => value === lawyerUid)?.label;
 
   const moveDate = (dayCount: number): void =>
     navigation.setParams({ date: addCalendarDays(date, dayCount) });
-  const openRow = (row: RollRow): void =>
-    isReadOnly ? navigation.navigate('CaseDetail', { caseId: row.caseId }) : setEditedRow(row);
+  const openHearing = useCallback(
+    (hearingId: string, caseId: string) =>
+      isReadOnly ? navigation.navigate('CaseDetail', { caseId }) : setEditedIds({ hearingId, caseId }),
+    [isReadOnly, navigation],
+  );
 
   return (
     <Screen>
@@ -112,7 +117,7 @@ export function RollScreen({ route, navigation }: ScreenProps<'Roll'>): ReactEle
       </Header>
       <ScreenList
         items={rows}
-        renderItem={(row) => <RollCard row={row} onPress={() => openRow(row)} />}
+        renderItem={({ cells, ...row }) => <RollCard {...row} {...cells} onOpen={openHearing} />}
         emptyState={
           <EmptyState
             icon="calendar-clear-outline"
@@ -129,13 +134,7 @@ export function RollScreen({ route, navigation }: ScreenProps<'Roll'>): ReactEle
           rows={rows}
         />
       )}
-      {editedRow && (
-        <HearingFormSheet
-          caseId={editedRow.caseId}
-          hearingId={editedRow.id}
-          onClose={() => setEditedRow(null)}
-        />
-      )}
+      {editedIds && <HearingFormSheet {...editedIds} onClose={() => setEditedIds(null)} />}
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function TaskListScreen({ navigation }: ScreenProps<'TaskList'>): ReactEl
   const { members } = useOffice();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
   const tasks = useRecords((records) => {
-    if (filter === 'done') return [...listDoneTasks(records)].reverse();
+    if (filter === 'done') return listDoneTasks(records);
     return listOpenTasks(records).filter(
       (task) =>
         filter === 'open' ||

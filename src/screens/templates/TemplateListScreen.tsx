@@ -5,7 +5,7 @@ import {
   type LibraryTemplate,
   type TemplateKind,
 } from '@dosseh/domain';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Chip, ScrollingChipRow, type Option } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -43,6 +43,15 @@ export function TemplateListScreen({ route, navigation }: ScreenProps<'TemplateL
     { value: 'office', label: t('templates.officeTemplates') },
     ...TEMPLATE_KINDS.map((kind) => ({ value: kind, label: t(`templates.kinds.${kind}`) })),
   ];
+  const renderTemplate = useCallback(
+    (template: LibraryTemplate) => (
+      <TemplateCard
+        template={template}
+        onPress={() => navigation.navigate('TemplateFill', { ...route.params, templateId: template.id })}
+      />
+    ),
+    [navigation, route.params],
+  );
 
   return (
     <Screen>
@@ -64,12 +73,7 @@ export function TemplateListScreen({ route, navigation }: ScreenProps<'TemplateL
         items={templates.filter(
           (template) => matchesFilter(template, filter) && isMatch(toSearchKey(template.title)),
         )}
-        renderItem={(template) => (
-          <TemplateCard
-            template={template}
-            onPress={() => navigation.navigate('TemplateFill', { ...route.params, templateId: template.id })}
-          />
-        )}
+        renderItem={renderTemplate}
         hasAddButton
         emptyState={
           query === '' ? (

@@ -1,6 +1,5 @@
 import {
   hasResult,
-  listCaseLawyerUids,
   listResponsibleUids,
   type Appointment,
   type Case,
@@ -8,7 +7,10 @@ import {
   type Hearing,
 } from '@dosseh/domain';
 import { describeEventTime, describeHearing } from '../../i18n/notificationDescriptions';
+import { compareText } from '../../utils/collections';
+import { getCaseLawyerReader } from '../records/caseLawyers';
 import type { RecordIndex } from '../records/recordCache';
+import { createSortedList } from '../records/sortedRecords';
 import { getReminderTime, type Reminder } from './reminderPlanner';
 import type { ReminderContext } from './reminderSource';
 
@@ -18,6 +20,11 @@ const OPEN_HEARINGS: RecordIndex<'hearings'> = {
   resource: 'hearings',
   getKey: (hearing) => (hasResult(hearing) ? null : OPEN_KEY),
 };
+
+const listAppointments = createSortedList(
+  'appointments',
+  (first, second) => first.dateTime - second.dateTime || compareText(first.id, second.id),
+);
 
 export function createHearingReminder(
   hearing: Pick<Hearing, 'id' | 'dateTime' | 'reminderMinutes'>,
@@ -55,19 +62,19 @@ export function listHearingReminders({
   remindsOfAllHearings,
   now,
 }: ReminderContext): Reminder[] {
+  const listLawyerUids = getCaseLawyerReader(members);
   return records.listByIndex(OPEN_HEARINGS, OPEN_KEY).flatMap((hearing) => {
     const courtCase = records.getRecord('cases', hearing.caseId);
     if (hearing.dateTime < now || courtCase === undefined) return [];
-    const isReminded = remindsOfAllHearings || listCaseLawyerUids(courtCase, members).includes(uid);
+    const isReminded = remindsOfAllHearings || listLawyerUids(courtCase).includes(uid);
     return isReminded ? createHearingReminder(hearing, courtCase, now) : [];
   });
 }
 
 export function listAppointmentReminders({ records, uid, members, now }: ReminderContext): Reminder[] {
-  return records
-    .listRecords('appointments')
-    .filter(
-      ({ dateTime, ownerUid }) => dateTime >= now && listResponsibleUids([ownerUid], members).includes(uid),
-    )
+  const appointments = listAppointments(records);
+  return appointments
+    .slice(appointments.findLastIndex(({ dateTime }) => dateTime < now) + 1)
+    .filter(({ ownerUid }) => listResponsibleUids([ownerUid], members).includes(uid))
     .map((appointment) => createAppointmentReminder(appointment, now));
 }

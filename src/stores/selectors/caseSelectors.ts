@@ -1,31 +1,45 @@
-import {
-  createSearchMatcher,
-  formatCaseCitation,
-  isOpponent,
-  toSearchKey,
-  type Case,
-  type CaseStatus,
-  type Litigant,
-} from '@dosseh/domain';
+import { isOpponent, type Case, type Litigant } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
+import { createSortedList } from '../../services/records/sortedRecords';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
 
-export interface CaseFilter {
-  query: string;
-  status: CaseStatus | null;
-  court: string | null;
-  assignedUid: string | null;
+/** Newest first. */
+export function compareCases(first: Case, second: Case): number {
+  return second.createdAt - first.createdAt || compareText(first.id, second.id);
 }
 
-const getCaseSearchKey = memoizeByIdentity((courtCase: Case) =>
-  toSearchKey(`${formatCaseCitation(courtCase)}!${courtCase.court}`),
-);
-const getNameSearchKey = memoizeByIdentity(({ name }: { name: string }) => toSearchKey(name));
+export function sortCases(cases: readonly Case[]): Case[] {
+  return [...cases].sort(compareCases);
+}
 
-/** Newest first. */
-export const sortCases = memoizeByIdentity((cases: readonly Case[]) =>
-  [...cases].sort((first, second) => second.createdAt - first.createdAt || compareText(first.id, second.id)),
-);
+export const listCases = createSortedList('cases', compareCases);
+
+const getUsageByCourt = memoizeByIdentity((records: RecordCache) => {
+  const usageByCourt = new Map<string, { court: string; caseCount: number; lastUsedAt: number }>();
+
+  function countCase({ court, createdAt }: Case, sign: 1 | -1): void {
+    const { caseCount = 0, lastUsedAt = 0 } = usageByCourt.get(court) ?? {};
+    usageByCourt.set(court, {
+      court,
+      caseCount: caseCount + sign,
+      lastUsedAt: Math.max(lastUsedAt, createdAt),
+    });
+  }
+
+  records.observeRecords('cases', (previous, next) => {
+    if (previous !== undefined) countCase(previous, -1);
+    if (next !== undefined) countCase(next, 1);
+  });
+  return usageByCourt;
+});
+
+/** Returns the courts of the office's cases, the most recently used first. */
+export function listUsedCourts(records: RecordCache): string[] {
+  return [...getUsageByCourt(records).values()]
+    .filter(({ caseCount }) => caseCount > 0)
+    .sort((first, second) => second.lastUsedAt - first.lastUsedAt)
+    .map(({ court }) => court);
+}
 
 /** Oldest first. */
 export function listLitigants(records: RecordCache, caseId: string): Litigant[] {
@@ -36,23 +50,4 @@ export function listLitigants(records: RecordCache, caseId: string): Litigant[] 
 
 export function listOpponents(records: RecordCache, courtCase: Case): Litigant[] {
   return listLitigants(records, courtCase.id).filter((litigant) => isOpponent(litigant, courtCase));
-}
-
-function getPartiesSearchKey(records: RecordCache, { id, clientId }: Case): string {
-  const parties = [
-    records.getRecord('clients', clientId) ?? [],
-    records.listChildren('litigants', 'caseId', id),
-  ].flat();
-  return parties.map(getNameSearchKey).join('!');
-}
-
-export function filterCases(records: RecordCache, { query, status, court, assignedUid }: CaseFilter): Case[] {
-  const isMatch = createSearchMatcher(query);
-  return sortCases(records.listRecords('cases')).filter(
-    (courtCase) =>
-      (status === null || courtCase.status === status) &&
-      (court === null || courtCase.court === court) &&
-      (assignedUid === null || courtCase.assignedUids.includes(assignedUid)) &&
-      (query === '' || isMatch(`${getCaseSearchKey(courtCase)}!${getPartiesSearchKey(records, courtCase)}`)),
-  );
 }

@@ -7,35 +7,48 @@ import {
   type Holiday,
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
+import { createSortedList } from '../../services/records/sortedRecords';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
-import { createFilteredList } from './filteredList';
 
 export type ScheduledDeadline = Deadline & DeadlineDates;
 
-const listOpenRecords = createFilteredList('deadlines', ({ done }) => !done);
-const listDoneRecords = createFilteredList('deadlines', ({ done }) => done);
+function compareTriggerDates(first: Deadline, second: Deadline): number {
+  return compareText(second.triggerDate, first.triggerDate) || compareText(first.id, second.id);
+}
 
-/** The returned function counts each deadline once per holiday table, and sorts by due date. */
-const getScheduler = memoizeByIdentity((holidays: readonly Holiday[]) => {
+const listOpenRecords = createSortedList('deadlines', compareTriggerDates, ({ done }) => !done);
+
+/** Latest trigger date first. They accumulate for years, so only the visible rows count their due dates. */
+export const listDoneDeadlines = createSortedList('deadlines', compareTriggerDates, ({ done }) => done);
+
+/** Counts each deadline once per holiday table. */
+const createScheduler = memoizeByIdentity((holidays: readonly Holiday[]) => {
   const holidayDates = listHolidayDates(holidays);
-  const scheduleDeadline = memoizeByIdentity((deadline: Deadline): ScheduledDeadline => ({
+  const scheduleRecord = memoizeByIdentity((deadline: Deadline): ScheduledDeadline => ({
     ...deadline,
     ...resolveDeadline(deadline, holidayDates),
   }));
-  return memoizeByIdentity((deadlines: readonly Deadline[]) =>
+  const scheduleList = memoizeByIdentity((deadlines: readonly Deadline[]) =>
     deadlines
-      .map(scheduleDeadline)
+      .map(scheduleRecord)
       .sort(
         (first, second) => compareText(first.dueDate, second.dueDate) || compareText(first.id, second.id),
       ),
   );
+  return { scheduleRecord, scheduleList };
 });
 
+export function getScheduledDeadline(records: RecordCache, id: string): ScheduledDeadline | undefined {
+  const deadline = records.getRecord('deadlines', id);
+  return deadline && createScheduler(records.listRecords('holidays')).scheduleRecord(deadline);
+}
+
+/** Earliest due date first. */
 function scheduleDeadlines(
   records: RecordCache,
   deadlines: readonly Deadline[],
 ): readonly ScheduledDeadline[] {
-  return getScheduler(records.listRecords('holidays'))(deadlines);
+  return createScheduler(records.listRecords('holidays')).scheduleList(deadlines);
 }
 
 export function listOpenDeadlines(records: RecordCache): readonly ScheduledDeadline[] {
@@ -55,10 +68,6 @@ export function listOpenDeadlinesOnDate(
   date: CalendarDate,
 ): readonly ScheduledDeadline[] {
   return groupByDueDate(listOpenDeadlines(records)).get(date) ?? [];
-}
-
-export function listDoneDeadlines(records: RecordCache): readonly ScheduledDeadline[] {
-  return scheduleDeadlines(records, listDoneRecords(records));
 }
 
 export function listCaseDeadlines(records: RecordCache, caseId: string): readonly ScheduledDeadline[] {

@@ -1,10 +1,10 @@
 import { caseSchema, clientSchema } from '@dosseh/domain';
 import { describe, expect, it } from 'vitest';
 import { RecordCache } from '../../services/records/recordCache';
-import { filterCases } from './caseSelectors';
+import { createCaseListSelector, NO_CASE_FILTER } from './caseList';
 import { searchClients } from './clientSelectors';
 
-const NO_FILTER = { query: '', status: null, court: null, assignedUid: null };
+const listMatchingCases = createCaseListSelector();
 const records = new RecordCache();
 
 function addRecord(resource, id, fields) {
@@ -36,7 +36,7 @@ describe('searchClients', () => {
   });
 });
 
-describe('filterCases', () => {
+describe('listMatchingCases', () => {
   it.each([
     { status: 'adjourned' },
     { court: 'المعادي' },
@@ -45,6 +45,6 @@ describe('filterCases', () => {
     { query: 'احمد' },
     { query: 'الافق' },
   ])('filters by %j', (filter) => {
-    expect(filterCases(records, { ...NO_FILTER, ...filter })).toMatchObject([{ id: 'target' }]);
+    expect(listMatchingCases(records, { ...NO_CASE_FILTER, ...filter })).toMatchObject([{ id: 'target' }]);
   });
 });

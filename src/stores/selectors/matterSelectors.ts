@@ -9,8 +9,10 @@ import {
   type Step,
 } from '@dosseh/domain';
 import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
+import { createSortedList } from '../../services/records/sortedRecords';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
 import { getClientSearchKey } from './clientSelectors';
+import { createMatchList } from './matchList';
 
 export const MATTER_STATUSES = ['active', 'overdue', 'completed'] as const;
 export type MatterStatus = (typeof MATTER_STATUSES)[number];
@@ -18,6 +20,7 @@ export type MatterStatus = (typeof MATTER_STATUSES)[number];
 export interface MatterFilter {
   query: string;
   status: MatterStatus | null;
+  today: CalendarDate;
 }
 
 const OPEN_KEY = 'open';
@@ -29,11 +32,17 @@ const OPEN_STEPS_WITH_DUE_DATE: RecordIndex<'steps'> = {
 const getMatterSearchKey = memoizeByIdentity(({ title, stage }: Matter) => toSearchKey(`${title}!${stage}`));
 
 /** Newest first. */
-export const sortMatters = memoizeByIdentity((matters: readonly Matter[]) =>
-  [...matters].sort(
-    (first, second) => second.createdAt - first.createdAt || compareText(first.title, second.title),
-  ),
-);
+function compareMatters(first: Matter, second: Matter): number {
+  return (
+    second.createdAt - first.createdAt ||
+    compareText(first.title, second.title) ||
+    compareText(first.id, second.id)
+  );
+}
+
+export function sortMatters(matters: readonly Matter[]): Matter[] {
+  return [...matters].sort(compareMatters);
+}
 
 export function listSteps(records: RecordCache, matterId: string): Step[] {
   return records.listChildren('steps', 'matterId', matterId).sort(compareSteps);
@@ -56,11 +65,10 @@ export function getMatterStatus(steps: readonly Step[], today: CalendarDate): Ma
   return steps.length > 0 && countRemainingSteps(steps) === 0 ? 'completed' : 'active';
 }
 
-export function filterMatters(
+function createPredicate(
   records: RecordCache,
-  { query, status }: MatterFilter,
-  today: CalendarDate,
-): Matter[] {
+  { query, status, today }: MatterFilter,
+): (matter: Matter) => boolean {
   const isMatch = createSearchMatcher(query);
 
   function matchesQuery(matter: Matter): boolean {
@@ -74,7 +82,24 @@ export function filterMatters(
     return status === 'active' ? matterStatus !== 'completed' : matterStatus === status;
   }
 
-  return sortMatters(records.listRecords('matters')).filter(
-    (matter) => (status === null || matchesStatus(matter)) && (query === '' || matchesQuery(matter)),
-  );
+  return (matter) => (status === null || matchesStatus(matter)) && (query === '' || matchesQuery(matter));
 }
+
+function observeDependencies(records: RecordCache, onChange: (matterId: string) => void): void {
+  records.observeRecords('steps', (previous, next) => {
+    const step = next ?? previous;
+    if (step !== undefined) onChange(step.matterId);
+  });
+  records.observeRecords('clients', (previous) => {
+    if (previous === undefined) return;
+    for (const { id } of records.listChildren('matters', 'clientId', previous.id)) onChange(id);
+  });
+}
+
+export const listMatchingMatters = createMatchList({
+  resource: 'matters',
+  compareRecords: compareMatters,
+  listRecords: createSortedList('matters', compareMatters),
+  createPredicate,
+  observeDependencies,
+});

@@ -1,6 +1,7 @@
 import { isUnreadBy, type Message } from '@dosseh/domain';
 import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
-import { memoizeByIdentity } from '../../utils/collections';
+import { compareText, memoizeByIdentity } from '../../utils/collections';
+import { SortedList } from '../../utils/SortedList';
 
 const UNREAD_KEY = 'unread';
 
@@ -35,16 +36,20 @@ const getThreadTracker = memoizeByIdentity((records: RecordCache) => {
     const message = next ?? previous;
     if (message !== undefined) changedClientIds.add(message.clientId);
   });
-  return { changedClientIds, lastMessages: new Map<string, Message | undefined>() };
+  const lastMessages = new SortedList<Message>(
+    (first, second) => compareMessages(second, first) || compareText(first.id, second.id),
+  );
+  return { changedClientIds, lastMessages, lastMessagesByClientId: new Map<string, Message | undefined>() };
 });
 
 /** Returns the last message of each thread, newest first. Only the threads that changed are read again. */
-export function listLastMessages(records: RecordCache): Message[] {
-  const { changedClientIds, lastMessages } = getThreadTracker(records);
-  for (const clientId of changedClientIds)
-    lastMessages.set(clientId, listThreadMessages(records, clientId).at(-1));
+export function listLastMessages(records: RecordCache): readonly Message[] {
+  const { changedClientIds, lastMessages, lastMessagesByClientId } = getThreadTracker(records);
+  for (const clientId of changedClientIds) {
+    const lastMessage = listThreadMessages(records, clientId).at(-1);
+    lastMessages.replaceItem(lastMessagesByClientId.get(clientId), lastMessage);
+    lastMessagesByClientId.set(clientId, lastMessage);
+  }
   changedClientIds.clear();
-  return [...lastMessages.values()]
-    .filter((message) => message !== undefined)
-    .sort((first, second) => compareMessages(second, first));
+  return lastMessages.listItems();
 }

@@ -1,12 +1,9 @@
-import {
-  canBeAssignedCases,
-  canManageOffice,
-  type CalendarDate,
-  type Case,
-  type Member,
-} from '@dosseh/domain';
+import type { CalendarDate, Case, Member } from '@dosseh/domain';
+import { getCaseLawyerReader } from '../../services/records/caseLawyers';
 import type { RecordCache } from '../../services/records/recordCache';
+import { createSortedList } from '../../services/records/sortedRecords';
 import { memoizeByIdentity } from '../../utils/collections';
+import { compareCases } from './caseSelectors';
 import { listHearingsInDays } from './hearingSelectors';
 
 const UPCOMING_DAY_COUNT = 7;
@@ -18,18 +15,14 @@ export interface Workload {
   hearingCount: number;
 }
 
-/** Returns the case's assigned lawyers who are still in the office, or the owner when there is none. */
-export function listResponsibleUids(members: readonly Member[], { assignedUids }: Case): string[] {
-  const lawyers = members.filter((member) => canBeAssignedCases(member) && assignedUids.includes(member.uid));
-  return (lawyers.length > 0 ? lawyers : members.filter(canManageOffice)).map(({ uid }) => uid);
-}
+const listUnclosedCases = createSortedList('cases', compareCases, ({ status }) => status !== 'closed');
 
 /** Counts again only after a member or a case has changed. */
 const createCaseCounter = memoizeByIdentity((members: readonly Member[]) =>
   memoizeByIdentity((cases: readonly Case[]) => {
     const countsByUid = new Map<string, number>();
-    for (const courtCase of cases.filter(({ status }) => status !== 'closed')) {
-      for (const uid of listResponsibleUids(members, courtCase))
+    for (const courtCase of cases) {
+      for (const uid of getCaseLawyerReader(members)(courtCase))
         countsByUid.set(uid, (countsByUid.get(uid) ?? 0) + 1);
     }
     return countsByUid;
@@ -44,8 +37,8 @@ export function getWorkload(
 ): Workload {
   const hearings = listHearingsInDays(records, today, UPCOMING_DAY_COUNT).filter(({ caseId }) => {
     const courtCase = records.getRecord('cases', caseId);
-    return courtCase !== undefined && listResponsibleUids(members, courtCase).includes(uid);
+    return courtCase !== undefined && getCaseLawyerReader(members)(courtCase).includes(uid);
   });
-  const caseCount = createCaseCounter(members)(records.listRecords('cases')).get(uid) ?? 0;
+  const caseCount = createCaseCounter(members)(listUnclosedCases(records)).get(uid) ?? 0;
   return { caseCount, hearingCount: hearings.length };
 }

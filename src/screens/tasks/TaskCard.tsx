@@ -1,4 +1,4 @@
-import { fromCairoTime, listTaskAssigneeUids, type Task } from '@dosseh/domain';
+import { listTaskAssigneeUids, type Task } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AgendaCard } from '../../components/AgendaCard';
@@ -10,22 +10,16 @@ import { useOffice } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';
 import { describeCase } from '../../i18n/recordDescriptions';
-import { listOpenTasksOnDate } from '../../stores/selectors/taskSelectors';
-import { defineCalendarSource } from '../calendar/calendarSource';
 import { TASK_ICONS } from './TaskRow';
 
-function getDateTime({ dueDate, sessionTime }: Task): number | null {
-  return sessionTime === null ? null : fromCairoTime(dueDate, sessionTime);
-}
-
-function TaskCard({ task }: { task: Task }): ReactElement {
+export function TaskCard({ task, dateTime }: { task: Task; dateTime: number | null }): ReactElement {
   const formatter = useFormatter();
   const navigation = useNavigation();
   const { members } = useOffice();
   const courtCase = useRecord('cases', task.caseId);
   return (
     <AgendaCard
-      dateTime={getDateTime(task)}
+      dateTime={dateTime}
       leading={<IconTile name={TASK_ICONS[task.taskKind]} />}
       uid={listTaskAssigneeUids(task, courtCase, members)[0]}
       title={task.title}
@@ -36,11 +30,3 @@ function TaskCard({ task }: { task: Task }): ReactElement {
     />
   );
 }
-
-export const TASK_SOURCE = defineCalendarSource<Task>({
-  listOnDate: listOpenTasksOnDate,
-  getDateTime,
-  listUids: (task, members, records) =>
-    listTaskAssigneeUids(task, records.getRecord('cases', task.caseId), members),
-  renderCard: (task) => <TaskCard task={task} />,
-});

@@ -8,11 +8,10 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useOffice } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 import { describeCaseWithCourt, describeDeadline } from '../../i18n/litigationDescriptions';
-import { listOpenDeadlinesOnDate, type ScheduledDeadline } from '../../stores/selectors/deadlineSelectors';
-import { defineCalendarSource } from '../calendar/calendarSource';
+import type { ScheduledDeadline } from '../../stores/selectors/deadlineSelectors';
 import { DeadlineSheet } from './DeadlineSheet';
 
-function DeadlineCard({ deadline }: { deadline: ScheduledDeadline }): ReactElement | null {
+export function DeadlineCard({ deadline }: { deadline: ScheduledDeadline }): ReactElement | null {
   const formatter = useFormatter();
   const { members } = useOffice();
   const courtCase = useRecord('cases', deadline.caseId);
@@ -34,10 +33,3 @@ function DeadlineCard({ deadline }: { deadline: ScheduledDeadline }): ReactEleme
     </>
   );
 }
-
-export const DEADLINE_SOURCE = defineCalendarSource<ScheduledDeadline>({
-  listOnDate: listOpenDeadlinesOnDate,
-  listUids: ({ caseId }, members, records) =>
-    listCaseLawyerUids(records.getRecord('cases', caseId) ?? { assignedUids: [] }, members),
-  renderCard: (deadline) => <DeadlineCard deadline={deadline} />,
-});

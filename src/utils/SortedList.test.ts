@@ -1,0 +1,38 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { SortedList } from './SortedList';
+
+const compareItems = (first, second) => first.rank - second.rank || first.id - second.id;
+
+// A null rank removes the item. The batch sizes lie on both sides of the limit for patching.
+const changeBatch = fc.array(fc.record({ id: fc.nat(200), rank: fc.option(fc.nat(20)) }), {
+  maxLength: 150,
+  size: 'max',
+});
+
+it('equals a full sort after any batches of changes', () => {
+  fc.assert(
+    fc.property(fc.array(changeBatch), (batches) => {
+      const list = new SortedList(compareItems);
+      const itemsById = new Map();
+      for (const batch of batches) {
+        for (const item of batch) {
+          const next = item.rank === null ? undefined : item;
+          list.replaceItem(itemsById.get(item.id), next);
+          itemsById.set(item.id, next);
+        }
+        expect(list.listItems()).toEqual([...itemsById.values()].filter(Boolean).sort(compareItems));
+      }
+    }),
+  );
+});
+
+it('leaves an array that it returned unchanged', () => {
+  const item = { id: 1, rank: 1 };
+  const list = new SortedList(compareItems, [item]);
+  const items = list.listItems();
+
+  list.replaceItem(item, undefined);
+
+  expect([list.listItems(), items]).toEqual([[], [item]]);
+});
