@@ -10,6 +10,7 @@ import {
   type PushContext,
   type PushGateway,
 } from '../../server/src/gateways/pushGateway';
+import { createExpressApp } from '../../server/src/http/expressApp';
 import { runJobs } from '../../server/src/maintenance/jobRunner';
 import { MAINTENANCE_JOBS } from '../../server/src/maintenance/maintenanceJobs';
 import { FakeClock } from '../standIns/FakeClock';
@@ -49,7 +50,8 @@ export async function startDevServer({
   address = { port: 0, host: '127.0.0.1' },
   ...dependencies
 }: DevServerOptions): Promise<DevServer> {
-  const httpServer = http.createServer();
+  const { app, serverOptions } = createExpressApp();
+  const httpServer = http.createServer(serverOptions);
   await once(httpServer.listen(address), 'listening');
   const url = `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`;
   const standIns = new ServerStandIns();
@@ -63,6 +65,7 @@ export async function startDevServer({
   };
   const runMaintenance = (): Promise<void> => runJobs(server.context, MAINTENANCE_JOBS);
   const transport = {
+    app,
     httpServer,
     trustProxy: false as const,
     middleware: [cors(), createDevRouter(standIns, runMaintenance), createPdfRouter()],
