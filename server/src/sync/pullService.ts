@@ -28,8 +28,9 @@ interface ChangedRows {
 }
 
 function getResetReason(cursor: Cursor, { office, member }: Membership): ResetReason | null {
-  if (cursor.accessKey !== getAccessKey(member)) return 'access_changed';
-  return cursor.epoch !== office.epoch || cursor.version > office.version ? 'backup_restored' : null;
+  // A restore takes precedence, because only then does the device offer to resend what the server lost.
+  if (cursor.epoch !== office.epoch || cursor.version > office.version) return 'backup_restored';
+  return cursor.accessKey === getAccessKey(member) ? null : 'access_changed';
 }
 
 /** Returns the assignments of the cases that control `changedRows`, by case id. */
