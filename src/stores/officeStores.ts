@@ -37,11 +37,10 @@ export async function openOfficeStores(
   uid: string,
 ): Promise<OfficeStores> {
   const onSave = (): void => void syncStore.getState().requestSync();
-  const [{ replica, recordStore, previewStore, runRound, loadRecords }, documentStorage] = await Promise.all([
+  const [{ replica, recordStore, previewStore, runRound }, documentStorage] = await Promise.all([
     openReplicaStores(services, api, { directory, uid, onSave }),
     openDocumentStorage(services, api, directory),
   ]);
-  await loadRecords(new AbortController().signal);
   const { checkpoint } = replica.preview ?? replica.confirmed;
 
   const syncStore = createSyncStore(services, api, {

@@ -17,9 +17,10 @@ export class TestReplica {
     this.api = new ApiClient(this.services, { token: member.token });
   }
 
-  /** Returns a device that has completed its first sync. */
-  static async open(member) {
+  /** Returns a device that has completed its first sync. `services` replace the default stand-ins. */
+  static async open(member, services = {}) {
     const device = new TestReplica(member);
+    Object.assign(device.services, services);
     await device.restartApp();
     await device.runSync();
     return device;

@@ -5,6 +5,7 @@ export class FakeFileStore implements FileStore {
   isDiskFull = false;
   /** Called with each write, and with null for each deletion. */
   onChange: ((path: string, bytes: Uint8Array | null) => void) | undefined;
+  private suspension: { pathPart: string; end: Promise<void> } | undefined;
 
   constructor(readonly files = new Map<string, Uint8Array>()) {}
 
@@ -15,8 +16,16 @@ export class FakeFileStore implements FileStore {
     return [...new Set(names)];
   }
 
-  readFile(path: string): Promise<Uint8Array | null> {
-    return Promise.resolve(this.files.get(path) ?? null);
+  /** Makes every read of a path that contains `pathPart` wait until the returned function is called. */
+  suspendReads(pathPart: string): () => void {
+    let resumeReads = (): void => undefined;
+    this.suspension = { pathPart, end: new Promise((resolve) => (resumeReads = resolve)) };
+    return resumeReads;
+  }
+
+  async readFile(path: string): Promise<Uint8Array | null> {
+    if (this.suspension && path.includes(this.suspension.pathPart)) await this.suspension.end;
+    return this.files.get(path) ?? null;
   }
 
   writeFile(path: string, bytes: Uint8Array): void {

@@ -7,11 +7,11 @@ import { ListRow } from '../../components/ListRow';
 import { useAction } from '../../hooks/useAction';
 import { useConfirm } from '../../hooks/useConfirm';
 import { useCopyText } from '../../hooks/useCopyText';
-import { useFieldDescriptions } from '../../hooks/useFieldDescriptions';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecordStore } from '../../hooks/useOfficeStores';
 import { describeProblem } from '../../i18n/errorMessages';
 import type { Rejection } from '../../services/sync/changeQueue';
+import { useChangeText } from './useChangeText';
 
 /** A change that the server refused, with its cause and its text. */
 export function RejectionCard({ rejection }: { rejection: Rejection }): ReactElement {
@@ -19,12 +19,9 @@ export function RejectionCard({ rejection }: { rejection: Rejection }): ReactEle
   const { t } = formatter;
   const confirm = useConfirm();
   const copyText = useCopyText();
-  const describeFields = useFieldDescriptions();
   const retryRejection = useRecordStore((state) => state.retryRejection);
   const dismissRejection = useRecordStore((state) => state.dismissRejection);
-  const changeText = describeFields(rejection.change.fields)
-    .map(({ label, text }) => `${label}: ${text}`)
-    .join('\n');
+  const changeText = useChangeText(rejection.change.fields);
 
   const retry = useAction(() => retryRejection(rejection));
   const dismissal = useAction(async () => {

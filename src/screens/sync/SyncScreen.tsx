@@ -1,3 +1,4 @@
+import { formatRecordKey } from '@dosseh/domain';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
@@ -11,19 +12,31 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecordStore, useSyncStore } from '../../hooks/useOfficeStores';
 import { UnsentDocumentsRow } from '../documents/UnsentDocumentsScreen';
+import { LostRecordCard } from './LostRecordCard';
+import { LostRecordsOffer } from './LostRecordsOffer';
 import { RejectionCard } from './RejectionCard';
 
 export function SyncScreen(): ReactElement {
   const { t, formatDateTime } = useFormatter();
   const { failure, isSyncing, lastSyncedAt, requestSync } = useSyncStore((state) => state);
-  const { pendingSaveCount, damagedSaveCount, rejections } = useRecordStore((state) => state);
+  const { pendingSaveCount, damagedSaveCount, rejections, lostRecords } = useRecordStore((state) => state);
+  const items = [
+    ...lostRecords.map((record) => ({ id: formatRecordKey(record), record })),
+    ...rejections.map((rejection) => ({ id: rejection.change.changeId, rejection })),
+  ];
 
   return (
     <Screen>
       <Header title={t('sync.title')} />
       <ScreenList
-        items={rejections.map((rejection) => ({ id: rejection.change.changeId, rejection }))}
-        renderItem={({ rejection }) => <RejectionCard rejection={rejection} />}
+        items={items}
+        renderItem={(item) =>
+          'record' in item ? (
+            <LostRecordCard record={item.record} />
+          ) : (
+            <RejectionCard rejection={item.rejection} />
+          )
+        }
         emptyState={<AppText color="textMuted">{t('sync.noRejections')}</AppText>}
       >
         {damagedSaveCount > 0 && (
@@ -48,6 +61,7 @@ export function SyncScreen(): ReactElement {
           onPress={() => void requestSync()}
         />
         <SectionHeader title={t('sync.notSaved')} />
+        <LostRecordsOffer />
       </ScreenList>
     </Screen>
   );

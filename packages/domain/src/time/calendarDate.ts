@@ -1,4 +1,6 @@
-import { addMonths, lightFormat, parseISO } from 'date-fns';
+import { addMonths } from 'date-fns/addMonths';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { DAY_MS } from './clock';
 
 /** A date without a time or a time zone, as `YYYY-MM-DD`. Such strings sort chronologically. */
