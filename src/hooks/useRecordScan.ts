@@ -15,7 +15,7 @@ interface ScanState<Result> {
 }
 
 /** Reports the latest result after each time slice. The returned function cancels the scan. */
-function runInTimeSlices<Result>(
+export function runInTimeSlices<Result>(
   scan: Scan<Result>,
   onProgress: (state: ScanState<Result>) => void,
 ): () => void {

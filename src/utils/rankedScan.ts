@@ -8,7 +8,7 @@ export interface Ranking<Item> {
   totalCount: number;
 }
 
-const ITEMS_PER_STEP = 200;
+const ITEMS_PER_STEP = 50;
 
 /**
  * Collects the `limit` highest ranked items. It holds at most twice that many, so that no step of a scan sorts every

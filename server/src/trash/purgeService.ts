@@ -4,7 +4,7 @@ import { runOfficeTransaction, type OfficeTransaction } from '../records/officeT
 import { purgeRecords } from './purgeRecords';
 
 /** Bounds how long the purge holds an office's lock. */
-const DELETIONS_PER_TRANSACTION = 50;
+const DELETIONS_PER_TRANSACTION = 20;
 
 /** Resolves with whether more deletions may be due. */
 async function purgeBatch(transaction: OfficeTransaction): Promise<boolean> {

@@ -57,13 +57,18 @@ export function createTrashRepository(sql: SqlClient): TrashRepository {
       return keys;
     },
     deleteRecords: async (officeId, resource, ids) => {
-      const selection = 'FROM changeLog WHERE officeId = ? AND recordId IN (?) AND resource = ?';
-      const values = [officeId, ids, resource];
-      const entryKeys = await sql.selectRows<{ recordId: string; changeId: string }>(
-        `SELECT recordId, changeId ${selection}`,
-        values,
+      // Given many ids, the optimizer would read and lock the office's whole log, so the entries are looked up first.
+      const entryKeys = await sql.selectRows<{ recordId: string; changeId: string; version: number }>(
+        `SELECT recordId, changeId, version FROM changeLog FORCE INDEX (changeLogByRecord)
+         WHERE officeId = ? AND recordId IN (?) AND resource = ?`,
+        [officeId, ids, resource],
       );
-      await sql.runStatement(`DELETE ${selection}`, values);
+      const versions = entryKeys.map(({ version }) => version);
+      if (versions.length > 0)
+        await sql.runStatement('DELETE FROM changeLog WHERE officeId = ? AND version IN (?)', [
+          officeId,
+          versions,
+        ]);
       await sql.runStatement('DELETE FROM ?? WHERE officeId = ? AND id IN (?)', [resource, officeId, ids]);
       return entryKeys;
     },

@@ -64,7 +64,7 @@ export function FieldChangeRows({ recordKey, label, change }: FieldChangeRowsPro
   const { field, values, previousValues, isLost } = change;
   const { t } = useFormatter();
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <SpreadRow>
         <AppText size="xs" weight="semibold" color="primary">
           {label}

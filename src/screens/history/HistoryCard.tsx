@@ -44,13 +44,16 @@ export const HistoryCard = memo(function HistoryCard({ entry, isChild }: History
         tone={kind === 'deletion' ? 'error' : 'primary'}
         title={t(`history.kinds.${kind}`, { resource: t(`resourceLabels.${resource}`) })}
         subtitle={joinValues(author?.name || t('common.formerMember'), formatDateTime(changedAt))}
+        trailing={
+          !isExpanded &&
+          rows.length > 0 && (
+            <Button variant="text" label={t('history.showValues')} onPress={() => setIsExpanded(true)} />
+          )
+        }
       />
       {isChild && <AppText color="textSecondary">{formatRecordTitle(formatter, resource, record)}</AppText>}
-      {rows.length > 0 && <Divider />}
+      {isExpanded && rows.length > 0 && <Divider />}
       {isExpanded && rows}
-      {!isExpanded && rows.length > 0 && (
-        <Button variant="text" label={t('history.showValues')} onPress={() => setIsExpanded(true)} />
-      )}
       {kind === 'deletion' && record !== undefined && record.deletedAt !== null && (
         <RestoreRecordButton {...recordKey} />
       )}

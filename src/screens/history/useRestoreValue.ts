@@ -43,8 +43,8 @@ export function useRestoreValue(value: EarlierValue): (() => void) | undefined {
   const canRestore = useRecords((cache) => canRestoreValue(cache, member, members, value));
 
   const restoration = useAction(async () => {
-    const edits = planValueRestoration(records, value, clock.getTime());
-    const fieldLines = describeFields(edits[0]?.fields ?? {}).map(
+    const [ownEdit] = planValueRestoration(records, value, clock.getTime());
+    const fieldLines = describeFields(ownEdit?.fields ?? {}).map(
       ({ label, text }) => `${label}: ${getExcerpt(text)}`,
     );
     const question = {
@@ -54,7 +54,8 @@ export function useRestoreValue(value: EarlierValue): (() => void) | undefined {
       isDestructive: false,
     };
     if (!(await confirm(question))) return;
-    await saveEdits(edits);
+    // Planned again, because a pull may have changed the case while the question was open.
+    await saveEdits(planValueRestoration(records, value, clock.getTime()));
     showToast(t('history.restored'));
   });
   return canRestore && !isReadOnly ? restoration.start : undefined;

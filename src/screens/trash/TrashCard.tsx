@@ -2,7 +2,7 @@ import { DAY_MS, toCairoDate } from '@dosseh/domain';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card, Divider } from '../../components/Card';
-import { Column, SpreadRow } from '../../components/Layout';
+import { Column, Row, SpreadRow } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { RESOURCE_ICONS } from '../../components/resourceIcons';
@@ -31,10 +31,12 @@ export function TrashCard({ item: { key, deletedAt, expiresAt } }: { item: Trash
       <Divider />
       <SpreadRow>
         <Column gap="xs">
-          <Pill
-            tone={remainingDayCount <= WARNING_DAY_COUNT ? 'error' : 'info'}
-            label={t('trash.remainingDays', { count: remainingDayCount })}
-          />
+          <Row>
+            <Pill
+              tone={remainingDayCount <= WARNING_DAY_COUNT ? 'error' : 'info'}
+              label={t('trash.remainingDays', { count: remainingDayCount })}
+            />
+          </Row>
           <AppText size="xs" color="textSecondary">
             {t('trash.deletedOn', { date: formatRelativeDate(toCairoDate(deletedAt), today) })}
           </AppText>
