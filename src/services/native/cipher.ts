@@ -13,13 +13,19 @@ export interface Cipher {
   importKey: (hexKey: string) => Promise<CipherKey>;
 }
 
+const NONCE_AND_TAG_BYTE_COUNT = 12 + 16;
+
 export const nativeCipher: Cipher = {
   generateKey: async () => (await AESEncryptionKey.generate(AESKeySize.AES256)).encoded('hex'),
   importKey: async (hexKey) => {
     const key = await AESEncryptionKey.import(hexKey, 'hex');
     return {
       encryptBytes: async (plaintext) => (await aesEncryptAsync(plaintext, key)).combined(),
-      decryptBytes: async (sealedBytes) => aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), key),
+      decryptBytes: async (sealedBytes) => {
+        const output = await aesDecryptAsync(AESSealedData.fromCombined(sealedBytes), key);
+        // expo-crypto returns its whole output buffer, which up to Android 9 ends in 16 unused bytes.
+        return output.subarray(0, sealedBytes.length - NONCE_AND_TAG_BYTE_COUNT);
+      },
     };
   },
 };
