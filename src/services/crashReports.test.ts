@@ -1,7 +1,7 @@
 import { inspect } from 'node:util';
 import { expect, it } from 'vitest';
 import { FakeCrashReporter } from '../../dev/standIns/app/FakeCrashReporter';
-import { reportError } from './crashReports';
+import { redactUncaughtErrors, reportError } from './crashReports';
 
 const CLIENT_NAME = 'أحمد عبد الله';
 
@@ -29,4 +29,11 @@ it("keeps the error's name and stack frames", () => {
   expect(getReportedError(new RangeError(CLIENT_NAME)).stack).toMatch(
     /^RangeError\n\s+at .*crashReports\.test\.ts/,
   );
+});
+
+it('reports an unhandled rejection without its message', () => {
+  const crashReporter = new FakeCrashReporter();
+  redactUncaughtErrors({ crashReporter });
+  crashReporter.handleUnhandledRejection(new TypeError(CLIENT_NAME));
+  expect(crashReporter.errors.map(({ message }) => message)).toEqual(['TypeError']);
 });

@@ -16,8 +16,10 @@ export function reportError({ crashReporter }: CrashServices, error: unknown): v
   crashReporter.recordError(redactError(error));
 }
 
-export function redactUncaughtErrors({ crashReporter }: CrashServices): void {
-  crashReporter.mapUncaughtErrors(redactError);
+/** Has uncaught errors and unhandled promise rejections reported, both redacted. */
+export function redactUncaughtErrors(services: CrashServices): void {
+  services.crashReporter.mapUncaughtErrors(redactError);
+  services.crashReporter.watchUnhandledRejections((reason) => reportError(services, reason));
 }
 
 /** Labels later reports with `uid`, or with no user when it is null. */

@@ -3,6 +3,8 @@ import type { CrashReporter } from '../../../src/services/native/crashReporter';
 export class FakeCrashReporter implements CrashReporter {
   readonly errors: Error[] = [];
   uid = '';
+  /** Stands in for the runtime's promise rejection tracker. */
+  handleUnhandledRejection: ((reason: unknown) => void) | undefined;
   private mapError: ((error: unknown) => Error) | undefined;
 
   constructor(private readonly onError?: (error: Error) => void) {}
@@ -19,6 +21,10 @@ export class FakeCrashReporter implements CrashReporter {
 
   mapUncaughtErrors(mapError: (error: unknown) => Error): void {
     this.mapError = mapError;
+  }
+
+  watchUnhandledRejections(listener: (reason: unknown) => void): void {
+    this.handleUnhandledRejection = listener;
   }
 
   /** Stands in for the runtime's global error handler. */
