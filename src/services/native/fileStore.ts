@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeCompleteFile } from './writeCompleteFile';
 
 /** The app's private files. Paths are relative, because the container's path changes on an iOS update. */
 export interface FileStore {
@@ -8,7 +9,7 @@ export interface FileStore {
   readFile: (path: string) => Promise<Uint8Array | null>;
   /** Creates the missing parent directories. An interruption leaves a partial file. */
   writeFile: (path: string, bytes: Uint8Array) => void;
-  /** Replaces an existing file at `targetPath`. */
+  /** Deletes an existing file at `targetPath` and then renames, so an interruption can leave only the source. */
   moveFile: (sourcePath: string, targetPath: string) => void;
   /** Does nothing when the file does not exist. */
   deleteFile: (path: string) => void;
@@ -25,11 +26,7 @@ export const nativeFileStore: FileStore = {
     const file = new File(Paths.document, path);
     return file.exists ? file.bytes() : null;
   },
-  writeFile: (path, bytes) => {
-    const file = new File(Paths.document, path);
-    file.create({ intermediates: true, overwrite: true });
-    file.write(bytes);
-  },
+  writeFile: (path, bytes) => writeCompleteFile(new File(Paths.document, path), bytes),
   moveFile: (sourcePath, targetPath) => {
     new File(Paths.document, sourcePath).moveSync(new File(Paths.document, targetPath), { overwrite: true });
   },

@@ -1,4 +1,5 @@
 import { File, UploadType } from 'expo-file-system';
+import { rejectOnAbort } from '../../utils/rejectOnAbort';
 import { reserveTemporaryFile } from './temporaryFiles';
 
 interface TransferRequest {
@@ -45,12 +46,14 @@ export const nativeFileTransfer: FileTransfer = {
   downloadFile: async ({ url, fileName, headers, signal, onProgress }) => {
     const file = reserveTemporaryFile(fileName);
     try {
-      await File.createDownloadTask(url, file, {
+      const task = File.createDownloadTask(url, file, {
         headers,
         signal,
         sessionType,
         onProgress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)),
-      }).downloadAsync();
+      });
+      // Android never settles a download that is cancelled between two reads of the body.
+      await rejectOnAbort(task.downloadAsync(), signal);
       return { uri: file.uri };
     } catch (error) {
       file.parentDirectory.delete();

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 export interface PickedFile {
   /** A temporary copy, which the caller deletes. */
@@ -23,10 +24,21 @@ export interface Pickers {
   pickPhotos: (maxCount: number) => Promise<string[]>;
 }
 
+const IOS_DISMISSAL_DURATION_MS = 700;
+
+/**
+ * An iOS picker can resolve during its closing animation, whose end has no event. A modal that closes under it
+ * would stay presented, empty, and block every touch.
+ */
+async function waitForDismissal(): Promise<void> {
+  if (Platform.OS === 'ios') await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS));
+}
+
 export const nativePickers: Pickers = {
   pickFiles: async ({ mimeTypes, allowsMultiple }) => {
     const options = { type: [...mimeTypes], multiple: allowsMultiple, copyToCacheDirectory: true };
     const { assets } = await getDocumentAsync(options);
+    await waitForDismissal();
     return (assets ?? []).map(({ uri, name, mimeType }) => ({
       uri,
       name,
@@ -43,6 +55,7 @@ export const nativePickers: Pickers = {
       // At full quality the picker copies each file without decoding it.
       quality: 1,
     });
+    await waitForDismissal();
     return (assets ?? []).map(({ uri }) => uri);
   },
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { writeCompleteFile } from './writeCompleteFile';
 
 /** Plaintext files in the cache directory, which is how native modules take and return content. */
 export interface TemporaryFiles {
@@ -33,8 +34,7 @@ export function reserveTemporaryFile(name: string): File {
 export const nativeTemporaryFiles: TemporaryFiles = {
   writeFile: (name, bytes) => {
     const file = reserveTemporaryFile(name);
-    file.create();
-    file.write(bytes);
+    writeCompleteFile(file, bytes);
     return file.uri;
   },
   readFile: (uri) => new File(uri).bytes(),
