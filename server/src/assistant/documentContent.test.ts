@@ -78,6 +78,12 @@ describe('readDocumentContent', () => {
       'assistant_input_too_long',
     ));
 
+  it('refuses a Word file with more than 2,000 parts', () => {
+    const parts = Array.from({ length: 2001 }, (_, index) => [`${index}.xml`, new Uint8Array()]);
+    const bytes = Buffer.from(zipSync(Object.fromEntries(parts)));
+    return expectProblem(readDocumentContent({ mime: MIME_TYPES.docx, bytes }), 'assistant_input_too_long');
+  });
+
   it('refuses a Word file that inflates past the size limit', () =>
     expectProblem(
       readDocumentContent(createWordFile(' '.repeat(6 * 1024 * 1024))),

@@ -1,7 +1,7 @@
 import { ProblemError } from '@dosseh/domain';
-import { unzipSync, zipSync } from 'fflate';
 import { compile } from 'html-to-text';
 import mammoth from 'mammoth';
+import { createSizeProblem, packWorkbook, unpackWorkbook } from '../spreadsheets/workbookArchive';
 
 const MAX_XML_BYTES = 5 * 1024 * 1024;
 
@@ -17,32 +17,25 @@ const convertHtmlToText = compile({
   ],
 });
 
-/**
- * Returns an uncompressed archive of the XML parts alone. fflate inflates each part into a buffer of its declared
- * size, so a false size cannot exhaust memory.
- */
-function repackXmlParts(docx: Buffer): Buffer {
-  let byteCount = 0;
-  const parts = unzipSync(docx, {
-    filter: ({ name, originalSize }) => {
-      if (!/\.(xml|rels)$/.test(name)) return false;
-      byteCount += originalSize;
-      if (byteCount > MAX_XML_BYTES) throw new ProblemError(413, 'assistant_input_too_long');
-      return true;
-    },
-  });
-  return Buffer.from(zipSync(parts, { level: 0 }));
+/** Returns an uncompressed archive of the XML parts alone. A Word file has the same container as a workbook. */
+async function repackXmlParts(docx: Buffer): Promise<Buffer> {
+  const parts = await unpackWorkbook(docx);
+  const byteCount = [...parts.values()].reduce((sum, xml) => sum + xml.length, 0);
+  if (byteCount > MAX_XML_BYTES) throw createSizeProblem(`${MAX_XML_BYTES} bytes of XML`);
+  return packWorkbook(parts);
 }
 
 /** Returns the text of a .docx file, or throws a 413 or 422 problem. */
 export async function extractWordText(docx: Buffer): Promise<string> {
   try {
     const { value: html } = await mammoth.convertToHtml(
-      { buffer: repackXmlParts(docx) },
+      { buffer: await repackXmlParts(docx) },
       { convertImage: skipImage },
     );
     return convertHtmlToText(html).trim();
   } catch (error) {
-    throw error instanceof ProblemError ? error : new ProblemError(422, 'document_unreadable');
+    throw error instanceof ProblemError
+      ? new ProblemError(413, 'assistant_input_too_long')
+      : new ProblemError(422, 'document_unreadable');
   }
 }

@@ -6,6 +6,10 @@ import https from 'node:https';
 import { OperatorError } from '../command';
 import type { Transport } from '../createServer';
 import type { ServerEnvironment } from '../environment';
+import { createExpressApp } from './expressApp';
+
+/** Node's default for TLS 1.2 also has CBC suites and suites without forward secrecy. */
+const TLS_CIPHERS = 'ECDHE+AESGCM:ECDHE+CHACHA20';
 
 const requireHttps: RequestHandler = (request, _response, next) => {
   // A load balancer probes /health directly, without TLS.
@@ -27,14 +31,17 @@ export function createHttpsTransport({
   TRUST_PROXY,
 }: Pick<ServerEnvironment, 'TLS_CERT_PATH' | 'TLS_KEY_PATH' | 'TRUST_PROXY'>): Transport {
   const trustProxy = parseTrustProxy(TRUST_PROXY);
+  const { app, serverOptions } = createExpressApp();
   if (TLS_CERT_PATH !== undefined && TLS_KEY_PATH !== undefined) {
     const httpServer = https.createServer({
+      ...serverOptions,
       cert: readFileSync(TLS_CERT_PATH),
       key: readFileSync(TLS_KEY_PATH),
+      ciphers: TLS_CIPHERS,
     });
-    return { httpServer, trustProxy, middleware: [requireHttps] };
+    return { app, httpServer, trustProxy, middleware: [requireHttps] };
   }
   if (trustProxy === false)
     throw new OperatorError('Set TLS_CERT_PATH and TLS_KEY_PATH, or else TRUST_PROXY');
-  return { httpServer: http.createServer(), trustProxy, middleware: [requireHttps] };
+  return { app, httpServer: http.createServer(serverOptions), trustProxy, middleware: [requireHttps] };
 }
