@@ -2,9 +2,11 @@
 import { MAX_REQUEST_BYTES } from '@dosseh/domain';
 import { zipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createAccessOffice } from '../../../tests/access/accessOffice';
 import { createRequest, ROWS } from '../../../tests/access/routeRows';
+import { connectSocket } from '../../../tests/support/accountFixtures';
 import { uploadDocument } from '../../../tests/support/documents';
 import { previewFile } from '../../../tests/support/imports';
 import { startTestServer } from '../../../tests/support/testServer';
@@ -87,6 +89,22 @@ describe('a size limit', () => {
   it('a problem lists at most 50 field errors', async () => {
     const { body } = await sendToRoute('POST /contact-requests/read', { ids: Array(500).fill(0) });
     expect(body.errors).toHaveLength(50);
+  });
+
+  it('a new password has at least 8 characters', async () => {
+    const { body } = await sendToRoute('PUT /account/password', { newPassword: createText(7) });
+    expect(body.errors).toEqual([{ field: 'newPassword', code: 'password_too_short' }]);
+  });
+
+  it('a socket message is at most 4 KiB', async () => {
+    const socket = await connectSocket(owner);
+    socket.send('a'.repeat(4097));
+    expect((await once(socket, 'disconnect'))[0]).toBe('transport close');
+  });
+
+  it('a CSV file cannot have an unbounded number of empty lines', async () => {
+    const { body } = await previewFile(owner, `name${'\n'.repeat(160_000)}a`);
+    expect(body).toMatchObject({ status: 413, code: 'too_many_rows' });
   });
 
   it('a form has at most 32 text parts', async () => {
