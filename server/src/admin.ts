@@ -1,6 +1,7 @@
-import { dateField, idField, systemClock, toWesternDigits } from '@dosseh/domain';
+import { dateField, idField, mobileField, systemClock, toWesternDigits } from '@dosseh/domain';
 import { Command, InvalidArgumentError } from 'commander';
 import type { z } from 'zod';
+import { endUserSessions } from './accounts/sessionRevocationService';
 import { addBackupCommands } from './backups/backupCommands';
 import { runCommand } from './command';
 import type { Database } from './database/database';
@@ -71,6 +72,19 @@ program
   .action(async ({ officeId, until }: { officeId: string; until: string }) => {
     await runWithDatabase((database) => setSubscription({ database, clock: systemClock }, officeId, until));
     console.log(`Office ${officeId} is subscribed until ${until}`);
+  });
+
+program
+  .command('end-sessions')
+  .description('sign a user out on every device')
+  .requiredOption(
+    '--mobile <number>',
+    "the user's mobile number",
+    createOptionParser(mobileField, 'Expected an Egyptian mobile number.'),
+  )
+  .action(async ({ mobile }: { mobile: string }) => {
+    await runWithDatabase((database) => endUserSessions(database, mobile));
+    console.log(`The sessions of ${mobile} have ended`);
   });
 
 addBackupCommands(program);

@@ -1,6 +1,6 @@
 import { HOUR_MS, MAX_REQUEST_BYTES } from '@dosseh/domain';
 import compression from 'compression';
-import express, { type RequestHandler } from 'express';
+import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import type { Server as HttpServer } from 'node:http';
 import { Server as SocketServer, type ServerOptions } from 'socket.io';
@@ -13,10 +13,15 @@ import { acceptSockets, LiveUpdates } from './sync/liveUpdates';
 
 /** A device sends only its token. */
 const MAX_SOCKET_MESSAGE_BYTES = 4096;
+const HELMET_OPTIONS = {
+  contentSecurityPolicy: { directives: { baseUri: ["'none'"], frameAncestors: ["'none'"] } },
+};
 const IDLE_CHECK_INTERVAL_MS = 20;
 
 /** How requests reach the API. */
 export interface Transport {
+  /** From `createExpressApp`, whose `serverOptions` `httpServer` was created with. */
+  app: Express;
   httpServer: HttpServer;
   /** Express's `trust proxy` setting. */
   trustProxy: false | number | string;
@@ -52,10 +57,15 @@ export function createServer(dependencies: ServerDependencies, transport: Transp
   const push = dependencies.createPushGateway({ ...dependencies, liveUpdates });
   const context: ServerContext = { ...dependencies, liveUpdates, push };
 
-  const app = express();
+  const { app } = transport;
   app.set('trust proxy', transport.trustProxy);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), helmet(), ...transport.middleware, compression());
+  app.use(
+    createRequestLogger(context.logger),
+    helmet(HELMET_OPTIONS),
+    ...transport.middleware,
+    compression(),
+  );
   app.use('/webhooks', express.raw({ type: 'application/json' }));
   app.use(express.json({ limit: MAX_REQUEST_BYTES }));
   app.use(createRouter(ROUTES, context), refuseUnknownRoute, sendProblem);

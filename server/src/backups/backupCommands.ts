@@ -59,7 +59,7 @@ async function runRestore({ directory, log: logPaths, withoutLog }: RestoreOptio
   console.log(`Backup of ${startedAt} restored. Files: ${report.fileCount}`);
   if (log === undefined) console.log(formatRevivalWarning(startedAt));
   else reportRevocations(log);
-  console.log('Set again each subscription that you changed after the backup.');
+  console.log('Repeat each set-subscription and end-sessions command that you ran after the backup.');
   reportMissingFiles(report);
 }
 

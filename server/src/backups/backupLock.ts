@@ -5,6 +5,13 @@ import { BACKUP_LOCK_SQL } from '../files/fileRepository';
 
 const MAX_IDLE_SECONDS = 31_536_000;
 
+/** Rejects when the connection was lost, because the lock ended with it. */
+async function releaseLock(connection: Connection): Promise<void> {
+  await connection.query(`DO RELEASE_LOCK(${BACKUP_LOCK_SQL})`).catch((cause: unknown) => {
+    throw new OperatorError('Lost the connection to the database: run the command again', { cause });
+  });
+}
+
 /** While `work` runs, no instance deletes a file, and no other backup, restore or migration starts. */
 export function runWithBackupLock<Result>(
   databaseUrl: string,
@@ -16,12 +23,6 @@ export function runWithBackupLock<Result>(
       `SELECT GET_LOCK(${BACKUP_LOCK_SQL}, 0) AS isLocked`,
     );
     if (row?.isLocked !== 1) throw new OperatorError('Another backup, restore or migration is running');
-    const result = await work(connection);
-    await connection.query(`DO RELEASE_LOCK(${BACKUP_LOCK_SQL})`).catch((cause: unknown) => {
-      throw new OperatorError('Lost the connection to the database, and its lock: run the command again', {
-        cause,
-      });
-    });
-    return result;
+    return work(connection).finally(() => releaseLock(connection));
   });
 }
