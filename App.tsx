@@ -1,7 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ComponentType, ReactElement } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppStoresContext } from './src/hooks/useAppStores';
 import { AppRoot } from './src/navigation/AppRoot';
 import { CrashBoundary } from './src/navigation/CrashBoundary';
@@ -18,17 +16,13 @@ export function createApp(services: AppServices): ComponentType {
 
   return function App(): ReactElement {
     return (
-      <GestureHandlerRootView>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <AppStoresContext value={stores}>
-            <QueryClientProvider client={stores.queryClient}>
-              <CrashBoundary onError={(error) => reportError(services, error)}>
-                <AppRoot />
-              </CrashBoundary>
-            </QueryClientProvider>
-          </AppStoresContext>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+      <AppStoresContext value={stores}>
+        <QueryClientProvider client={stores.queryClient}>
+          <CrashBoundary onError={(error) => reportError(services, error)}>
+            <AppRoot />
+          </CrashBoundary>
+        </QueryClientProvider>
+      </AppStoresContext>
     );
   };
 }

@@ -3,15 +3,17 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { EmptyState, LoadingState } from '../components/EmptyState';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { LoadingState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { ToastHost } from '../components/ToastHost';
 import { FONT_SOURCES } from '../constants/fonts';
 import { useSessionStore, useSettingsStore } from '../hooks/useAppStores';
-import { useFormatter } from '../hooks/useFormatter';
 import { OfficeStoresContext } from '../hooks/useOfficeStores';
 import { PortalStoresContext } from '../hooks/usePortalStores';
 import { useColors, useIsDark } from '../hooks/useTheme';
+import { SessionUnavailableScreen } from '../screens/auth/SessionUnavailableScreen';
 import { AppLockGate } from '../screens/security/AppLockGate';
 import { AuthNavigator } from './AuthNavigator';
 import { MemberNavigator } from './MemberNavigator';
@@ -20,9 +22,7 @@ import { PreviewProvider } from './previewLayout';
 import { ProfileLinkProvider } from './ProfileLinks';
 
 function SessionNavigator(): ReactElement {
-  const { t } = useFormatter();
   const session = useSessionStore((state) => state.session);
-  const restoreSession = useSessionStore((state) => state.restoreSession);
 
   switch (session.status) {
     case 'loading':
@@ -32,17 +32,7 @@ function SessionNavigator(): ReactElement {
         </Screen>
       );
     case 'unavailable':
-      return (
-        <Screen isCentered>
-          <EmptyState
-            icon="lock-closed-outline"
-            tone="warning"
-            title={t('auth.unavailableTitle')}
-            message={t('auth.unavailableMessage')}
-            action={{ label: t('common.retry'), onPress: () => void restoreSession() }}
-          />
-        </Screen>
-      );
+      return <SessionUnavailableScreen />;
     case 'signedOut':
     case 'needsAccount':
     case 'needsOffice':
@@ -83,18 +73,22 @@ export function AppRoot(): ReactElement | null {
   }, [loadSettings, retainSession, releaseSession]);
 
   if (fontError !== null) throw fontError;
-  // The splash screen stays until the first view appears.
+  // The splash screen stays until the first native view mounts, so no ancestor of this component may render one.
   if (!areFontsLoaded || !areSettingsLoaded) return null;
   return (
-    <NavigationContainer
-      direction="rtl"
-      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
-    >
-      <StatusBar style="light" />
-      <ProfileLinkProvider>
-        <SessionNavigator />
-      </ProfileLinkProvider>
-      <ToastHost />
-    </NavigationContainer>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <NavigationContainer
+          direction="rtl"
+          theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}
+        >
+          <StatusBar style="light" />
+          <ProfileLinkProvider>
+            <SessionNavigator />
+          </ProfileLinkProvider>
+          <ToastHost />
+        </NavigationContainer>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

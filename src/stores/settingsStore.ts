@@ -22,8 +22,9 @@ export function createSettingsStore(services: AppServices): StoreApi<SettingsSta
       try {
         set({ settings: await readSettings(services.fileStore) });
       } catch (error) {
-        // Unreadable display settings must not keep the app from opening.
         reportError(services, error);
+        // Unreadable settings must neither keep the app from opening nor switch its lock off.
+        set({ settings: { ...DEFAULT_SETTINGS, isAppLockEnabled: true } });
       }
     },
     updateSettings: (changes) => {
