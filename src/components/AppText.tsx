@@ -4,6 +4,7 @@ import { FONT_FAMILY } from '../constants/fonts';
 import { FONT_SIZE, LINE_HEIGHT_RATIO, type Colors, type Tone } from '../constants/theme';
 import { useColors, useTextScale } from '../hooks/useTheme';
 import { hasKey } from '../utils/collections';
+import { forceRightToLeft } from '../utils/textDirection';
 
 export type ContentColor =
   Tone | 'text' | 'textSecondary' | 'textMuted' | 'onPrimary' | 'onPrimaryMuted' | 'onAccent' | 'header';
@@ -28,7 +29,9 @@ export function AppText({
   color = 'text',
   isCentered = false,
   maxScale = Infinity,
+  'aria-live': liveRegion,
   style,
+  children,
   ...props
 }: AppTextProps): ReactElement {
   const fontSize = FONT_SIZE[size] * Math.min(useTextScale(), maxScale);
@@ -40,5 +43,15 @@ export function AppText({
     textAlign: isCentered ? 'center' : undefined,
     writingDirection: 'rtl',
   };
-  return <Text allowFontScaling={false} style={[textStyle, style]} {...props} />;
+  return (
+    <Text
+      allowFontScaling={false}
+      // Unlike `View`, `Text` does not translate `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
+      style={[textStyle, style]}
+      {...props}
+    >
+      {typeof children === 'string' ? forceRightToLeft(children) : children}
+    </Text>
+  );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { SHADOW, SPACING, TAB_BAR } from '../constants/theme';
+import { useKeyboardHeight } from '../hooks/useKeyboard';
 import type { LabeledAction } from '../utils/toast';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -53,7 +54,9 @@ const TOAST_CONFIG: ToastConfig = {
 };
 
 export function ToastHost(): ReactElement {
-  const bottomOffset = useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.inset + SPACING.sm;
+  // The library avoids the keyboard only on iOS, and edge to edge Android does not resize the window.
+  const coveredHeight = useSafeAreaInsets().bottom + useKeyboardHeight();
+  const bottomOffset = coveredHeight + TAB_BAR.height + TAB_BAR.inset + SPACING.sm;
   return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
 }
 

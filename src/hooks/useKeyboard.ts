@@ -12,3 +12,10 @@ function subscribeToKeyboard(onChange: () => void): () => void {
 export function useIsKeyboardVisible(): boolean {
   return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 }
+
+/** Returns 0 while the keyboard is hidden. */
+export function useKeyboardHeight(): number {
+  return useSyncExternalStore(subscribeToKeyboard, () =>
+    Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0,
+  );
+}

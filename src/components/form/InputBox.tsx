@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps, type ViewProps } from
 import { FONT_FAMILY } from '../../constants/fonts';
 import { FONT_SIZE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { createThemedStyles, useColors, useTextScale } from '../../hooks/useTheme';
+import { createThemedStyles, useColors, useIsDark, useTextScale } from '../../hooks/useTheme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -29,6 +29,7 @@ export function AppTextInput({ style, ...props }: TextInputProps & { ref?: Ref<T
   return (
     <TextInput
       allowFontScaling={false}
+      keyboardAppearance={useIsDark() ? 'dark' : 'light'}
       placeholderTextColor={useColors().textMuted}
       style={[
         styles.input,

@@ -9,13 +9,15 @@ import { AppTextInput, InputBox } from './InputBox';
 
 // Groups of digits would appear in reverse order in a right-to-left paragraph.
 const LEFT_TO_RIGHT = { writingDirection: 'ltr' } as const;
+// iOS scrolls the form to a multiline input's caret only when the input itself cannot scroll.
+const MULTILINE_PROPS = { multiline: true, scrollEnabled: false } as const;
 const PASSWORD_PROPS = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 const INPUT_KINDS = {
   text: {},
   /** Starts at one line and grows. */
-  line: { multiline: true },
-  paragraph: { multiline: true, style: { minHeight: 120 } },
+  line: MULTILINE_PROPS,
+  paragraph: { ...MULTILINE_PROPS, style: { minHeight: 120 } },
   mobile: { keyboardType: 'phone-pad', style: LEFT_TO_RIGHT },
   /** Stands beside a country code. */
   ownMobile: {

@@ -1,5 +1,6 @@
 import { mobileField, passwordSignInSchema } from '@dosseh/domain';
 import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
@@ -23,6 +24,8 @@ export function PasswordSignInScreen({ route, navigation }: ScreenProps<'Passwor
   });
   const passwordReset = useAction(async () => {
     if (!(await form.trigger('mobile'))) return;
+    // On Android the next screen avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
     await requestCode(mobileField.parse(form.getValues('mobile')));
     navigation.navigate('VerificationCode', { isPasswordReset: true });
   });

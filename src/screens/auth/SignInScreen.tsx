@@ -1,6 +1,6 @@
 import { codeRequestSchema } from '@dosseh/domain';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -52,6 +52,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
     schema: codeRequestSchema,
     defaultValues: { mobile: '' },
     onSubmit: async ({ mobile }) => {
+      // On Android the next screen avoids only a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       await requestCode(mobile);
       navigation.navigate('VerificationCode', { isPasswordReset: false });
     },
