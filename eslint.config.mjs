@@ -11,6 +11,24 @@ const DEV_IMPORTS = {
 };
 const SERVER_IMPORTS = { regex: '^node:|(^|/)server/', message: 'This code also runs on the phone.' };
 
+// tsconfig.json's `lib` excludes what is newer than ES2023. These pass the type check and the tests as well.
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'document', 'FinalizationRegistry', 'localStorage', 'location'].map((name) => ({
+      name,
+      message: 'The phone has no such global.',
+    })),
+    { name: 'Intl', message: "Its zone and locale data depend on the phone's age. Use the formatter." },
+  ],
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message: 'Hermes lacks it. Sort a copy.' },
+    { property: 'throwIfAborted', message: "React Native's AbortSignal lacks it. Read `aborted`." },
+    { object: 'signal', property: 'reason', message: "React Native's AbortSignal lacks it." },
+  ],
+};
+
 function restrictImports(files, ...patterns) {
   return {
     files,
@@ -64,6 +82,11 @@ export default defineConfig(
     files: ['App.tsx', '{src,dev}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['App.tsx', 'index.ts', '{src,packages}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: HERMES_RULES,
   },
   restrictImports(['App.tsx', 'index.ts', 'src/**'], SERVER_IMPORTS),
   restrictImports(['src/screens/**'], SERVER_IMPORTS, forbidAppLayers(['services'], true)),
