@@ -10,7 +10,6 @@ import {
   toCairoDate,
   toLocalMobile,
   YEAR_KIND_LABELS,
-  type Hearing,
 } from '@dosseh/domain';
 import {
   showAsDate,
@@ -34,10 +33,6 @@ function formatHearingTime(timestamp: number): string {
     .toISOString()
     .slice(11, 23)
     .replace(/:00\.000$/, '');
-}
-
-function sortByDate(hearings: Hearing[]): Hearing[] {
-  return hearings.sort((first, second) => first.dateTime - second.dateTime);
 }
 
 const HEARING_FIELDS: FieldColumns<'hearings'> = {
@@ -105,12 +100,14 @@ export const CASE_SHEETS: Pick<ExportSheets, 'clients' | 'cases' | 'litigants' |
       name: 'الجلسات القادمة',
       idHeader: 'كود الجلسة',
       fields: HEARING_FIELDS,
-      selectRecords: (hearings) => sortByDate(hearings.filter((hearing) => !hasResult(hearing))),
+      sortField: 'dateTime',
+      isIncluded: (hearing) => !hasResult(hearing),
     },
     {
       name: 'الجلسات السابقة',
       fields: HEARING_FIELDS,
-      selectRecords: (hearings) => sortByDate(hearings.filter(hasResult)),
+      sortField: 'dateTime',
+      isIncluded: hasResult,
     },
   ],
 };

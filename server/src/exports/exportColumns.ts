@@ -1,7 +1,7 @@
 // Each function returns the columns that show one field in the exported workbook.
 import { formatCaseCitation, getCairoOffsetMs, IMPORT_HEADERS, type CalendarDate } from '@dosseh/domain';
 import type { Cell } from '../spreadsheets/sheet';
-import { DATE_FORMAT, TEXT_FORMAT, type OutputColumn } from '../spreadsheets/workbookPool';
+import { DATE_FORMAT, TEXT_FORMAT, type OutputColumn } from '../spreadsheets/workbookWriter';
 import type { OfficeSnapshot } from './officeSnapshot';
 
 type Converter<Value, Output, Row> = (value: Value, snapshot: OfficeSnapshot, record: Row) => Output;

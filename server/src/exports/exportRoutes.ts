@@ -1,12 +1,17 @@
-import { MIME_TYPES, toCairoDate, type Clock } from '@dosseh/domain';
+import { MIME_TYPES, MINUTE_MS, toCairoDate, type Clock } from '@dosseh/domain';
+import type { Response } from 'express';
 import { OWNER_ONLY } from '../auth/guards';
 import { defineRoute, type Route } from '../http/route';
 import { limitHeavyRequests } from '../limits/heavyRequests';
-import { runSpreadsheetJob } from '../spreadsheets/jobQueue';
-import { prepareExport, writeArchive } from './exportService';
+import { writeArchive, writeOfficeWorkbook } from './exportService';
 
-function formatExportName(clock: Clock, extension: string): string {
-  return `dosseh-${toCairoDate(clock.getTime())}.${extension}`;
+/** Destroys the socket of a stalled download, which releases its transaction. */
+const IDLE_TIMEOUT_MS = MINUTE_MS;
+
+function startDownload(response: Response, clock: Clock, extension: string): Response {
+  return response
+    .attachment(`dosseh-${toCairoDate(clock.getTime())}.${extension}`)
+    .setTimeout(IDLE_TIMEOUT_MS);
 }
 
 /** Neither route checks the subscription: an office can always leave with its data. */
@@ -19,8 +24,11 @@ export const EXPORT_ROUTES: Route[] = [
     successStatus: 200,
     response: MIME_TYPES.xlsx,
     handle: async (context, { caller, response }) => {
-      const { workbook } = await runSpreadsheetJob(() => prepareExport(context, caller.office.officeId));
-      response.attachment(formatExportName(context.clock, 'xlsx')).send(workbook);
+      await writeOfficeWorkbook(
+        context,
+        caller.office.officeId,
+        startDownload(response, context.clock, 'xlsx'),
+      );
     },
   }),
   defineRoute({
@@ -31,8 +39,7 @@ export const EXPORT_ROUTES: Route[] = [
     successStatus: 200,
     response: 'application/zip',
     handle: async (context, { caller, response }) => {
-      const officeExport = await runSpreadsheetJob(() => prepareExport(context, caller.office.officeId));
-      await writeArchive(context, officeExport, response.attachment(formatExportName(context.clock, 'zip')));
+      await writeArchive(context, caller.office.officeId, startDownload(response, context.clock, 'zip'));
     },
   }),
 ];

@@ -1,39 +1,60 @@
 import { RESOURCE_NAMES, type ResourceName } from '@dosseh/domain';
-import { addAbortSignal, type Writable } from 'node:stream';
+import { addAbortSignal, PassThrough, type Writable } from 'node:stream';
 import { finished as waitUntilFinished, pipeline } from 'node:stream/promises';
+import createLimiter from 'p-limit';
 import { ZipFile } from 'yazl';
 import type { ServerContext } from '../context';
-import { serializeWorkbook, type OutputSheet } from '../spreadsheets/workbookPool';
+import type { Repositories } from '../database/database';
+import { writeWorkbook, type OutputSheet } from '../spreadsheets/workbookWriter';
+import { assignDocumentPaths } from './documentPaths';
 import { EXPORT_SHEETS } from './exportSheets';
-import { loadOfficeSnapshot, type OfficeSnapshot } from './officeSnapshot';
+import { OfficeSnapshot } from './officeSnapshot';
 import { buildSheet } from './sheetDefinition';
 
 const WORKBOOK_ENTRY_NAME = 'بيانات المكتب.xlsx';
 
-export interface OfficeExport {
-  workbook: Buffer;
-  documents: { archivePath: string; storagePath: string; createdAt: number }[];
+/** A workbook holds a pooled connection until it is downloaded, so a process writes three at a time. */
+const runExportJob = createLimiter(3);
+
+interface ArchiveEntry {
+  archivePath: string;
+  storagePath: string;
+  createdAt: number;
 }
 
-function buildSheets<Name extends ResourceName>(
-  snapshot: OfficeSnapshot,
-  resource: Name,
-): Promise<OutputSheet[]> {
-  return Promise.all(
-    EXPORT_SHEETS[resource].map((definition) => buildSheet<Name>(snapshot, resource, definition)),
-  );
+function buildSheets<Name extends ResourceName>(snapshot: OfficeSnapshot, resource: Name): OutputSheet[] {
+  return EXPORT_SHEETS[resource].map((definition) => buildSheet<Name>(snapshot, resource, definition));
 }
 
-export async function prepareExport({ database }: ServerContext, officeId: string): Promise<OfficeExport> {
-  const snapshot = await loadOfficeSnapshot(database, officeId);
-  const sheets: OutputSheet[] = [];
-  for (const resource of RESOURCE_NAMES) sheets.push(...(await buildSheets(snapshot, resource)));
-  const documents = snapshot.listRecords('documents').map(({ id, storagePath, createdAt }) => ({
+async function addOfficeSheets(
+  { records, members }: Repositories,
+  officeId: string,
+  addSheet: (sheet: OutputSheet) => Promise<void>,
+): Promise<ArchiveEntry[]> {
+  const snapshot = new OfficeSnapshot(records, officeId, await members.listMembers(officeId));
+  await snapshot.loadLookups();
+  await assignDocumentPaths(snapshot);
+  for (const sheet of RESOURCE_NAMES.flatMap((resource) => buildSheets(snapshot, resource)))
+    await addSheet(sheet);
+  return snapshot.listRecords('documents').map(({ id, storagePath, createdAt }) => ({
     archivePath: snapshot.documentPaths.get(id) ?? id,
     storagePath,
     createdAt,
   }));
-  return { workbook: await serializeWorkbook(sheets), documents };
+}
+
+/** Streams the office's records to `destination`, and returns the documents that the workbook lists. */
+export function writeOfficeWorkbook(
+  { database }: ServerContext,
+  officeId: string,
+  destination: Writable,
+): Promise<ArchiveEntry[]> {
+  // The transaction takes no row lock. It makes every query read the same moment.
+  return writeWorkbook(destination, (addSheet) =>
+    runExportJob(() =>
+      database.runTransaction((repositories) => addOfficeSheets(repositories, officeId, addSheet)),
+    ),
+  );
 }
 
 /**
@@ -41,8 +62,8 @@ export async function prepareExport({ database }: ServerContext, officeId: strin
  * `destination`, so an incomplete archive never looks complete.
  */
 export async function writeArchive(
-  { fileStorage }: ServerContext,
-  { workbook, documents }: OfficeExport,
+  context: ServerContext,
+  officeId: string,
   destination: Writable,
 ): Promise<void> {
   const archive = new ZipFile();
@@ -50,10 +71,12 @@ export async function writeArchive(
   const { signal } = controller;
 
   async function addEntries(): Promise<void> {
+    const workbook = addAbortSignal(signal, new PassThrough());
     // Every accepted file type is compressed already.
-    archive.addBuffer(workbook, WORKBOOK_ENTRY_NAME, { compress: false });
+    archive.addReadStream(workbook, WORKBOOK_ENTRY_NAME, { compress: false });
+    const documents = await writeOfficeWorkbook(context, officeId, workbook);
     for (const { archivePath, storagePath, createdAt } of documents) {
-      const content = addAbortSignal(signal, await fileStorage.readFile(storagePath));
+      const content = addAbortSignal(signal, await context.fileStorage.readFile(storagePath));
       archive.addReadStream(content, archivePath, { compress: false, mtime: new Date(createdAt) });
       await waitUntilFinished(content);
     }

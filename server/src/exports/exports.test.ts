@@ -1,7 +1,7 @@
 import { hasResult, RESOURCE_NAMES } from '@dosseh/domain';
 import { buffer as readToBuffer } from 'node:stream/consumers';
 import readXlsxFile from 'read-excel-file/node';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { fromBufferPromise } from 'yauzl';
 import { signInMember } from '../../../dev/seed/officeFixtures';
 import { seedSampleOffice } from '../../../dev/seed/sampleOffice';
@@ -157,6 +157,62 @@ describe('the workbook', () => {
     await owner.deleteRecord('clients', deletedCase.clientId);
     const hiddenIds = [deletedCase.clientId, deletedCase.id, foreignCase.id];
     expect((await listCells(owner)).filter((cell) => hiddenIds.includes(cell))).toEqual([]);
+  });
+});
+
+describe('a streamed workbook', () => {
+  /** Awaits `beforeQuery` before each query of `hearings` in a transaction. */
+  function interceptHearingQueries(beforeQuery) {
+    const { database } = server.context;
+    const { runTransaction } = database;
+    const wrapMethod = ([name, method]) => [
+      name,
+      async (officeId, resource, ...args) => {
+        if (resource === 'hearings') await beforeQuery();
+        return method(officeId, resource, ...args);
+      },
+    ];
+    const spy = vi
+      .spyOn(database, 'runTransaction')
+      .mockImplementation((work) =>
+        runTransaction((repositories) =>
+          work({
+            ...repositories,
+            records: Object.fromEntries(Object.entries(repositories.records).map(wrapMethod)),
+          }),
+        ),
+      );
+    onTestFinished(() => spy.mockRestore());
+  }
+
+  it.each(['/exports/workbook', '/exports/archive'])(
+    '%s responds before the hearings are read',
+    async (path) => {
+      let response;
+      interceptHearingQueries(() => vi.waitUntil(() => response, 10_000));
+      response = await fetch(server.url + path, { headers: { Authorization: `Bearer ${owner.token}` } });
+      await response.arrayBuffer();
+      expect(response.status).toBe(200);
+    },
+  );
+
+  it('aborts the response when a query fails', async () => {
+    interceptHearingQueries(() => Promise.reject(new Error('Connection lost')));
+    await expect(exportWorkbook(owner)).rejects.toThrow();
+  });
+
+  it('lists the hearings by date across pages', async () => {
+    const { id: caseId } = await owner.createCase();
+    const labels = Array.from({ length: 1200 }, (_, index) => `جلسة ${index}`);
+    const changes = labels.map((requiredAction, index) =>
+      owner.createChange('hearings', crypto.randomUUID(), {
+        caseId,
+        requiredAction,
+        dateTime: Date.UTC(2037, 0, index),
+      }),
+    );
+    while (changes.length > 0) await owner.pushChanges(changes.splice(0, 300));
+    expect((await listCells(owner)).filter((cell) => /^جلسة \d/.test(String(cell)))).toEqual(labels);
   });
 });
 

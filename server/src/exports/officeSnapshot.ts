@@ -1,84 +1,107 @@
 import {
-  formatCaseCitation,
-  formatFileName,
+  listChildResources,
+  listColumns,
+  listParentLinks,
   RESOURCE_NAMES,
-  toSafeFileName,
   type AnyRecord,
   type Member,
   type RecordOf,
   type ResourceName,
 } from '@dosseh/domain';
-import { posix } from 'node:path';
-import type { Database } from '../database/database';
-import { forEachYielding } from '../iteration';
-import { VisibleRecordReader } from '../records/visibleRecords';
+import { splitIntoBatches } from '../iteration';
+import type { RecordQuery, RecordRepository } from '../records/recordRepository';
 
-const DOCUMENTS_DIRECTORY = 'المستندات';
+const PAGE_SIZE = 1000;
 
-/** Every visible record of one office, as of one moment. */
+/** The resources that other records' rows read: every parent, the holidays and the documents. */
+const LOOKUP_RESOURCES = RESOURCE_NAMES.filter(
+  (resource) =>
+    resource === 'holidays' || resource === 'documents' || listChildResources(resource).length > 0,
+);
+
+export type SortField = 'createdAt' | 'dateTime';
+
+/** The visible records of one office. `repository` must belong to one transaction, so that all pages agree. */
 export class OfficeSnapshot {
   /** The path of each document in the archive, by id. */
   readonly documentPaths = new Map<string, string>();
+  private readonly lookups = new Map<ResourceName, Map<string | null, AnyRecord>>();
 
   constructor(
-    private readonly recordsByResource: ReadonlyMap<ResourceName, ReadonlyMap<string | null, AnyRecord>>,
+    private readonly repository: RecordRepository,
+    private readonly officeId: string,
     readonly members: readonly Member[],
   ) {}
 
-  /** Oldest first. */
-  listRecords<Name extends ResourceName>(resource: Name): RecordOf<Name>[] {
-    return [...(this.recordsByResource.get(resource)?.values() ?? [])] as RecordOf<Name>[];
-  }
-
-  getRecord<Name extends ResourceName>(resource: Name, id: string | null): RecordOf<Name> | undefined {
-    return this.recordsByResource.get(resource)?.get(id) as RecordOf<Name> | undefined;
-  }
-}
-
-/** The returned function gives each id its own path, and numbers a name that is taken: «عقد (2).pdf». */
-function createPathAllocator(): (id: string, directory: string, name: string, extension?: string) => string {
-  const pathsById = new Map<string, string>();
-  // Windows and macOS compare names without case.
-  const takenPaths = new Set<string>();
-  return (id, directory, name, extension = '') => {
-    let path = pathsById.get(id);
-    if (path !== undefined) return path;
-    const stem = `${directory}/${name.normalize('NFC')}`;
-    path = stem + extension;
-    for (let copyNumber = 2; takenPaths.has(path.toLowerCase()); copyNumber += 1)
-      path = `${stem} (${copyNumber})${extension}`;
-    takenPaths.add(path.toLowerCase());
-    pathsById.set(id, path);
-    return path;
-  };
-}
-
-function assignDocumentPaths(snapshot: OfficeSnapshot): Promise<void> {
-  const allocatePath = createPathAllocator();
-  return forEachYielding(snapshot.listRecords('documents'), ({ id, clientId, caseId, title, mime }) => {
-    const clientName = snapshot.getRecord('clients', clientId)?.name ?? '';
-    const clientDirectory = allocatePath(clientId, DOCUMENTS_DIRECTORY, toSafeFileName(clientName));
-    const courtCase = snapshot.getRecord('cases', caseId);
-    const directory = courtCase
-      ? allocatePath(courtCase.id, clientDirectory, toSafeFileName(formatCaseCitation(courtCase)))
-      : clientDirectory;
-    const { name, ext } = posix.parse(formatFileName(title, mime));
-    snapshot.documentPaths.set(id, allocatePath(id, directory, name, ext));
-  });
-}
-
-export async function loadOfficeSnapshot(database: Database, officeId: string): Promise<OfficeSnapshot> {
-  // The transaction takes no lock. It makes every query read the same moment.
-  const snapshot = await database.runTransaction(async ({ records, members }) => {
-    const reader = new VisibleRecordReader(records, officeId);
-    const recordsByResource = new Map<ResourceName, Map<string, AnyRecord>>();
-    for (const resource of RESOURCE_NAMES) {
-      const visibleRecords = await reader.listRecords(resource);
-      visibleRecords.sort((first, second) => first.createdAt - second.createdAt);
-      recordsByResource.set(resource, new Map(visibleRecords.map((record) => [record.id, record])));
+  /** Loads `LOOKUP_RESOURCES`, which every other method needs. */
+  async loadLookups(): Promise<void> {
+    for (const resource of LOOKUP_RESOURCES) {
+      const recordsById = new Map<string, AnyRecord>();
+      for await (const page of this.readPages(resource, 'createdAt')) {
+        for (const record of page) recordsById.set(record.id, record);
+      }
+      this.lookups.set(resource, recordsById);
     }
-    return new OfficeSnapshot(recordsByResource, await members.listMembers(officeId));
-  });
-  await assignDocumentPaths(snapshot);
-  return snapshot;
+  }
+
+  /** Oldest first. `resource` must be one of `LOOKUP_RESOURCES`. */
+  listRecords<Name extends ResourceName>(resource: Name): RecordOf<Name>[] {
+    return [...this.getLookup(resource).values()] as RecordOf<Name>[];
+  }
+
+  /** `resource` must be one of `LOOKUP_RESOURCES`. */
+  getRecord<Name extends ResourceName>(resource: Name, id: string | null): RecordOf<Name> | undefined {
+    return this.getLookup(resource).get(id) as RecordOf<Name> | undefined;
+  }
+
+  /** Yields the records in the order of `sortField`. Only the ids and one page are in memory. */
+  async *readPages<Name extends ResourceName>(
+    resource: Name,
+    sortField: SortField,
+  ): AsyncGenerator<RecordOf<Name>[]> {
+    for (const ids of splitIntoBatches(await this.listSortedIds(resource, sortField), PAGE_SIZE)) {
+      const page = await this.selectRecords(resource, listColumns(resource), { where: { id: ids } });
+      const visibleRecords = page.filter((record) => this.isVisible(resource, record));
+      const recordsById = new Map(visibleRecords.map((record) => [record.id, record]));
+      yield ids.flatMap((id) => recordsById.get(id) ?? []) as RecordOf<Name>[];
+    }
+  }
+
+  private getLookup(resource: ResourceName): Map<string | null, AnyRecord> {
+    const lookup = this.lookups.get(resource);
+    if (lookup === undefined) throw new Error(`No lookup is loaded for resource ${resource}`);
+    return lookup;
+  }
+
+  private isVisible(resource: ResourceName, record: AnyRecord): boolean {
+    return (
+      record.deletedAt === null &&
+      listParentLinks(resource, record).every((link) => this.getLookup(link.resource).has(link.id))
+    );
+  }
+
+  /** No index covers `sortField`, so the keys are read in `id` order and sorted here. */
+  private async listSortedIds(resource: ResourceName, sortField: SortField): Promise<string[]> {
+    const keys: AnyRecord[] = [];
+    let page: AnyRecord[];
+    do {
+      page = await this.selectRecords(resource, ['id', sortField], {
+        afterId: keys.at(-1)?.id,
+        limit: PAGE_SIZE,
+      });
+      keys.push(...page);
+    } while (page.length === PAGE_SIZE);
+    return keys
+      .sort((first, second) => Number(first[sortField]) - Number(second[sortField]))
+      .map(({ id }) => id);
+  }
+
+  private selectRecords(resource: ResourceName, columns: string[], query: RecordQuery): Promise<AnyRecord[]> {
+    return this.repository.listPartialRecords(
+      this.officeId,
+      resource,
+      columns as (keyof RecordOf<ResourceName>)[],
+      query,
+    );
+  }
 }

@@ -1,6 +1,6 @@
 import { addCalendarDays, IMPORT_HEADERS, type CalendarDate, type ImportField } from '@dosseh/domain';
 import type { Cell } from '../spreadsheets/sheet';
-import { DATE_FORMAT, serializeWorkbook, TEXT_FORMAT } from '../spreadsheets/workbookPool';
+import { DATE_FORMAT, serializeSheet, TEXT_FORMAT } from '../spreadsheets/workbookWriter';
 
 /** Returns a workbook that shows the usual columns: a client with two cases, then a client with none. */
 export function createSampleWorkbook(today: CalendarDate): Promise<Buffer> {
@@ -21,15 +21,13 @@ export function createSampleWorkbook(today: CalendarDate): Promise<Buffer> {
     ['hearingDate', 16, getDate(14), getDate(28)],
     ['requiredAction', 22, 'تقديم المستندات', 'المرافعة'],
   ];
-  return serializeWorkbook([
-    {
-      name: 'الموكلون والقضايا',
-      columns: columns.map(([field, width]) => ({
-        header: IMPORT_HEADERS[field],
-        width,
-        format: field === 'hearingDate' ? DATE_FORMAT : TEXT_FORMAT,
-      })),
-      rows: [0, 1, 2].map((rowIndex) => columns.map(([, , ...cells]) => cells[rowIndex] ?? null)),
-    },
-  ]);
+  return serializeSheet({
+    name: 'الموكلون والقضايا',
+    columns: columns.map(([field, width]) => ({
+      header: IMPORT_HEADERS[field],
+      width,
+      format: field === 'hearingDate' ? DATE_FORMAT : TEXT_FORMAT,
+    })),
+    rows: [0, 1, 2].map((rowIndex) => columns.map(([, , ...cells]) => cells[rowIndex] ?? null)),
+  });
 }

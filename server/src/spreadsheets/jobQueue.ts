@@ -1,4 +1,4 @@
 import createLimiter from 'p-limit';
 
-/** An import or an export holds all of its rows in memory, so a process runs two at a time and queues the rest. */
+/** An import or a preview holds all of its rows in memory, so a process runs two at a time and queues the rest. */
 export const runSpreadsheetJob = createLimiter(2);

@@ -1,8 +1,7 @@
-// Both libraries block their thread for seconds on a large workbook, so they run in a worker thread.
+// The library blocks its thread for seconds on a large workbook, so it runs in a worker thread.
 // Node loads this file as it is, which is why it is JavaScript. Its types are in workbookPool.ts.
 import { Buffer } from 'node:buffer';
 import readXlsxFile from 'read-excel-file/node';
-import writeXlsxFile from 'write-excel-file/node';
 
 function countCharacters(sheets) {
   let characterCount = 0;
@@ -22,23 +21,4 @@ export async function parseWorkbook({ bytes, maxCharacterCount }) {
       cells.some((cell) => cell !== null) ? { rowNumber: rowIndex + 1, cells } : [],
     ),
   }));
-}
-
-export function serializeWorkbook(sheets) {
-  return writeXlsxFile(
-    sheets.map(({ name, columns, rows }) => ({
-      sheet: name,
-      rightToLeft: true,
-      stickyRowsCount: 1,
-      columns: columns.map(({ width }) => ({ width })),
-      data: [
-        columns.map(({ header }) => ({ value: header, fontWeight: 'bold', backgroundColor: '#E6F1F5' })),
-        ...rows.map((cells) =>
-          cells.map((value, columnIndex) =>
-            value === null ? null : { value, format: columns[columnIndex].format },
-          ),
-        ),
-      ],
-    })),
-  ).toBuffer();
 }
