@@ -41,20 +41,20 @@ function checkRowCount(rowCount: number): void {
   });
 }
 
+/** `rowCount` still includes the header and the rows above it. */
+function checkRawRowCount(rowCount: number): void {
+  checkRowCount(rowCount - HEADER_SEARCH_ROW_COUNT);
+}
+
 async function readSheets({ bytes, encoding }: ImportUpload): Promise<Sheet[]> {
   const signature = bytes.toString('hex', 0, 4);
-  if (signature === ZIP_SIGNATURE) return readWorkbook(bytes);
+  if (signature === ZIP_SIGNATURE) return readWorkbook(bytes, checkRawRowCount);
   if (signature === COMPOUND_FILE_SIGNATURE) {
     throw new ProblemError(422, 'workbook_format_unsupported', {
       detail: 'The workbook is in the xls format or has a password. Save it as xlsx without a password',
     });
   }
-  const sheet = await readCsv(bytes, {
-    encoding,
-    countKnownHeaders,
-    checkRowCount: (rowCount) => checkRowCount(rowCount - HEADER_SEARCH_ROW_COUNT),
-  });
-  return [sheet];
+  return [await readCsv(bytes, { encoding, countKnownHeaders, checkRowCount: checkRawRowCount })];
 }
 
 /** Throws a 413 problem for a file past the limits, and a 422 problem for one that cannot be read at all. */

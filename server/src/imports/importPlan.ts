@@ -1,5 +1,6 @@
 import { toCairoDate, type FieldsOf, type ImportedResource, type ImportField } from '@dosseh/domain';
 import { forEachYielding } from '../iteration';
+import { listUnconfirmedRows } from './clientConfirmation';
 import {
   getCaseIdentity,
   getClientIdentity,
@@ -43,6 +44,7 @@ function indexById<Item extends { id: string }>(records: readonly Item[]): Map<s
 class ImportPlanner {
   readonly plan: ImportPlan = { clients: [], cases: [], litigants: [], hearings: [] };
   private readonly clientIdsByRow = new Map<ImportRow, string>();
+  private readonly unconfirmedRows = new Set<ImportRow>();
   private readonly casesByRow = new Map<ImportRow | undefined, PlannedRecord<'cases'>>();
 
   constructor(
@@ -63,11 +65,13 @@ class ImportPlanner {
       };
     });
     await matchKnownRecords(groups, this.listKnownClients(), reportAmbiguity);
+    const officeClients = indexById(this.office.clients);
     await forEachYielding(groups, (group) => {
       if (group.values.clientName === undefined) reportMissingField(group, 'clientName');
       if (!group.rows.some(isValid)) return;
       const { id } = this.addRecord('clients', group.existingId, toClientFields(group.values));
       for (const row of group.rows) this.clientIdsByRow.set(row, id);
+      for (const row of listUnconfirmedRows(group, officeClients.get(id))) this.unconfirmedRows.add(row);
     });
   }
 
@@ -91,6 +95,7 @@ class ImportPlanner {
       const values = officeCases.get(group.existingId) ?? group.values;
       if (values.clientId === undefined) reportMissingField(group, 'clientName');
       if (values.court === undefined) reportMissingField(group, 'court');
+      if (group.existingId === undefined) this.reportUnconfirmedClient(group);
       if (!group.rows.some(isValid)) return;
       const courtCase = this.addRecord('cases', group.existingId, toCaseFields(values));
       for (const row of group.rows) this.casesByRow.set(row, courtCase);
@@ -136,6 +141,12 @@ class ImportPlanner {
         toHearingFields(values),
       );
     });
+  }
+
+  private reportUnconfirmedClient({ rows }: RowGroup<unknown>): void {
+    const clientRows = rows.filter((row) => this.clientIdsByRow.has(row));
+    if (!clientRows.every((row) => this.unconfirmedRows.has(row))) return;
+    for (const row of clientRows) row.source.addError('clientName', 'unconfirmed_client');
   }
 
   private async groupRows<Values extends object>(

@@ -252,7 +252,14 @@ describe('a whole file is refused', () => {
       xml.replace('</sheetData>', '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData>'),
     );
 
+  /** The sheet's XML is malformed at its end, so a parse would answer 422. */
+  const createUnparsableLongWorkbook = () =>
+    editSheetXml(createWorkbook({ قضايا: [HEADERS] }), (xml) =>
+      xml.replace('</sheetData>', `${'<row><c><v>1</v></c></row>'.repeat(MAX_IMPORT_ROW_COUNT + 100)}</c>`),
+    );
+
   it.each([
+    ['past 50,000 rows in xlsx, before it is parsed', createUnparsableLongWorkbook, 413, 'too_many_rows'],
     ['past 10 MB', () => Buffer.alloc(MAX_IMPORT_FILE_BYTES + 1, 'a'), 413, 'import_file_too_large'],
     ['past 50,000 rows', () => `name${'\na'.repeat(MAX_IMPORT_ROW_COUNT + 1)}`, 413, 'too_many_rows'],
     ['past the unpacked size', createOversizedWorkbook, 413, 'workbook_too_large'],

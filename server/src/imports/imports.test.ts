@@ -118,6 +118,41 @@ describe('an import', async () => {
   });
   afterAll(server.close);
 
+  describe('of a row that has only the name of a client with portal access', () => {
+    const NAME_ONLY_ROW = { ...FIRST_ROW, الموبايل: '' };
+    let client;
+
+    beforeEach(async () => {
+      client = await owner.createRecord('clients', { name: 'هدى سمير', mobile: '01100000456' });
+      await owner.sendRequest('POST', `/clients/${client.id}/portal-code`);
+    });
+
+    it('does not add a case to that client', async () => {
+      expect((await previewFile(owner, createCsv(NAME_ONLY_ROW))).body).toMatchObject({
+        cases: [],
+        errors: [{ rowNumber: 2, column: 'الموكل', code: 'unconfirmed_client' }],
+      });
+    });
+
+    it("is not confirmed by the mobile in another case's row", async () => {
+      const { body } = await previewFile(
+        owner,
+        createCsv(FIRST_ROW, { ...NAME_ONLY_ROW, القضية: '900/2026' }),
+      );
+      expect(body.errors).toMatchObject([{ rowNumber: 3, code: 'unconfirmed_client' }]);
+    });
+
+    it("adds the case when the row has the client's exported code", async () => {
+      await importFile(owner, createCsv({ ...NAME_ONLY_ROW, 'كود الموكل': client.id }));
+      expect(await owner.listRecords('cases')).toMatchObject([{ clientId: client.id }]);
+    });
+
+    it('adds nothing, without an error, when the client has the case', async () => {
+      await importFile(owner, createCsv(FIRST_ROW));
+      expect((await importFile(owner, createCsv(NAME_ONLY_ROW))).body.counts).toEqual(NO_RECORDS);
+    });
+  });
+
   it('stores nothing when one row has an error', async () => {
     const { body } = await importFile(owner, createCsv(FIRST_ROW, { ...UNFILED_ROW, الجلسة: '31/2/2037' }));
     expect(body).toMatchObject({ status: 422, code: 'import_has_errors' });

@@ -13,10 +13,13 @@ import {
 import { parseWorkbook } from './workbookPool';
 
 const MAX_GRID_CELL_COUNT = 20_000_000;
+const MAX_SHEET_ROW_COUNT = 1_048_576;
 
 const SHEET_TAG = /<(?:\w+:)?sheet\s[^<]*/g;
 const RELATIONSHIP_TAG = /<(?:\w+:)?Relationship\s[^<]*/g;
 const ROW_OR_CELL_ADDRESS = /\sr\s*=\s*["']([A-Z]*)(\d+)["']([^<>]{0,200})/g;
+const ROW_END_TAG = /<\/(?:\w+:)?row>/;
+const CELL_VALUE = /<(?:\w+:)?[vt](?:\s[^<>]{0,200})?>[^<]/;
 const MERGED_RANGE = /<(?:\w+:)?mergeCell\s+ref=["']([A-Z]+)(\d+):([A-Z]+)(\d+)/g;
 const ERROR_CELL_TYPE = /(<(?:\w+:)?c\s[^<>]{0,200}\bt=["'])e(?=["'])/g;
 const UNCALCULATED_FORMULA =
@@ -43,6 +46,10 @@ function listSheetPaths(parts: WorkbookParts): string[] {
   return sheetTags.map((tag) =>
     posix.resolve('/xl', targetsById.get(getAttribute(tag, '\\w+:id')) ?? '').slice(1),
   );
+}
+
+function countFilledRows(sheetXml: string): number {
+  return sheetXml.split(ROW_END_TAG, MAX_SHEET_ROW_COUNT).filter((rowXml) => CELL_VALUE.test(rowXml)).length;
 }
 
 /** The library allocates every cell up to the last row and the last column that has a value. */
@@ -74,10 +81,15 @@ async function fillMergedCells({ rows }: Sheet, sheetXml: string): Promise<void>
   );
 }
 
-async function readSheets(bytes: Buffer): Promise<Sheet[]> {
+async function readSheets(bytes: Buffer, checkRowCount: (rowCount: number) => void): Promise<Sheet[]> {
   const parts = await unpackWorkbook(bytes);
   const sheetPaths = listSheetPaths(parts);
   if (new Set(sheetPaths).size < sheetPaths.length) throw new Error('Two sheets have the same part');
+  const rowCounts = sheetPaths
+    .map((path) => countFilledRows(parts.get(path) ?? ''))
+    .filter((count) => count > 0);
+  if (rowCounts.length > 0) checkRowCount(Math.min(...rowCounts));
+
   let gridCellCount = 0;
   for (const path of sheetPaths) {
     const sheetXml = parts.get(path) ?? '';
@@ -94,10 +106,16 @@ async function readSheets(bytes: Buffer): Promise<Sheet[]> {
   return sheets;
 }
 
-/** Throws a 413 problem for a workbook past the limits, and a 422 problem for a damaged one. */
-export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+/**
+ * Throws a 413 problem for a workbook past the limits, and a 422 problem for a damaged one. Before the parse,
+ * `checkRowCount` receives the row count of the shortest non-empty sheet, a lower bound for any choice of sheets.
+ */
+export async function readWorkbook(
+  bytes: Buffer,
+  checkRowCount: (rowCount: number) => void,
+): Promise<Sheet[]> {
   try {
-    return await readSheets(bytes);
+    return await readSheets(bytes, checkRowCount);
   } catch (error) {
     if (error instanceof ProblemError) throw error;
     throw new ProblemError(422, 'workbook_unreadable', {

@@ -61,6 +61,7 @@ const rowErrorCodeSchema = z.enum([
   'invalid_time',
   'unknown_value',
   'ambiguous_client',
+  'unconfirmed_client',
   'ambiguous_case',
   'conflicting_value',
 ]);
