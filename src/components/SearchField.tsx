@@ -12,9 +12,16 @@ interface SearchFieldProps {
   onChange: (value: string) => void;
   placeholder: string;
   autoFocus?: boolean;
+  onFocus?: () => void;
 }
 
-export function SearchField({ value, onChange, placeholder, autoFocus }: SearchFieldProps): ReactElement {
+export function SearchField({
+  value,
+  onChange,
+  placeholder,
+  autoFocus,
+  onFocus,
+}: SearchFieldProps): ReactElement {
   const { t } = useFormatter();
   // A placeholder cannot wrap.
   const shownPlaceholder = useIsLargeText() ? t('common.search') : placeholder;
@@ -28,6 +35,7 @@ export function SearchField({ value, onChange, placeholder, autoFocus }: SearchF
         value={value}
         onChangeText={onChange}
         autoFocus={autoFocus}
+        onFocus={onFocus}
         autoCorrect={false}
         returnKeyType="search"
       />

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import { listCaseOptions, type CaseOption } from '../stores/selectors/caseOptions';
-import { listCases, sortCases } from '../stores/selectors/caseSelectors';
+import { listCaseOptions, listPickerCases, type CaseOption } from '../stores/selectors/caseOptions';
 import { useFormatter } from './useFormatter';
 import { useRecordCache, useRecords } from './useRecords';
 
@@ -8,8 +7,6 @@ import { useRecordCache, useRecords } from './useRecords';
 export function useCaseOptions(clientId?: string | null): CaseOption[] {
   const formatter = useFormatter();
   const cache = useRecordCache();
-  const cases = useRecords((records) =>
-    clientId ? sortCases(records.listChildren('cases', 'clientId', clientId)) : listCases(records),
-  );
+  const cases = useRecords((records) => listPickerCases(records, clientId));
   return useMemo(() => listCaseOptions(cache, formatter, cases), [cases, cache, formatter]);
 }

@@ -12,6 +12,7 @@ import { SearchField } from '../../components/SearchField';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
+import { usePrepareCaseSearch } from '../../hooks/usePrepareCaseSearch';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { createCaseListSelector, NO_CASE_FILTER, type CaseFilter } from '../../stores/selectors/caseList';
 import { CaseCard } from './CaseCard';
@@ -29,6 +30,7 @@ export function CaseListScreen(): ReactElement {
   const navigation = useNavigation();
   const [filter, setFilter] = useState(NO_CASE_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const prepareSearch = usePrepareCaseSearch();
   const cases = useRecords((records) => listMatchingCases(records, filter));
   const hasCases = useRecords((records) => records.countRecords('cases') > 0);
   const hasClients = useRecords((records) => records.countRecords('clients') > 0);
@@ -57,6 +59,7 @@ export function CaseListScreen(): ReactElement {
         <SearchField
           value={filter.query}
           onChange={(query) => updateFilter({ query })}
+          onFocus={prepareSearch}
           placeholder={t('cases.searchPlaceholder')}
         />
         <ScrollingChipRow>

@@ -15,6 +15,7 @@ import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMemberLabels, useOffice } from '../../hooks/useOffice';
 import { useLawyerOptions } from '../../hooks/usePickerOptions';
+import { usePrepareCaseSearch } from '../../hooks/usePrepareCaseSearch';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';
 import { describeCase } from '../../i18n/recordDescriptions';
@@ -69,6 +70,7 @@ export function CaseDistributionScreen(): ReactElement {
     [lawyerUid, members],
   );
   const toggleCase = useCallback((id: string) => setSelectedIds((ids) => toggleItem(ids, id)), []);
+  const prepareSearch = usePrepareCaseSearch();
   const cases = useRecords((records) => listMatchingCases(records, { ...NO_CASE_FILTER, query, isIncluded }));
   const selectedCases = useRecords((records) =>
     selectedIds.flatMap((id) => records.getRecord('cases', id) ?? []),
@@ -82,7 +84,12 @@ export function CaseDistributionScreen(): ReactElement {
   return (
     <Screen>
       <Header title={t('members.distribute')}>
-        <SearchField value={query} onChange={setQuery} placeholder={t('cases.searchPlaceholder')} />
+        <SearchField
+          value={query}
+          onChange={setQuery}
+          onFocus={prepareSearch}
+          placeholder={t('cases.searchPlaceholder')}
+        />
         <ScrollingChipRow>
           {lawyerOptions.map(({ value, label }) => (
             <Chip

@@ -7,6 +7,7 @@ import {
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { memoizeByIdentity } from '../../utils/collections';
+import { visitInSteps, type Scan } from '../../utils/rankedScan';
 import { compareCases, listCases } from './caseSelectors';
 import { createMatchList, type MatchListSelector } from './matchList';
 
@@ -49,6 +50,10 @@ const getSearchKeyReader = memoizeByIdentity((records: RecordCache) => {
 
   return (courtCase: Case) => keysByCaseId.get(courtCase.id) ?? buildSearchKey(courtCase);
 });
+
+export function buildCaseSearchKeys(records: RecordCache): Scan<never> {
+  return visitInSteps(listCases(records), getSearchKeyReader(records));
+}
 
 function createPredicate(
   records: RecordCache,

@@ -1,34 +1,41 @@
-import type { Case } from '@dosseh/domain';
 import { joinValues, type Formatter } from '../../i18n/formatter';
 import { describeCase } from '../../i18n/recordDescriptions';
 import type { RecordCache } from '../../services/records/recordCache';
+import { createCaseListSelector, NO_CASE_FILTER } from './caseList';
+import { sortCases } from './caseSelectors';
+
+const listMatchingCases = createCaseListSelector();
 
 /** A picker's option. It formats its texts on demand, because a form reads few of the office's cases. */
 export class CaseOption {
-  readonly id: string;
-
   constructor(
     private readonly records: RecordCache,
     private readonly formatter: Formatter,
-    private readonly courtCase: Case,
-  ) {
-    this.id = courtCase.id;
-  }
+    readonly id: string,
+  ) {}
 
   get label(): string {
-    return describeCase(this.formatter, this.courtCase);
+    const courtCase = this.records.getRecord('cases', this.id);
+    return courtCase === undefined ? '' : describeCase(this.formatter, courtCase);
   }
 
   get description(): string {
-    const { clientId, court } = this.courtCase;
-    return joinValues(this.records.getRecord('clients', clientId)?.name, court);
+    const courtCase = this.records.getRecord('cases', this.id);
+    return joinValues(this.records.getRecord('clients', courtCase?.clientId)?.name, courtCase?.court);
   }
+}
+
+/** Returns the cases of `clientId`, or all cases without one. Newest first. */
+export function listPickerCases(records: RecordCache, clientId?: string | null): readonly { id: string }[] {
+  return clientId
+    ? sortCases(records.listChildren('cases', 'clientId', clientId))
+    : listMatchingCases(records, NO_CASE_FILTER);
 }
 
 export function listCaseOptions(
   records: RecordCache,
   formatter: Formatter,
-  cases: readonly Case[],
+  cases: readonly { id: string }[],
 ): CaseOption[] {
-  return cases.map((courtCase) => new CaseOption(records, formatter, courtCase));
+  return cases.map(({ id }) => new CaseOption(records, formatter, id));
 }

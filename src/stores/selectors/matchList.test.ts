@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { LitigationRecords } from '../../../tests/support/litigationRecords';
 import { createCaseListSelector, NO_CASE_FILTER } from './caseList';
+import { listUsedCourts } from './caseSelectors';
 import { listMatchingMatters } from './matterSelectors';
 
 const listMatchingCases = createCaseListSelector();
@@ -79,6 +80,24 @@ describe('the case list', () => {
     listCaseIds({ isIncluded });
 
     expect(isIncluded).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('the court list', () => {
+  it('drops a court when its last case moves to another', () => {
+    const caseId = records.addCase({ court: 'حلوان' });
+    listUsedCourts(records);
+
+    records.updateRecord('cases', caseId, { court: 'المعادي' });
+
+    expect(listUsedCourts(records)).toEqual(['المعادي']);
+  });
+
+  it('starts with the court of the newest case', () => {
+    records.addCase({ court: 'حلوان' });
+    records.updateRecord('cases', records.addCase({ court: 'المعادي' }), { createdAt: 1 });
+
+    expect(listUsedCourts(records)).toEqual(['المعادي', 'حلوان']);
   });
 });
 
