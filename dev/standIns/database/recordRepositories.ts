@@ -24,12 +24,15 @@ export function createRecordRepository({ records }: MemoryTables): Synchronous<R
   function listRecords(
     officeId: string,
     resource: ResourceName,
-    { where = {}, afterId = '', limit }: RecordQuery = {},
+    { where = {}, whereContains = {}, afterId = '', limit }: RecordQuery = {},
   ): StoredRecordOf<ResourceName>[] {
     return listStoredRecords({ officeId, resource })
       .filter((record) => record.id > afterId)
       .filter((record) =>
         Object.entries(where).every(([field, values]) => [values].flat().includes(String(record[field]))),
+      )
+      .filter((record) =>
+        Object.entries(whereContains).every(([field, element]) => [record[field]].flat().includes(element)),
       )
       .sort((first, second) => (first.id < second.id ? -1 : 1))
       .slice(0, limit) as StoredRecordOf<ResourceName>[];

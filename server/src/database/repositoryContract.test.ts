@@ -84,6 +84,14 @@ describe.each(DATABASE_KINDS)('the %s repositories', async (kind) => {
     expect(rows[0]).not.toHaveProperty('fieldTimestamps');
   });
 
+  it('list the records whose array field contains an element', async () => {
+    const lawyer = await server.addMember(owner, 'lawyer');
+    const { id } = await owner.createCase({ assignedUids: [owner.uid, lawyer.uid] });
+    await owner.createCase({ assignedUids: [owner.uid] });
+    const query = { whereContains: { assignedUids: lawyer.uid } };
+    expect(await database.records.listRecords(owner.officeId, 'cases', query)).toMatchObject([{ id }]);
+  });
+
   it('list only the named columns of records', async () => {
     const { id } = await owner.createCase({ assignedUids: [owner.uid] });
     expect(

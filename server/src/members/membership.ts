@@ -56,8 +56,8 @@ async function unassignCases(transaction: OfficeTransaction, uid: string): Promi
   const ownerUid = getOwner(members).uid;
   const lawyerUids = members.filter(canBeAssignedCases).map((member) => member.uid);
 
-  for (const courtCase of await repositories.records.listRecords(office.officeId, 'cases')) {
-    if (!courtCase.assignedUids.includes(uid)) continue;
+  const query = { whereContains: { assignedUids: uid } };
+  for (const courtCase of await repositories.records.listRecords(office.officeId, 'cases', query)) {
     const remainingUids = courtCase.assignedUids.filter(
       (other) => other !== uid && lawyerUids.includes(other),
     );

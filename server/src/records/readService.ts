@@ -1,17 +1,23 @@
 import {
+  canReadAllCases,
   canReadResource,
+  getDefinition,
   listParentLinks,
   ProblemError,
   type AnyRecord,
   type MemberAccess,
   type ResourceName,
 } from '@dosseh/domain';
+import type { z } from 'zod';
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
 import { RecordLoader } from './recordLoader';
-import type { RecordQuery, StoredRecord, StoredRecordOf } from './recordRepository';
+import type { RecordQuery, RecordRepository, StoredRecord, StoredRecordOf } from './recordRepository';
 
 const MIN_SCAN_ROW_COUNT = 200;
+
+/** With this many assigned cases, a scan in `id` order fills a page soon enough. */
+const MAX_FILTER_CASE_COUNT = 500;
 
 export interface RecordList {
   items: AnyRecord[];
@@ -48,15 +54,41 @@ export async function getVisibleRecord<Name extends ResourceName>(
   return record;
 }
 
+/** Returns the few cases that hold every record of `resource` that a lawyer may read, or else undefined. */
+async function findFilterCaseIds(
+  records: RecordRepository,
+  { office, member }: Membership,
+  resource: ResourceName,
+): Promise<string[] | undefined> {
+  const fieldSchemas: Record<string, z.ZodType | undefined> = getDefinition(resource).schema.shape;
+  const isCaseRequired = fieldSchemas.caseId?.safeParse(null).success === false;
+  if (canReadAllCases(member) || !isCaseRequired) return undefined;
+  const cases = await records.listPartialRecords(office.officeId, 'cases', ['id'], {
+    whereContains: { assignedUids: member.uid },
+    limit: MAX_FILTER_CASE_COUNT,
+  });
+  return cases.length < MAX_FILTER_CASE_COUNT ? cases.map(({ id }) => id) : undefined;
+}
+
 export async function listVisibleRecords(
   { database }: ServerContext,
   { office, member }: Membership,
   resource: ResourceName,
-  { where, afterId, limit }: RecordQuery & { limit: number },
+  { where = {}, afterId, limit }: RecordQuery & { limit: number },
 ): Promise<RecordList> {
   if (!canReadResource(member, resource)) throw new ProblemError(403, 'forbidden');
+  const isFiltered = Object.keys(where).length > 0;
+  const caseIds = isFiltered
+    ? undefined
+    : await findFilterCaseIds(database.records, { office, member }, resource);
+  if (caseIds?.length === 0) return { items: [], nextCursor: null };
+
   const loader = new RecordLoader(database.records, office.officeId);
-  const query = { where, afterId, limit: Math.max(limit + 1, MIN_SCAN_ROW_COUNT) };
+  const query = {
+    where: caseIds ? { caseId: caseIds } : where,
+    afterId,
+    limit: Math.max(limit + 1, MIN_SCAN_ROW_COUNT),
+  };
   const matches: StoredRecord[] = [];
   let rows: StoredRecord[];
   do {

@@ -25,6 +25,8 @@ export interface VersionRange {
 export interface RecordQuery {
   /** Maps a field to the value that it must have, or to a non-empty list of accepted values. */
   where?: Record<string, string | readonly string[]>;
+  /** Maps an array field to an element that it must contain. */
+  whereContains?: Record<string, string>;
   afterId?: string;
   limit?: number;
 }
@@ -80,13 +82,14 @@ export function createRecordRepository(sql: SqlClient): RecordRepository {
     officeId: string,
     resource: ResourceName,
     columns: readonly string[],
-    { where = {}, afterId = '', limit = Number.MAX_SAFE_INTEGER }: RecordQuery = {},
+    { where = {}, whereContains = {}, afterId = '', limit = Number.MAX_SAFE_INTEGER }: RecordQuery = {},
   ): Promise<Fields[]> {
     const conditions = Object.entries(where);
+    const elementConditions = Object.entries(whereContains);
     return sql.selectRows(
       `SELECT ?? FROM ?? WHERE officeId = ? AND id > ? ${'AND ?? IN (?) '.repeat(conditions.length)}
-       ORDER BY id LIMIT ?`,
-      [columns, resource, officeId, afterId, ...conditions.flat(), limit],
+       ${'AND JSON_CONTAINS(??, JSON_QUOTE(?)) '.repeat(elementConditions.length)} ORDER BY id LIMIT ?`,
+      [columns, resource, officeId, afterId, ...conditions.flat(), ...elementConditions.flat(), limit],
     );
   }
 

@@ -1,5 +1,11 @@
-import { listParentLinks, type RecordKey, type ResourceName } from '@dosseh/domain';
-import type { RecordRepository, StoredRecordOf } from './recordRepository';
+import {
+  listColumns,
+  listParentLinks,
+  type RecordKey,
+  type RecordOf,
+  type ResourceName,
+} from '@dosseh/domain';
+import type { RecordRepository } from './recordRepository';
 
 const PAGE_SIZE = 2000;
 
@@ -18,14 +24,15 @@ export class VisibleRecordReader {
   }
 
   /** Returns the records in `id` order. The resource's parents must have been listed before. */
-  async listRecords<Name extends ResourceName>(resource: Name): Promise<StoredRecordOf<Name>[]> {
-    const records: StoredRecordOf<Name>[] = [];
-    let page: StoredRecordOf<Name>[] = [];
+  async listRecords<Name extends ResourceName>(resource: Name): Promise<RecordOf<Name>[]> {
+    const columns = listColumns(resource) as (keyof RecordOf<Name> & string)[];
+    const records: RecordOf<Name>[] = [];
+    let page: RecordOf<Name>[] = [];
     do {
-      page = await this.repository.listRecords(this.officeId, resource, {
+      page = (await this.repository.listPartialRecords(this.officeId, resource, columns, {
         afterId: page.at(-1)?.id,
         limit: PAGE_SIZE,
-      });
+      })) as RecordOf<Name>[];
       records.push(
         ...page.filter(
           (record) =>
