@@ -1,13 +1,13 @@
 import { canBeAssignedCases } from '@dosseh/domain';
 import { useMemo } from 'react';
-import { sortClients } from '../stores/selectors/clientSelectors';
+import { listSortedClients } from '../stores/selectors/clientSelectors';
 import { useFormatter } from './useFormatter';
 import { useOffice } from './useOffice';
 import { useRecords } from './useRecords';
 
 export function useClientOptions(): { id: string; label: string; description: string }[] {
   const { formatMobile } = useFormatter();
-  const clients = useRecords((records) => sortClients(records.listRecords('clients')));
+  const clients = useRecords(listSortedClients);
   return useMemo(
     () =>
       clients.map(({ id, name, mobile }) => ({

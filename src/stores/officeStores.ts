@@ -6,6 +6,7 @@ import { openDocumentStorage } from '../services/documents/documentStorage';
 import { listOfficeReminders } from '../services/reminders/officeReminders';
 import type { EncryptedDirectory } from '../services/storage/encryptedDirectory';
 import { createCaptureStore, type CaptureState } from './captureStore';
+import { createConflictStore, loadDeferredChecks, type ConflictState } from './conflictStore';
 import { createDocumentStore, type DocumentState } from './documentStore';
 import { createNotificationStore, type NotificationState } from './notificationStore';
 import type { RecordState } from './recordStore';
@@ -24,6 +25,7 @@ export interface OfficeStores {
   syncStore: StoreApi<SyncState>;
   documentStore: StoreApi<DocumentState>;
   captureStore: StoreApi<CaptureState>;
+  conflictStore: StoreApi<ConflictState>;
   reminderStore: StoreApi<ReminderState>;
   notificationStore: StoreApi<NotificationState>;
   /** Resolves when nothing writes to the local copy any more. */
@@ -37,10 +39,12 @@ export async function openOfficeStores(
   uid: string,
 ): Promise<OfficeStores> {
   const onSave = (): void => void syncStore.getState().requestSync();
-  const [{ replica, recordStore, previewStore, runRound }, documentStorage] = await Promise.all([
-    openReplicaStores(services, api, { directory, uid, onSave }),
-    openDocumentStorage(services, api, directory),
-  ]);
+  const [{ replica, recordStore, previewStore, runRound }, documentStorage, deferredChecks] =
+    await Promise.all([
+      openReplicaStores(services, api, { directory, uid, onSave }),
+      openDocumentStorage(services, api, directory),
+      loadDeferredChecks(directory),
+    ]);
   const { checkpoint } = replica.preview ?? replica.confirmed;
 
   const syncStore = createSyncStore(services, api, {
@@ -70,6 +74,7 @@ export async function openOfficeStores(
     documentStorage,
   );
   const captureStore = createCaptureStore(services, documentStorage, documentStore.getState());
+  const conflictStore = createConflictStore(services, api, deferredChecks, syncStore);
 
   return {
     uid,
@@ -79,6 +84,7 @@ export async function openOfficeStores(
     syncStore,
     documentStore,
     captureStore,
+    conflictStore,
     reminderStore,
     notificationStore,
     close: async () => {
@@ -86,6 +92,7 @@ export async function openOfficeStores(
       await Promise.all([documentStore.getState().stopTransfers(), syncStore.getState().stopSync()]);
       await captureStore.getState().waitForWrites();
       await notificationStore.getState().stopNotifications();
+      await conflictStore.getState().stopChecks();
       await reminderStore.getState().stopReminders();
       await replica.queue.waitForAppends();
     },

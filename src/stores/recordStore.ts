@@ -53,7 +53,7 @@ export function createRecordStore(
     office: source.checkpoint.isComplete ? source.checkpoint.office : null,
     isLoaded: confirmed.isLoaded,
     pendingSaveCount: queue.saveCount,
-    damagedSaveCount: queue.damagedSaveCount,
+    damagedSaveCount: queue.damagedSaveCount + replica.lostRecords.damagedFileCount,
     rejections: queue.rejections.listItems(),
     lostRecords: replica.lostRecords.listRecords(),
   });

@@ -11,14 +11,14 @@ import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
 import { useRecords } from '../../hooks/useRecords';
-import { searchClients } from '../../stores/selectors/clientSelectors';
+import { listSortedClients, searchClients } from '../../stores/selectors/clientSelectors';
 import { ClientCard } from './ClientCard';
 
 export function ClientListScreen(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const clients = useRecords((records) => records.listRecords('clients'));
+  const clients = useRecords(listSortedClients);
   const matches = useMemo(() => searchClients(clients, query), [clients, query]);
   const openForm = (): void => navigation.navigate('ClientForm', {});
   const addFirstClient = useEditAction(t('clients.addFirst'), openForm);

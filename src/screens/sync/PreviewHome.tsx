@@ -25,7 +25,7 @@ function PreviewList({ date, onEnterResult }: PreviewListProps): ReactElement {
   const statistics = [
     { label: t('home.todayHearings'), count: hearings.length },
     { label: t('home.nextWeek'), count: null },
-    { label: t(''), count: null },
+    { label: t('matters.overdueSteps'), count: null },
   ];
   return (
     <Screen>

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import type { CipherKey } from '../native/cipher';
 import type { FileStore } from '../native/fileStore';
-import { listCompleteFiles, writeFileAtomically } from './atomicFile';
+import { createFileAtomically, listCompleteFiles, readCompleteFile, writeFileAtomically } from './atomicFile';
 
 const FORMAT_VERSION = 1;
 const SEQUENCE_DIGIT_COUNT = 10;
@@ -14,6 +14,10 @@ export class DamagedFileError extends Error {
 /** Names a file so that names sort by `sequence`. */
 export function formatSequence(sequence: number): string {
   return String(sequence).padStart(SEQUENCE_DIGIT_COUNT, '0');
+}
+
+function encodeJson(value: unknown): Uint8Array {
+  return new TextEncoder().encode(JSON.stringify(value));
 }
 
 /** A directory whose files each hold one format version byte followed by sealed bytes. */
@@ -33,15 +37,11 @@ export class EncryptedDirectory {
   }
 
   async writeBytes(name: string, plaintext: Uint8Array): Promise<void> {
-    const sealedBytes = await this.key.encryptBytes(plaintext);
-    const bytes = new Uint8Array(1 + sealedBytes.length);
-    bytes[0] = FORMAT_VERSION;
-    bytes.set(sealedBytes, 1);
-    writeFileAtomically(this.fileStore, `${this.path}/${name}`, bytes);
+    writeFileAtomically(this.fileStore, `${this.path}/${name}`, await this.sealBytes(plaintext));
   }
 
   async readBytes(name: string): Promise<Uint8Array> {
-    const bytes = await this.fileStore.readFile(`${this.path}/${name}`);
+    const bytes = await readCompleteFile(this.fileStore, `${this.path}/${name}`);
     if (bytes?.[0] !== FORMAT_VERSION)
       throw new DamagedFileError(`File ${name} is missing or has an unknown format version`);
     try {
@@ -52,7 +52,12 @@ export class EncryptedDirectory {
   }
 
   writeJson(name: string, value: unknown): Promise<void> {
-    return this.writeBytes(name, new TextEncoder().encode(JSON.stringify(value)));
+    return this.writeBytes(name, encodeJson(value));
+  }
+
+  /** Like `writeJson` with one file operation fewer, for a `name` that does not exist yet. */
+  async createJson(name: string, value: unknown): Promise<void> {
+    createFileAtomically(this.fileStore, `${this.path}/${name}`, await this.sealBytes(encodeJson(value)));
   }
 
   async readJson<Value>(name: string, schema: z.ZodType<Value>): Promise<Value> {
@@ -67,5 +72,13 @@ export class EncryptedDirectory {
 
   deleteAllFiles(): void {
     this.fileStore.deleteDirectory(this.path);
+  }
+
+  private async sealBytes(plaintext: Uint8Array): Promise<Uint8Array> {
+    const sealedBytes = await this.key.encryptBytes(plaintext);
+    const bytes = new Uint8Array(1 + sealedBytes.length);
+    bytes[0] = FORMAT_VERSION;
+    bytes.set(sealedBytes, 1);
+    return bytes;
   }
 }

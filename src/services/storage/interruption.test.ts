@@ -1,6 +1,7 @@
 import { DAY_MS, fromCairoTime } from '@dosseh/domain';
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
+import { z } from 'zod';
 import { InterruptibleFileStore, InterruptionError } from '../../../tests/support/InterruptibleFileStore';
 import { backUpOffice } from '../../../tests/support/officeBackup';
 import { TestReplica } from '../../../tests/support/TestReplica';
@@ -8,6 +9,8 @@ import { startTestServer } from '../../../tests/support/testServer';
 import { planResultEdits } from '../../stores/hearingEdits';
 import { listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
 import { resendLostRecords } from '../sync/resendLostRecords';
+import { openLocalCopy } from './localCopy';
+import { StoredMap } from './storedMap';
 
 const TODAY = '2027-01-14';
 const HEARING_TIME = fromCairoTime(TODAY, '09:00');
@@ -105,6 +108,22 @@ describe('storage interrupted at every file operation', { timeout: 180_000 }, ()
           { reminderMinutes: 5, result: 'unsent' },
         ]),
     }));
+
+  it('of an overwrite keeps the old or the new content', () => {
+    const schema = z.object({ id: z.string(), text: z.string() });
+    const loadMap = async ({ services }) =>
+      StoredMap.load((await openLocalCopy(services, 'test')).openSubdirectory('drafts'), schema);
+    const saveText = async (device, text) =>
+      (await loadMap(device)).updateItem('draft', () => ({ id: 'draft', text }));
+    return interruptAtEveryStep({
+      prepare: ({ device }) => saveText(device, 'old'),
+      operation: ({ device }) => saveText(device, 'new'),
+      verify: async ({ device }, isComplete) =>
+        expect(isComplete ? ['new'] : ['old', 'new']).toContain(
+          (await loadMap(device)).getItem('draft')?.text,
+        ),
+    });
+  });
 
   it('of the pull after a restore keeps the record that the server lost', () =>
     interruptAtEveryStep({

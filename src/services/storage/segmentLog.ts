@@ -65,7 +65,7 @@ export class SegmentLog {
     checkpoint: Checkpoint,
     firstSequence = this.firstSequence,
   ): Promise<void> {
-    await this.directory.writeJson(formatSequence(this.nextSequence), { firstSequence, checkpoint, page });
+    await this.directory.createJson(formatSequence(this.nextSequence), { firstSequence, checkpoint, page });
     this.lastSequence += 1;
     this.registerSegment(this.lastSequence, page);
     if (firstSequence > this.firstSequence) this.deleteSegmentsBefore(firstSequence);

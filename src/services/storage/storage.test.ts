@@ -62,6 +62,26 @@ describe('the local copy', () => {
     expect([device.replica.queue.damagedSaveCount, listClientNames()]).toEqual([1, ['confirmed', 'queued']]);
   });
 
+  it('pulls afresh a copy that an earlier release stored', async () => {
+    const { confirmed } = device.replica;
+    const [{ id }] = device.records.listRecords('clients');
+    confirmed.checkpoint = { ...confirmed.checkpoint, schemaKey: 'earlier' };
+    await confirmed.dropRecord({ resource: 'clients', id });
+    await device.restartApp();
+    await device.runSync();
+    expect(listClientNames()).toEqual(['confirmed']);
+  });
+
+  it('compacts a resource of more than 5,000 records into several segments', async () => {
+    const [client] = device.records.listRecords('clients');
+    for (let index = 0; index < 10_000; index += 1)
+      device.records.setRecord('clients', String(index), { ...client, id: String(index) });
+    await device.replica.confirmed.compactSegments();
+    await device.restartApp();
+    // Three segments of records, and the one that ends the compaction.
+    expect([listPaths('segments').length, device.records.countRecords('clients')]).toEqual([4, 10_001]);
+  });
+
   it('compacts its segments without losing a record', async () => {
     for (let index = 0; index < 110; index += 1) {
       await device.saveRecord('clients', { name: `client ${index}` });

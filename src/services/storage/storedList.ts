@@ -39,7 +39,7 @@ export class StoredList<Item extends object> {
   async appendItem(item: Item): Promise<void> {
     this.lastSequence += 1;
     const name = formatSequence(this.lastSequence);
-    await this.directory.writeJson(name, item);
+    await this.directory.createJson(name, item);
     this.fileNamesByItem.set(item, name);
   }
 

@@ -1,7 +1,7 @@
 // Display settings hold no case data. They are stored unencrypted, apart from the copy, and survive logout.
 import { z } from 'zod';
 import type { FileStore } from '../native/fileStore';
-import { writeFileAtomically } from './atomicFile';
+import { readCompleteFile, writeFileAtomically } from './atomicFile';
 
 const SETTINGS_PATH = 'settings.json';
 
@@ -18,7 +18,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
 
 export async function readSettings(fileStore: FileStore): Promise<Settings> {
-  const bytes = await fileStore.readFile(SETTINGS_PATH);
+  const bytes = await readCompleteFile(fileStore, SETTINGS_PATH);
   return bytes === null
     ? DEFAULT_SETTINGS
     : settingsSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));

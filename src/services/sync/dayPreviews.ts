@@ -19,7 +19,8 @@ import type { RecordCache } from '../records/recordCache';
 import { DamagedFileError, type EncryptedDirectory } from '../storage/encryptedDirectory';
 import { checkpointSchema, type Checkpoint } from '../storage/segmentLog';
 
-const DAY_COUNT = 7;
+/** Thursday's files reach Sunday, for a phone that stays closed over the weekend. */
+const DAY_COUNT = 4;
 const MANIFEST_NAME = 'manifest';
 
 /** `revision` identifies the segments and the queued changes that the day files were made from. */

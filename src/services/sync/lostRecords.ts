@@ -63,6 +63,10 @@ export class LostRecordList {
     return new LostRecordList(await StoredList.load(directory.openSubdirectory('lost'), batchSchema));
   }
 
+  get damagedFileCount(): number {
+    return this.batches.damagedFileCount;
+  }
+
   /** Returns one entry per record, parents first. An interrupted pull or a second restore repeats a record. */
   listRecords(): readonly LostRecord[] {
     return (this.mergedRecords ??= this.mergeBatches());

@@ -1,5 +1,5 @@
 import { MAX_PUSH_CHANGE_COUNT, type Change, type ChangeResult } from '@dosseh/domain';
-import type { ApiClient } from '../api/apiClient';
+import { ConnectionError, type ApiClient } from '../api/apiClient';
 import { pullPage, pushChanges } from '../api/syncApi';
 import { loadReplica, savePreviews, type Replica } from './replica';
 
@@ -66,7 +66,8 @@ async function pullRecords(
 /** Runs one round of sync. Rounds on one replica must not overlap. */
 export async function syncReplica(replica: Replica, api: ApiClient, signal: AbortSignal): Promise<void> {
   await loadReplica(replica, signal);
-  if (signal.aborted) return;
+  // Rejects as an aborted request does, so that no caller takes a partial copy for a synced one.
+  if (signal.aborted) throw new ConnectionError('Sync was aborted before its first request');
   try {
     // Before any request, so that the next start has a preview even if the network hangs.
     await savePreviews(replica);

@@ -8,20 +8,22 @@ import {
   type ResourceName,
 } from '../records';
 
-// The server validated each value when it was written, so the arrays are not traversed again.
-const valuesSchema = z.custom<unknown[]>(Array.isArray);
-
 /** One value per row, or a dictionary: the distinct values, and each row's index into them. */
-const columnSchema = z.union([
-  valuesSchema,
-  z.object({ dictionary: valuesSchema, indexes: z.custom<number[]>(Array.isArray) }),
-]);
-type Column = z.infer<typeof columnSchema>;
+type Column = unknown[] | { dictionary: unknown[]; indexes: number[] };
+
+/** The server validated each value when it was written, so the arrays are not traversed again. */
+function isColumn(value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  const arrays = 'dictionary' in value && 'indexes' in value ? [value.dictionary, value.indexes] : [value];
+  return arrays.every(Array.isArray);
+}
 
 /** Records of one resource by column, which is smaller and parses faster than objects. */
 export const recordTableSchema = z.object({
   resource: z.string(),
-  columns: z.record(z.string(), columnSchema),
+  columns: z.custom<Record<string, Column>>(
+    (value) => typeof value === 'object' && value !== null && Object.values(value).every(isColumn),
+  ),
 });
 export type RecordTable = z.infer<typeof recordTableSchema>;
 
@@ -61,14 +63,19 @@ export function encodeTable(resource: ResourceName, records: readonly AnyRecord[
 export function decodeTable(resource: ResourceName, columns: RecordTable['columns']): AnyRecord[] {
   const fieldSchemas: Record<string, z.ZodType | undefined> = getDefinition(resource).schema.shape;
   const names = listColumns(resource);
-  // A copy of a template is allocated at its final size, unlike an object that gains one field at a time.
+  // A copy of the template is allocated at its final size, and already has every column that is constant.
   const template: Fields = Object.fromEntries(names.map((name) => [name, null]));
-  const records = decodeColumn(columns.id ?? []).map(() => ({ ...template }));
+  const varyingColumns = new Map<string, unknown[]>();
   for (const name of names) {
-    const values = decodeColumn(columns[name] ?? records.map(() => fieldSchemas[name]?.parse(undefined)));
+    const column = columns[name] ?? { dictionary: [fieldSchemas[name]?.parse(undefined)], indexes: [] };
+    if (!Array.isArray(column) && column.dictionary.length === 1) template[name] = column.dictionary[0];
+    else varyingColumns.set(name, decodeColumn(column));
+  }
+  const records = decodeColumn(columns.id ?? []).map(() => ({ ...template }));
+  varyingColumns.forEach((values, name) => {
     records.forEach((record, rowIndex) => {
       record[name] = values[rowIndex];
     });
-  }
+  });
   return records as AnyRecord[];
 }
