@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     include: ['{packages,server,src,dev,tests}/**/*.test.ts'],
     exclude: [...defaultExclude, 'tests/operations/**'],
+    maxWorkers: '100%',
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -34,7 +34,7 @@ test('two taps on save queue one change, which the banner and the cloud badge sh
   fireEvent.press(saveButton);
   await phone.findText('لا قضايا لهذا الموكل بعد.');
 
-  expect(phone.queryText('بدون اتصال، تعديل واحد محفوظ على الهاتف')).toBeOnTheScreen();
+  expect(await phone.findText('بدون اتصال، تعديل واحد محفوظ على الهاتف')).toBeOnTheScreen();
   expect(phone.screen.getByLabelText('لم يُرسَل بعد')).toBeOnTheScreen();
 });
 
