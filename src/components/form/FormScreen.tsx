@@ -8,6 +8,7 @@ import { BottomBar } from '../BottomBar';
 import { Header } from '../Header';
 import { Screen } from '../Screen';
 import { ScreenContent } from '../ScreenList';
+import { OfficeSubmitButton } from './OfficeSubmitButton';
 import { SubmitButton } from './SubmitButton';
 
 interface FormScreenProps {
@@ -15,6 +16,8 @@ interface FormScreenProps {
   subtitle?: string;
   form: FormStatus;
   submitLabel?: string;
+  /** Pass false for a form that also submits in a read-only office, or without an office. */
+  requiresSubscription?: boolean;
   /** Leaves the screen after a successful submit. The default goes back. */
   onSubmitted?: () => void;
   children: ReactNode;
@@ -26,6 +29,7 @@ export function FormScreen({
   subtitle,
   form,
   submitLabel,
+  requiresSubscription = true,
   onSubmitted,
   children,
 }: FormScreenProps): ReactElement {
@@ -38,13 +42,14 @@ export function FormScreen({
     if (form.isSubmitted) leaveScreen();
   }, [form.isSubmitted]);
 
+  const FormButton = requiresSubscription ? OfficeSubmitButton : SubmitButton;
   return (
     <Screen>
       <Header title={title} subtitle={subtitle} />
       <ScreenContent>{children}</ScreenContent>
       <BottomBar hasBorder>
         {form.hasFieldErrors && <Banner tone="error" message={t('common.checkFields')} />}
-        <SubmitButton form={form} label={submitLabel ?? t('common.save')} isDisabled={form.isSubmitted} />
+        <FormButton form={form} label={submitLabel ?? t('common.save')} isDisabled={form.isSubmitted} />
       </BottomBar>
     </Screen>
   );

@@ -4,6 +4,7 @@ import type { FormStatus } from '../../hooks/useAppForm';
 import { useConfirmDiscard } from '../../hooks/useConfirm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { BottomSheet } from '../BottomSheet';
+import { OfficeSubmitButton } from './OfficeSubmitButton';
 import { SubmitButton } from './SubmitButton';
 
 interface FormSheetProps {
@@ -11,6 +12,8 @@ interface FormSheetProps {
   subtitle?: string;
   form: FormStatus;
   submitLabel?: string;
+  /** Pass false for a form that also submits in a read-only office, or without an office. */
+  requiresSubscription?: boolean;
   /** Called after a successful submit, and when the user dismisses the sheet. */
   onClose: () => void;
   children: ReactNode;
@@ -22,6 +25,7 @@ export function FormSheet({
   subtitle,
   form,
   submitLabel,
+  requiresSubscription = true,
   onClose,
   children,
 }: FormSheetProps): ReactElement {
@@ -36,13 +40,14 @@ export function FormSheet({
     if (form.isSubmitted) closeSheet();
   }, [form.isSubmitted]);
 
+  const FormButton = requiresSubscription ? OfficeSubmitButton : SubmitButton;
   return (
     <BottomSheet
       title={title}
       subtitle={subtitle}
       onClose={dismissal.start}
       footer={
-        <SubmitButton form={form} label={submitLabel ?? t('common.save')} isDisabled={form.isSubmitted} />
+        <FormButton form={form} label={submitLabel ?? t('common.save')} isDisabled={form.isSubmitted} />
       }
     >
       {children}

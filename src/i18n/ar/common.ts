@@ -34,6 +34,7 @@ export const common = {
   yesterday: 'أمس',
   morning: 'صباحًا',
   evening: 'مساءً',
+  readOnlyForm: 'لا يمكن حفظ التعديلات حتى تجديد الاشتراك.',
   checkFields: 'راجع الحقول التي تحتها رسالة خطأ.',
   discardTitle: 'الخروج دون حفظ؟',
   discardMessage: 'سيضيع ما أدخلته في هذه الصفحة.',

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { BottomBar } from '../../components/BottomBar';
 import { Card } from '../../components/Card';
-import { SubmitButton } from '../../components/form/SubmitButton';
+import { OfficeSubmitButton } from '../../components/form/OfficeSubmitButton';
 import { SwitchField } from '../../components/form/SwitchField';
 import { TextField } from '../../components/form/TextField';
 import { Header } from '../../components/Header';
@@ -90,7 +90,7 @@ export function DocumentCaptureScreen({
       </ScreenContent>
       <BottomBar hasBorder>
         {form.hasFieldErrors && <Banner tone="error" message={t('documents.capture.checkTitle')} />}
-        <SubmitButton
+        <OfficeSubmitButton
           form={form}
           label={
             pendingPhotoCount > 0

@@ -12,7 +12,7 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useServices } from '../../hooks/useAppStores';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useOffice } from '../../hooks/useOffice';
+import { useIsReadOnly, useOffice } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 import { useSendMessage } from '../../hooks/useSendMessage';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,6 +26,8 @@ function ClientUpdateForm(update: ClientUpdate): ReactElement {
   const formatter = useFormatter();
   const { t } = formatter;
   const { systemActions } = useServices();
+  const isReadOnly = useIsReadOnly();
+  const canUsePortal = client.portalEnabled && !isReadOnly;
   const sendMessage = useSendMessage();
   const copyText = useCopyText();
   const form = useAppForm({
@@ -50,8 +52,9 @@ function ClientUpdateForm(update: ClientUpdate): ReactElement {
     <FormScreen
       title={t('clientUpdate.title')}
       subtitle={client.name}
-      form={client.portalEnabled ? form : { ...form, submit: whatsApp.start }}
-      submitLabel={t(client.portalEnabled ? 'clientUpdate.sendByPortal' : 'clientUpdate.sendByWhatsApp')}
+      form={canUsePortal ? form : { ...form, submit: whatsApp.start }}
+      requiresSubscription={false}
+      submitLabel={t(canUsePortal ? 'clientUpdate.sendByPortal' : 'clientUpdate.sendByWhatsApp')}
     >
       <TextField
         control={form.control}
@@ -61,7 +64,7 @@ function ClientUpdateForm(update: ClientUpdate): ReactElement {
         hint={t('clientUpdate.textHint')}
       />
       <EqualColumns gap="sm">
-        {client.portalEnabled && (
+        {canUsePortal && (
           <Button
             variant="tinted"
             icon="logo-whatsapp"
@@ -76,7 +79,7 @@ function ClientUpdateForm(update: ClientUpdate): ReactElement {
           onPress={() => copyText(form.getValues('text'))}
         />
       </EqualColumns>
-      {!client.portalEnabled && (
+      {!canUsePortal && (
         <Banner tone="neutral" icon="information-circle-outline" message={t('clientUpdate.portalDisabled')} />
       )}
     </FormScreen>

@@ -19,7 +19,7 @@ export function RenameSheet({ title, label, name, onRename, onClose }: RenameShe
     onSubmit: (values) => onRename(values.name),
   });
   return (
-    <FormSheet title={title} form={form} onClose={onClose}>
+    <FormSheet title={title} form={form} requiresSubscription={false} onClose={onClose}>
       <TextField control={form.control} name="name" label={label} onSubmit={form.submit} />
     </FormSheet>
   );

@@ -31,6 +31,7 @@ export function ContactRequestSheet({
       title={t('profiles.contact')}
       subtitle={profile.displayName}
       form={form}
+      requiresSubscription={false}
       submitLabel={t('profiles.sendRequest')}
       onClose={onClose}
     >

@@ -63,7 +63,7 @@ function ProfileForm({ profile }: { profile: OwnProfile }): ReactElement {
   const { control } = form;
 
   return (
-    <FormScreen title={t('profiles.title')} form={form}>
+    <FormScreen title={t('profiles.title')} form={form} requiresSubscription={false}>
       <SyncBanner />
       <Card>
         <SwitchField

@@ -23,6 +23,7 @@ export function ChangePasswordSheet({ onClose }: { onClose: () => void }): React
       title={t('security.changePassword')}
       subtitle={t('security.changePasswordHint')}
       form={form}
+      requiresSubscription={false}
       onClose={onClose}
     >
       <TextField

@@ -29,6 +29,7 @@ export function TransferOfficeSheet({ candidates, onClose }: TransferOfficeSheet
     <FormSheet
       title={t('security.transfer')}
       form={form}
+      requiresSubscription={false}
       submitLabel={t('security.confirmTransfer')}
       onClose={onClose}
     >

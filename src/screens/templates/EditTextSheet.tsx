@@ -32,6 +32,7 @@ export function EditTextSheet({
       title={t('templates.editText')}
       subtitle={t('templates.editTextHint')}
       form={form}
+      requiresSubscription={false}
       submitLabel={t('templates.applyEdit')}
       onClose={onClose}
     >
