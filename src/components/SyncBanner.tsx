@@ -4,6 +4,7 @@ import { useFormatter } from '../hooks/useFormatter';
 import { useIsReadOnly } from '../hooks/useOffice';
 import { useRecordStore, useSyncStore } from '../hooks/useOfficeStores';
 import { Banner } from './Banner';
+import { DeferredConflictBanner } from './DeferredConflictBanner';
 import { RefusedUploadsBanner } from './RefusedUploadsBanner';
 
 /** Shows the read-only, "not saved" and offline states of a member's screen. */
@@ -27,6 +28,7 @@ export function SyncBanner(): ReactElement {
         <Banner tone="error" message={t('sync.rejectedCount', { count: rejectedCount })} onPress={openSync} />
       )}
       <RefusedUploadsBanner />
+      <DeferredConflictBanner />
       {failure !== null && (
         <Banner
           tone="warning"

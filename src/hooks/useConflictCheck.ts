@@ -1,17 +1,17 @@
-import {
-  conflictQuerySchema,
-  conflictReportSchema,
-  type ConflictQuery,
-  type ConflictReport,
-} from '@dosseh/domain';
+import { conflictQuerySchema, type ConflictQuery, type ConflictReport } from '@dosseh/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { fetchConflictReport } from '../services/api/conflictApi';
 import { findLocalConflicts } from '../stores/selectors/conflictSelectors';
 import { useAppStores } from './useAppStores';
-import { useSyncStore } from './useOfficeStores';
+import { useOfficeStores, useSyncStore } from './useOfficeStores';
 import { useRecordCache } from './useRecords';
 
 const DEBOUNCE_DELAY_MS = 300;
+
+function getQueryKey({ party, name }: ConflictQuery): string[] {
+  return ['conflicts', party, name];
+}
 
 function useDebouncedText(text: string): string {
   const [debouncedText, setDebouncedText] = useState(text);
@@ -38,14 +38,8 @@ export function useConflictCheck({
     [records, isValidQuery, name, party],
   );
   const { data: report, isError } = useQuery({
-    queryKey: ['conflicts', party, name],
-    queryFn: ({ signal }) =>
-      api.sendRequest(conflictReportSchema, {
-        method: 'post',
-        url: '/conflicts/check',
-        data: { name, party },
-        signal,
-      }),
+    queryKey: getQueryKey({ name, party }),
+    queryFn: ({ signal }) => fetchConflictReport(api, { name, party }, signal),
     enabled: isValidQuery && !isOffline,
   });
 
@@ -56,5 +50,15 @@ export function useConflictCheck({
     matches: [...matchesById.values()],
     hasRestrictedMatch: report?.hasRestrictedMatch ?? false,
     isLocalOnly: isValidQuery && report === undefined && (isOffline || isError),
+  };
+}
+
+/** Call the returned function after saving a name. It defers the check unless the form has the server's report. */
+export function useEnsureConflictCheck(): (id: string, query: ConflictQuery) => Promise<void> {
+  const { queryClient } = useAppStores();
+  const { conflictStore } = useOfficeStores();
+  return async (id, query) => {
+    if (queryClient.getQueryData(getQueryKey(query)) === undefined)
+      await conflictStore.getState().deferCheck(id, query);
   };
 }

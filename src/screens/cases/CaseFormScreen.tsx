@@ -6,13 +6,20 @@ import { PickerField } from '../../components/form/PickerField';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useServices } from '../../hooks/useAppStores';
+import { useEnsureConflictCheck } from '../../hooks/useConflictCheck';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMember } from '../../hooks/useOffice';
 import { useClientOptions, useLawyerOptions } from '../../hooks/usePickerOptions';
 import { useDraft, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { listLitigants } from '../../stores/selectors/caseSelectors';
-import { caseFormSchema, getCaseFormValues, planCaseEdits, type CaseDraft } from './caseForm';
+import {
+  caseFormSchema,
+  getCaseFormValues,
+  listNewOpponents,
+  planCaseEdits,
+  type CaseDraft,
+} from './caseForm';
 import { CourtFields } from './CourtFields';
 import { PartyFields } from './PartyFields';
 
@@ -22,6 +29,7 @@ export function CaseFormScreen({ route, navigation }: ScreenProps<'CaseForm'>): 
   const member = useMember();
   const records = useRecordCache();
   const saveEdits = useSaveEdits();
+  const ensureConflictCheck = useEnsureConflictCheck();
   const { id, original } = useDraft('cases', route.params.caseId);
   const [draft] = useState<CaseDraft>(() => ({
     id,
@@ -38,7 +46,11 @@ export function CaseFormScreen({ route, navigation }: ScreenProps<'CaseForm'>): 
       clientId: route.params.clientId,
       assignedUids: canBeAssignedCases(member) ? [member.uid] : [],
     }),
-    onSubmit: (values) => saveEdits(planCaseEdits(draft, values, clock.getTime())),
+    onSubmit: async (values) => {
+      await saveEdits(planCaseEdits(draft, values, clock.getTime()));
+      for (const { litigantId, name } of listNewOpponents(draft, values))
+        await ensureConflictCheck(litigantId, { party: 'opponent', name });
+    },
   });
   const { control } = form;
 

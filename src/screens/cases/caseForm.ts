@@ -1,6 +1,7 @@
 import {
   caseSchema,
   createOptionalTextField,
+  isOpponent,
   litigantSchema,
   MAX_TEXT_LENGTH,
   pickChangedFields,
@@ -47,7 +48,10 @@ export interface CaseDraft {
   noteId: string;
 }
 
-export function getCaseFormValues({ original, litigants }: CaseDraft, newCase: Partial<Case>): CaseFormInput {
+export function getCaseFormValues(
+  { original, litigants }: Pick<CaseDraft, 'original' | 'litigants'>,
+  newCase: Partial<Case>,
+): CaseFormInput {
   const source = original ?? newCase;
   return {
     clientId: source.clientId ?? '',
@@ -65,6 +69,19 @@ export function getCaseFormValues({ original, litigants }: CaseDraft, newCase: P
     litigants: litigants.map(({ id, name, capacity }) => ({ litigantId: id, name, capacity })),
     note: '',
   };
+}
+
+/** Returns the opponents in `values` that were not opponents under the same name when the form opened. */
+export function listNewOpponents(
+  { original, litigants }: CaseDraft,
+  values: CaseFormValues,
+): CaseFormValues['litigants'] {
+  const knownNames = litigants
+    .filter((litigant) => original && isOpponent(litigant, original))
+    .map(({ name }) => name);
+  return values.litigants.filter(
+    (litigant) => isOpponent(litigant, values) && !knownNames.includes(litigant.name),
+  );
 }
 
 /** Returns edits for only what the user changed. */

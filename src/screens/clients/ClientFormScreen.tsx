@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { FormScreen } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
+import { useEnsureConflictCheck } from '../../hooks/useConflictCheck';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDraft, useRecords, useSaveEdits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -39,6 +40,7 @@ function NationalIdWarning({
 export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'>): ReactElement {
   const { t } = useFormatter();
   const saveEdits = useSaveEdits();
+  const ensureConflictCheck = useEnsureConflictCheck();
   const { id, original } = useDraft('clients', route.params.clientId);
   const form = useAppForm({
     schema: formSchema,
@@ -48,8 +50,11 @@ export function ClientFormScreen({ route, navigation }: ScreenProps<'ClientForm'
       nationalId: original?.nationalId ?? '',
       address: original?.address ?? '',
     },
-    onSubmit: (values) =>
-      saveEdits([{ resource: 'clients', id, fields: pickChangedFields(original, values) }]),
+    onSubmit: async (values) => {
+      const fields = pickChangedFields(original, values);
+      await saveEdits([{ resource: 'clients', id, fields }]);
+      if (fields.name !== undefined) await ensureConflictCheck(id, { party: 'client', name: fields.name });
+    },
   });
   const [typedName, typedId] = useWatch({ control: form.control, name: ['name', 'nationalId'] });
 

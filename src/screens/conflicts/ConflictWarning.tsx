@@ -3,22 +3,14 @@ import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { useConflictCheck } from '../../hooks/useConflictCheck';
 import { useFormatter } from '../../hooks/useFormatter';
-
-const MAX_LISTED_MATCH_COUNT = 3;
+import { describeConflictMatches } from '../../i18n/conflictDescriptions';
 
 /** Warns of a conflict of interest. It never blocks the save. */
 export function ConflictWarning(query: ConflictQuery): ReactElement {
-  const { t, formatDigits } = useFormatter();
+  const formatter = useFormatter();
+  const { t } = formatter;
   const { matches, hasRestrictedMatch, isLocalOnly } = useConflictCheck(query);
-  const lines = matches
-    .slice(0, MAX_LISTED_MATCH_COUNT)
-    .map(({ name, citation }) =>
-      citation === null
-        ? t('conflicts.clientMatch', { name })
-        : t('conflicts.opponentMatch', { name, citation: formatDigits(citation) }),
-    );
-  if (matches.length > lines.length)
-    lines.push(t('conflicts.moreMatches', { count: matches.length - lines.length }));
+  const lines = describeConflictMatches(formatter, matches);
 
   return (
     <>
