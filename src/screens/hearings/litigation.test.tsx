@@ -3,6 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { setUpServer, TestPhone } from '../../../tests/support/TestPhone';
 
 const CASE_TITLE = '١٢٤٥ لسنة ٢٠٢٦ مدني كلي';
+const OFFLINE_BANNER = /^بدون اتصال/;
 const ADJOURNMENT_TAPS = ['القرار', 'للمذكرات', '٤ أسابيع', 'حفظ وإضافة الجلسة القادمة'];
 const server = setUpServer('memory');
 let owner;
@@ -63,6 +64,31 @@ describe('the conflict check', () => {
     expect(await phone.findText('تعارض مصالح محتمل. راجع مالك المكتب.')).toBeOnTheScreen();
   });
 
+  test('repeats on reconnect for a client saved offline, and warns until the lawyer confirms', async () => {
+    const phone = await TestPhone.startAs(await server.addMember(owner, 'lawyer'));
+    phone.setConnected(false);
+    await phone.addClient('مصطفي ابوبكر');
+    phone.setConnected(true);
+
+    const warning = 'تعارض مصالح محتمل في اسم حُفظ قبل فحصه: مصطفي ابوبكر';
+    await phone.tapControls(warning);
+    await phone.answerDialog('راجعته');
+    await phone.waitForRemoval(warning);
+  });
+
+  test('repeats on reconnect for an opponent saved offline', async () => {
+    const phone = await TestPhone.startAs(owner);
+    phone.setConnected(false);
+    await owner.createRecord('clients', { name: 'هدى سمير' });
+    await phone.tapControls(CASE_TITLE, 'خيارات', 'تعديل القضية');
+    await phone.typeText('اسم الخصم ١', 'هدي سمير');
+    await phone.tapControls('حفظ');
+    await phone.waitForRemoval('حفظ');
+    phone.setConnected(true);
+
+    expect(await phone.findText(/في اسم حُفظ قبل فحصه: هدي سمير/)).toBeOnTheScreen();
+  });
+
   test('warns of a new opponent who is a client', async () => {
     const phone = await TestPhone.startAs(owner);
     await phone.tapControls('القضايا', 'إضافة قضية', 'إضافة خصم');
@@ -87,18 +113,60 @@ test('a power of attorney added on the case is in the PDF of the roll', async ()
   );
 });
 
+async function openAppealForm(phone) {
+  await phone.tapControls(CASE_TITLE, 'إقامة طعن', 'المحكمة');
+  await phone.typeText('بحث', 'محكمة استئناف القاهرة');
+  await phone.tapControls('محكمة استئناف القاهرة');
+}
+
 test('filing an appeal creates a linked case with the parties in their new capacities', async () => {
   await owner.patchRecord('cases', caseId, { status: 'decided' });
   const phone = await TestPhone.startAs(owner);
-  await phone.tapControls(CASE_TITLE, 'إقامة طعن', 'المحكمة');
-  await phone.typeText('بحث', 'محكمة استئناف القاهرة');
-  await phone.tapControls('محكمة استئناف القاهرة', 'إنشاء ملف الطعن');
+  await openAppealForm(phone);
+  await phone.tapControls('إنشاء ملف الطعن');
 
   expect(await phone.findText('الموكل، مستأنف')).toBeOnTheScreen();
   expect(await phone.findText('الخصم، مستأنف ضده')).toBeOnTheScreen();
   await phone.tapControls('المرحلة السابقة');
   expect(await phone.findText('مطعون فيها')).toBeOnTheScreen();
   await waitFor(async () => expect(await owner.listRecords('stageLinks')).toHaveLength(1));
+});
+
+test('two offline phones that file the same appeal create one case, which keeps the typed circuit', async () => {
+  const lawyer = await server.addMember(owner, 'lawyer');
+  await owner.patchRecord('cases', caseId, { status: 'decided', assignedUids: [lawyer.uid] });
+  const phones = [await TestPhone.startAs(owner), await TestPhone.startAs(lawyer)];
+  for (const phone of phones) {
+    phone.setConnected(false);
+    await openAppealForm(phone);
+    if (phone === phones[0]) await phone.typeText('الدائرة', '7');
+    await phone.tapControls('إنشاء ملف الطعن');
+    await phone.findText('المرحلة السابقة');
+  }
+  for (const phone of phones) {
+    await phone.findText(OFFLINE_BANNER);
+    phone.setConnected(true);
+    await phone.waitForRemoval(OFFLINE_BANNER);
+  }
+
+  const appeals = (await owner.listRecords('cases')).filter(({ id }) => id !== caseId);
+  expect(appeals).toMatchObject([{ circuit: '7' }]);
+  expect(await owner.listRecords('litigants', { caseId: appeals[0].id })).toHaveLength(1);
+});
+
+test('the form of a task has no save button in a read-only office', async () => {
+  await owner.createRecord('tasks', {
+    caseId,
+    title: 'سحب الحكم',
+    assigneeUid: owner.uid,
+    dueDate: '2027-01-20',
+  });
+  await server.updateOffice(owner, { subscriptionUntil: '2020-01-01' });
+  const phone = await TestPhone.startAs(owner);
+  await phone.tapControls(CASE_TITLE, 'سحب الحكم');
+
+  await phone.screen.findByDisplayValue('سحب الحكم');
+  expect(phone.queryText('حفظ')).toBeNull();
 });
 
 test('a bailiff paper needs attention until it is recorded as served', async () => {

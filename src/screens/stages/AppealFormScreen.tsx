@@ -1,9 +1,7 @@
 import {
   assignAppealCapacities,
-  deriveId,
   getCapacityTerm,
   getProceeding,
-  planPowerLink,
   suggestNextStage,
   type Appellant,
   type Case,
@@ -19,15 +17,14 @@ import { MissingRecord } from '../../components/MissingRecord';
 import { Pill } from '../../components/Pill';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppForm } from '../../hooks/useAppForm';
-import { useServices } from '../../hooks/useAppStores';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRecord, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
+import { useRecord, useRecordCache, useRecords, useSaveEdits } from '../../hooks/useRecords';
 import { describeCase } from '../../i18n/recordDescriptions';
 import type { ScreenProps } from '../../navigation/routes';
 import { listLitigants } from '../../stores/selectors/caseSelectors';
-import { listCasePowers } from '../../stores/selectors/powerSelectors';
-import { caseFormSchema, getCaseFormValues, planCaseEdits, type CaseDraft } from '../cases/caseForm';
+import { caseFormSchema, getCaseFormValues } from '../cases/caseForm';
 import { CourtFields } from '../cases/CourtFields';
+import { planAppealEdits } from './appealEdits';
 
 function AppealForm({
   previous,
@@ -39,52 +36,30 @@ function AppealForm({
   const { clientId, clientCapacity, assignedUids } = previous;
   const formatter = useFormatter();
   const { t } = formatter;
-  const { clock, createId } = useServices();
   const records = useRecordCache();
   const saveEdits = useSaveEdits();
   const client = useRecord('clients', clientId);
   const [appellant, setAppellant] = useState<Appellant>('client');
-  const [draft] = useState<CaseDraft>(() => ({
-    id: createId(),
-    original: undefined,
-    litigants: [],
-    noteId: createId(),
-  }));
-  const [litigants] = useState(() =>
-    listLitigants(records, previous.id).map(({ name, capacity }) => ({
-      litigantId: createId(),
-      name,
-      capacity,
-    })),
-  );
+  const [createdCaseId, setCreatedCaseId] = useState('');
+  const litigants = useRecords((cache) => listLitigants(cache, previous.id));
 
   const form = useAppForm({
     schema: caseFormSchema,
-    defaultValues: getCaseFormValues(draft, { clientId, assignedUids, ...suggestNextStage(previous) }),
-    onSubmit: (values) =>
-      saveEdits([
-        ...planCaseEdits(
-          draft,
-          { ...values, ...assignAppealCapacities({ clientCapacity, litigants }, values, appellant) },
-          clock.getTime(),
-        ),
-        {
-          resource: 'stageLinks',
-          id: deriveId(draft.id, 'stageLink'),
-          fields: { caseId: draft.id, previousCaseId: previous.id },
-        },
-        // A special power names one case, so it may not cover the next stage.
-        ...listCasePowers(records, previous)
-          .filter(({ powerKind }) => powerKind !== 'special')
-          .map((power) => planPowerLink(draft.id, power.id)),
-        { resource: 'cases', id: previous.id, fields: { status: 'appealed' } },
-      ]),
+    defaultValues: getCaseFormValues(
+      { original: undefined, litigants: [] },
+      { clientId, assignedUids, ...suggestNextStage(previous) },
+    ),
+    onSubmit: async (values) => {
+      const { caseId, edits } = planAppealEdits(records, previous, appellant, values);
+      await saveEdits(edits);
+      setCreatedCaseId(caseId);
+    },
   });
   const [level, classification] = useWatch({ control: form.control, name: ['level', 'classification'] });
   const stage = { level, classification: classification ?? '' };
   const next = assignAppealCapacities({ clientCapacity, litigants }, stage, appellant);
   const parties = [
-    { litigantId: clientId, name: client?.name ?? '', capacity: next.clientCapacity },
+    { id: clientId, name: client?.name ?? '', capacity: next.clientCapacity },
     ...next.litigants,
   ];
 
@@ -94,7 +69,7 @@ function AppealForm({
       subtitle={describeCase(formatter, previous)}
       form={form}
       submitLabel={t('stages.create')}
-      onSubmitted={() => onCreated(draft.id)}
+      onSubmitted={() => onCreated(createdCaseId)}
     >
       {getProceeding(stage) !== 'criminal' && (
         <FieldFrame label={t('stages.appellant')}>
@@ -110,9 +85,9 @@ function AppealForm({
       )}
       <FieldFrame label={t('stages.parties')}>
         <RowGroup>
-          {parties.map(({ litigantId, name, capacity }) => (
+          {parties.map(({ id, name, capacity }) => (
             <ListRow
-              key={litigantId}
+              key={id}
               title={name}
               trailing={<Pill tone="primary" label={getCapacityTerm(capacity, stage)} />}
             />
