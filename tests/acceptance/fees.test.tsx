@@ -2,6 +2,7 @@ import { fromCairoTime } from '@dosseh/domain';
 import { waitFor } from '@testing-library/react-native';
 import { setUpServer, TestPhone } from '../support/TestPhone';
 
+const { readPdfPages } = requireInNode('./tests/support/documents');
 const CASE_DETAIL = ['القضايا', '١٢٤٥ لسنة ٢٠٢٦ مدني كلي'];
 const server = setUpServer('mysql');
 let owner;
@@ -133,6 +134,22 @@ test('a receipt saved offline is uploaded under the case with containsFees', asy
   await waitForServerRecords('documents', [
     { caseId, containsFees: true, sharedWithClient: false, pages: 1 },
   ]);
+});
+
+test.each([
+  ['printed', 'طباعة الإيصال', ({ printer }) => printer.printedFiles],
+  ['shared', 'إرسال الإيصال', ({ fileSharing }) => fileSharing.sharedFiles],
+])('a receipt is %s offline as a PDF with the payer and the method', async (_verb, buttonName, listFiles) => {
+  await createFeeWithPayment();
+  const phone = await openFeesTab();
+
+  phone.setConnected(false);
+  await phone.tapControls('إنستاباي', buttonName);
+
+  await waitFor(() => expect(listFiles(phone.services)).toHaveLength(1), { timeout: 60_000 });
+  const [page] = readPdfPages(listFiles(phone.services)[0].bytes);
+  expect(page).toContain('منصور');
+  expect(page).toContain('إنستاباي');
 });
 
 test('a statement saved from the earnings report is denied to an unassigned lawyer', async () => {

@@ -146,3 +146,45 @@ test("the office's address is printed in the letterhead and in a notice", async 
   const [page] = readPdfPages(phone.services.printer.printedFiles[0].bytes);
   expect(page.match(/شارع النصر/g)).toHaveLength(2);
 });
+
+describe("the office's own template", () => {
+  let owner;
+  let phone;
+
+  beforeEach(async () => {
+    owner = await server.createOwner();
+    await owner.createRecord('templates', { title: 'خطاب', kind: 'other', body: 'تسلمت المستندات' });
+    phone = await TestPhone.startAs(owner);
+    await phone.tapControls(...LIBRARY, 'خطاب');
+  });
+
+  test('is shared as a PDF named after it', async () => {
+    await phone.tapControls('إرسال PDF');
+
+    const { sharedFiles } = phone.services.fileSharing;
+    await waitFor(() => expect(sharedFiles).toHaveLength(1), PDF_WAIT);
+    expect(sharedFiles[0].name).toBe('خطاب.pdf');
+    expect(readPdfPages(sharedFiles[0].bytes)[0]).toContain('تسلمت المستندات');
+  });
+
+  test('is edited, and the open form shows the new text', async () => {
+    await phone.tapControls('خيارات', 'تعديل الصيغة');
+    await phone.typeText('نص الصيغة', 'تسلمت العقد');
+    await phone.tapControls('حفظ');
+    await phone.waitForRemoval('اسم الصيغة');
+    await phone.tapControls('المعاينة');
+
+    expect(await phone.findText('تسلمت العقد')).toBeOnTheScreen();
+    await waitFor(async () =>
+      expect(await owner.listRecords('templates')).toMatchObject([{ body: 'تسلمت العقد' }]),
+    );
+  });
+
+  test('is deleted from the library and the server', async () => {
+    await phone.tapControls('خيارات', 'حذف الصيغة');
+
+    await phone.findText('توكيل خاص');
+    expect(phone.queryText('خطاب')).toBeNull();
+    await waitFor(async () => expect(await owner.listRecords('templates')).toHaveLength(0));
+  });
+});
