@@ -8,6 +8,7 @@ import { deadlines, holidays } from './ar/deadlines';
 import { documents } from './ar/documents';
 import { errors, fieldErrors } from './ar/errors';
 import { fees } from './ar/fees';
+import { guide } from './ar/guide';
 import { hearings } from './ar/hearings';
 import { history, search, trash } from './ar/history';
 import { home } from './ar/home';
@@ -62,6 +63,7 @@ export const CATALOG = {
   fees,
   fieldErrors,
   fieldLabels,
+  guide,
   hearings,
   home,
   matters,

@@ -17,6 +17,7 @@ import { DocumentCaptureScreen } from '../screens/documents/DocumentCaptureScree
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
 import { UnsentDocumentsScreen } from '../screens/documents/UnsentDocumentsScreen';
 import { EarningsReportScreen } from '../screens/fees/EarningsReportScreen';
+import { GuideScreen } from '../screens/guide/GuideScreen';
 import { ClientUpdateScreen } from '../screens/hearings/ClientUpdateScreen';
 import { HistoryScreen } from '../screens/history/HistoryScreen';
 import { MatterDetailScreen } from '../screens/matters/MatterDetailScreen';
@@ -68,6 +69,7 @@ export function MemberNavigator(): ReactElement {
       <Stack.Screen name="CaseDetail" component={CaseDetailScreen} />
       <Stack.Screen name="CaseForm" component={CaseFormScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
+      <Stack.Screen name="Guide" component={GuideScreen} />
       <Stack.Screen name="Members" component={MembersScreen} />
       <Stack.Screen name="CaseDistribution" component={CaseDistributionScreen} />
       <Stack.Screen name="AccountSecurity" component={AccountSecurityScreen} />

@@ -44,6 +44,7 @@ export type StackRoutes = {
   CaseDetail: { caseId: string; tab?: CaseTab };
   CaseForm: { caseId?: string; clientId?: string };
   Sync: undefined;
+  Guide: undefined;
   Search: undefined;
   History: HistorySubject;
   Trash: undefined;

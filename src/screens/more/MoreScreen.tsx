@@ -117,6 +117,11 @@ export function MoreScreen(): ReactElement {
             title={t('security.title')}
             onPress={() => navigation.navigate('AccountSecurity')}
           />
+          <ListRow
+            icon="help-circle-outline"
+            title={t('guide.title')}
+            onPress={() => navigation.navigate('Guide')}
+          />
           <PrivacyRow />
           <ListRow icon="log-out-outline" title={t('more.logOut')} onPress={logOut} />
         </RowGroup>
