@@ -1,4 +1,4 @@
-import { HOUR_MS, MAX_REQUEST_BYTES } from '@dosseh/domain';
+import { HOUR_MS, MAX_REQUEST_BYTES, SECOND_MS } from '@dosseh/domain';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
@@ -72,6 +72,8 @@ export function createServer(dependencies: ServerDependencies, transport: Transp
 
   // Node's default of five minutes would end every attempt to send a large document over a weak network.
   transport.httpServer.requestTimeout = HOUR_MS;
+  // Above a proxy's usual 60 seconds, so that it never reuses a connection that the server is closing.
+  transport.httpServer.keepAliveTimeout = 75 * SECOND_MS;
   transport.httpServer.on('request', app);
   socketServer.attach(transport.httpServer);
   acceptSockets(socketServer, context);
