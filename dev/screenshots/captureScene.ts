@@ -1,5 +1,6 @@
-import type { Browser } from 'playwright-core';
+import type { Browser, Page } from 'playwright-core';
 import { createLogger } from '../../server/src/logging';
+import { settings } from '../../src/i18n/ar/settings';
 import { insertMember, insertOffice, signInMember, type OfficeMember } from '../seed/officeFixtures';
 import { seedSampleOffice } from '../seed/sampleOffice';
 import type { SeedContext } from '../seed/seedContext';
@@ -32,7 +33,21 @@ async function findMember(
   });
 }
 
-/** Returns a PNG of `scene`, rendered against an in-memory server of its own. */
+/** The returned array receives the uncaught errors and the `console.error` calls of `page`. */
+function collectErrors(page: Page): string[] {
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    // Chromium's own messages, such as that of an expected 4xx response, have no arguments.
+    if (message.type() === 'error' && message.args().length > 0) errors.push(message.text());
+  });
+  return errors;
+}
+
+/**
+ * Returns a PNG of `scene`, rendered against an in-memory server of its own. Rejects when the page shows the crash
+ * screen, throws an uncaught error or logs one.
+ */
 export async function captureScene(
   browser: Browser,
   previewUrl: string,
@@ -48,6 +63,7 @@ export async function captureScene(
     viewport: { width, height: scene.height ?? PHONE_HEIGHT },
     colorScheme,
   });
+  const errors = collectErrors(page);
   try {
     const seed = await seedSampleOffice(server.context);
     const member = await findMember(seed, scene.login);
@@ -57,7 +73,6 @@ export async function captureScene(
       await page.addInitScript(`localStorage?.setItem('session', ${JSON.stringify(session)})`);
     }
     page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-    page.on('pageerror', (error) => console.error(`${scene.name}: ${error.stack}`));
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 
@@ -68,8 +83,14 @@ export async function captureScene(
       .waitFor();
     await scene.navigate?.(new SceneDriver(page, server, seed));
     await page.waitForTimeout(ANIMATION_DURATION_MS);
-    return await page.screenshot();
+    const image = await page.screenshot();
+    if (await page.getByText(settings.crashTitle).isVisible())
+      throw new Error('The page shows the crash screen');
+    if (errors.length > 0) throw new Error(`The page logged an error: ${errors[0]}`);
+    return image;
   } finally {
+    // An error is often the cause of a timeout in `navigate`.
+    for (const error of errors) console.error(`${scene.name}: ${error}`);
     await page.close();
     await server.close();
   }

@@ -41,6 +41,17 @@ export const SCENES: Scene[] = [
       await driver.waitForText(/^تعارض مصالح محتمل/);
     },
   },
+  {
+    name: 'conflict-deferred',
+    navigate: async (driver) => {
+      await driver.disconnectNetwork();
+      await driver.tapControls('الموكلون', 'إضافة موكل');
+      await driver.typeText('الاسم', 'وليد عادل مرسى');
+      await driver.tapControls('حفظ');
+      await driver.page.evaluate('standIns.deviceStatus.setConnected(true)');
+      await driver.waitForText(/في اسم حُفظ قبل فحصه/);
+    },
+  },
   defineScene('power-form', ['الموكلون', 'أحمد عبد الله منصور', /^٤٨٢١ حرف/]),
   defineScene('appeal-offer', DECIDED_CASE, 1200),
   defineScene('appeal-form', [...DECIDED_CASE, 'إقامة طعن'], 1200),

@@ -71,6 +71,13 @@ export const SCENES: Scene[] = [
   },
   { name: 'subscription-expired', navigate: (driver) => endSubscriptionIn(driver, -1) },
   {
+    name: 'subscription-read-only-form',
+    navigate: async (driver) => {
+      await endSubscriptionIn(driver, -1);
+      await driver.tapControls('المزيد', 'المهام وأوراق المحضرين', 'إعلان صحيفة الدعوى');
+    },
+  },
+  {
     name: 'subscription-renewal',
     navigate: async (driver) => {
       await endSubscriptionIn(driver, 9);
