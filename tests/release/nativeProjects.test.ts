@@ -49,6 +49,11 @@ describe('after prebuild with the Google services files', () => {
     expect(readProjectFile('ios/Dosseh/AppDelegate.swift')).toContain('FirebaseApp.configure()');
   });
 
+  it('the Android app leaves no screenshot in the list of recent apps', () => {
+    const mainActivity = readProjectFile('android/app/src/main/java/app/dosseh/MainActivity.kt');
+    expect(mainActivity).toContain('setRecentsScreenshotEnabled(false)');
+  });
+
   it('the iOS app excludes its files from backups', () => {
     expect(readProjectFile('ios/Dosseh/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
   });
