@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { useFormatter } from '../hooks/useFormatter';
 import { memoizeByIdentity } from '../utils/collections';
 import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
@@ -15,12 +16,19 @@ export interface PickerOption {
   description?: string;
 }
 
+/** Adds an option that the list lacks. `query` is the trimmed text of the search field. */
+export interface CreateAction {
+  label: string;
+  onPress: (query: string) => void;
+}
+
 interface PickerSheetProps {
   title: string;
   options: readonly PickerOption[];
   selectedId?: string | null;
   /** Offers the typed text itself as an id. */
   allowsCustomValue?: boolean;
+  createAction?: CreateAction;
   onPick: (id: string) => void;
   onClose: () => void;
 }
@@ -35,6 +43,7 @@ export function PickerSheet({
   options,
   selectedId,
   allowsCustomValue = false,
+  createAction,
   onPick,
   onClose,
 }: PickerSheetProps): ReactElement {
@@ -95,6 +104,17 @@ export function PickerSheet({
           onChange={setQuery}
           placeholder={t(allowsCustomValue ? 'common.searchOrType' : 'common.search')}
         />
+        {createAction && (
+          <Button
+            variant="tinted"
+            icon="add"
+            label={createAction.label}
+            onPress={() => {
+              onClose();
+              createAction.onPress(customValue);
+            }}
+          />
+        )}
       </ScreenList>
     </BottomSheet>
   );

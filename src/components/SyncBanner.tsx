@@ -13,7 +13,9 @@ export function SyncBanner(): ReactElement {
   const navigation = useNavigation();
   const isReadOnly = useIsReadOnly();
   const failure = useSyncStore((state) => state.failure);
-  const pendingCount = useRecordStore((state) => (failure === null ? 0 : state.pendingSaveCount));
+  const pendingCount = useRecordStore((state) =>
+    failure === null && !isReadOnly ? 0 : state.pendingSaveCount,
+  );
   const rejectedCount = useRecordStore((state) => state.rejections.length);
   const hasLostRecords = useRecordStore((state) => state.lostRecords.length > 0);
   const openSync = (): void => navigation.navigate('Sync');
@@ -22,6 +24,14 @@ export function SyncBanner(): ReactElement {
     <>
       {isReadOnly && (
         <Banner tone="error" icon="lock-closed-outline" message={t('errors.subscription_expired')} />
+      )}
+      {failure === null && pendingCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          message={t('sync.pendingCount', { count: pendingCount })}
+          onPress={openSync}
+        />
       )}
       {hasLostRecords && <Banner tone="error" message={t('sync.lost.banner')} onPress={openSync} />}
       {rejectedCount > 0 && (

@@ -65,7 +65,8 @@ const inputSchema = z
     },
   );
 
-export function useAssistant(): Assistant {
+/** With `caseId`, the form starts as a summary of that case's details and results. */
+export function useAssistant(caseId?: string): Assistant {
   const { api, services } = useAppStores();
   const formatter = useFormatter();
   const { t } = formatter;
@@ -74,7 +75,10 @@ export function useAssistant(): Assistant {
   const [draft, setDraft] = useState<AssistantDraft | null>(null);
   const form = useAppForm<AssistantInput, AssistantInput>({
     schema: inputSchema,
-    defaultValues: EMPTY_INPUT,
+    defaultValues:
+      caseId === undefined
+        ? EMPTY_INPUT
+        : { ...EMPTY_INPUT, task: 'summarize', caseId, caseParts: ['details', 'hearings'] },
     onSubmit: requestDraft,
   });
   const input = { ...EMPTY_INPUT, ...useWatch({ control: form.control }) };

@@ -2,11 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useFormatter } from '../hooks/useFormatter';
 import { useMemberNotifications } from '../hooks/useMemberNotifications';
+import { useRecords } from '../hooks/useRecords';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { CaseListScreen } from '../screens/cases/CaseListScreen';
 import { ClientListScreen } from '../screens/clients/ClientListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { listUnreadMessages } from '../stores/selectors/messageSelectors';
 import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
 import { renderWhenLoaded } from './previewLayout';
 import type { TabRoutes } from './routes';
@@ -16,6 +18,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MemberTabs(): ReactElement {
   const { t } = useFormatter();
+  const unreadCount = useRecords((records) => listUnreadMessages(records).length);
   useMemberNotifications();
   return (
     <Tab.Navigator
@@ -45,7 +48,10 @@ export function MemberTabs(): ReactElement {
       <Tab.Screen
         name="More"
         component={MoreScreen}
-        options={createTabOptions(t('common.tabs.more'), 'grid', 'grid-outline')}
+        options={{
+          ...createTabOptions(t('common.tabs.more'), 'grid', 'grid-outline'),
+          tabBarBadge: unreadCount > 0 ? unreadCount : undefined,
+        }}
       />
     </Tab.Navigator>
   );

@@ -51,7 +51,7 @@ export type StackRoutes = {
   TemplateList: { clientId?: string; caseId?: string };
   TemplateFill: { templateId: string; clientId?: string; caseId?: string };
   TemplateForm: { templateId?: string; initialFields?: TemplateFields };
-  Assistant: undefined;
+  Assistant: { caseId: string } | undefined;
   Document: { documentId: string };
   DocumentCamera: Filing;
   DocumentCapture: Filing;

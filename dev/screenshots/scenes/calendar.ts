@@ -10,7 +10,7 @@ export const SCENES: Scene[] = [
   {
     name: 'calendar-permission-denied',
     navigate: async (driver) => {
-      await driver.tapControls('الأجندة', 'أسبوع', 'أجندة أ. كريم');
+      await driver.tapControls('الأجندة', 'أسبوع', /^أجندة .*كريم/);
       await driver.page.evaluate(
         "standIns.notifications.permission = 'denied'; standIns.deviceStatus.setForeground(true)",
       );

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { IconName } from '../Icon';
-import { PickerSheet, type PickerOption } from '../PickerSheet';
+import { PickerSheet, type CreateAction, type PickerOption } from '../PickerSheet';
 import { FieldFrame, useField, type FieldProps } from './Field';
 import { SelectBox } from './InputBox';
 
@@ -17,6 +17,7 @@ interface PickerProps extends PickerOptions {
   label: string;
   hint?: string;
   errorCode?: string;
+  createAction?: CreateAction;
   value: string | null;
   onChange: (id: string | null) => void;
 }
@@ -30,6 +31,7 @@ export function Picker({
   options,
   allowsCustomValue,
   isClearable,
+  createAction,
   value,
   onChange,
 }: PickerProps): ReactElement {
@@ -52,6 +54,7 @@ export function Picker({
           options={options}
           selectedId={value}
           allowsCustomValue={allowsCustomValue}
+          createAction={createAction}
           onPick={onChange}
           onClose={() => setIsOpen(false)}
         />

@@ -4,6 +4,7 @@ export const assistant = {
   title: 'المساعد الذكي',
   tasks: { draft: 'صياغة', summarize: 'تلخيص' },
   run: { draft: 'بدء الصياغة', summarize: 'بدء التلخيص' },
+  summarizeCase: 'تلخيص بالمساعد الذكي',
   prompt: 'المطلوب',
   promptHints: { draft: 'مثال: إنذار بسداد أجرة متأخرة', summarize: 'مثال: سير الدعوى في ثلاث نقاط' },
   sourcesTitle: 'ما سيُرسل إلى المساعد',
@@ -27,7 +28,7 @@ export const assistant = {
     other: 'تُرسل صور {{count}} صفحة دون إخفاء',
   },
   mask: 'إخفاء الأسماء والأرقام القومية',
-  maskHint: 'أسماء الموكلين والخصوم وأرقام الموبايل أيضًا، وتعود في المسودة',
+  maskHint: 'يشمل الموكلين والخصوم وأرقام الموبايل، ويعود ما أُخفي في المسودة',
   showRequest: 'عرض النص',
   confirmPagesTitle: 'إرسال صور الصفحات؟',
   confirmPagesMessage:
@@ -39,7 +40,7 @@ export const assistant = {
   saveAsNote: 'حفظ كملاحظة',
   saveAsTemplate: 'حفظ كصيغة',
   noteSaved: 'حُفظت الملاحظة',
-  noteUnavailable: 'في المسودة بيانات أتعاب، فلا تُحفظ ملاحظةً قد يقرؤها من ليست له صلاحية الأتعاب.',
+  noteUnavailable: 'لا تُحفظ المسودة كملاحظة، لأن فيها بيانات أتعاب لا يطّلع عليها كل من يرى الملاحظات.',
 };
 
 export const assistantErrors = {

@@ -17,7 +17,7 @@ export const calendar = {
   },
   emptyDayTitle: 'لا جلسات ولا مواعيد في هذا اليوم',
   emptyWeekTitle: 'لا جلسات ولا مواعيد في هذا الأسبوع',
-  emptyMessage: 'اضغط لإضافة موعد. تُضاف الجلسات من ملف القضية.',
+  emptyMessage: 'اضغط لإضافة موعد، مثل مقابلة موكل.',
   readOnlyEmptyMessage: 'اختر يومًا آخر لترى جلساته.',
   addAppointment: 'إضافة موعد',
   newAppointment: 'موعد جديد',

@@ -29,8 +29,11 @@ export const cases = {
   add: 'إضافة قضية',
   emptyTitle: 'لا توجد قضايا بعد',
   emptyMessage: 'أضف قضية لتتابع جلساتها وقراراتها.',
+  unassignedMessage: 'تظهر هنا القضايا التي يسندها إليك مالك المكتب، وما تضيفه بنفسك.',
   noMatchesMessage: 'لا توجد قضية تطابق البحث والتصفية.',
   noHearings: 'لا جلسات',
+  unrecordedHearing: 'جلسة {{date}} بلا قرار',
+  lastHearing: 'آخر جلسة {{date}}',
   newTitle: 'قضية جديدة',
   editTitle: 'تعديل القضية',
   numberHint: 'اتركه فارغًا قبل القيد.',
@@ -41,6 +44,7 @@ export const cases = {
   removeLitigant: 'حذف الخصم {{number}}',
   tabs: { hearings: 'الجلسات', fees: 'الأتعاب', documents: 'المستندات', notes: 'الملاحظات' },
   delete: 'حذف القضية',
-  deleteMessage: 'ستُحذف القضية مع جلساتها وكل ما في ملفها من أجهزة المكتب كلها.',
+  deleteMessage:
+    'ستُحذف القضية مع جلساتها وكل ما في ملفها من أجهزة المكتب كلها. يمكن استعادتها من «المحذوفات» خلال 30 يومًا.',
   deleted: 'حُذفت القضية',
 };

@@ -2,7 +2,7 @@ export const common = {
   appName: 'دوسيه',
   tabs: { home: 'الرئيسية', calendar: 'الأجندة', clients: 'الموكلون', cases: 'القضايا', more: 'المزيد' },
   roles: { owner: 'مالك المكتب', lawyer: 'محامٍ', secretary: 'سكرتارية' },
-  lawyerName: 'أ. {{name}}',
+  lawyerName: 'أ.\u00a0{{name}}',
   formerMember: 'عضو سابق',
   all: 'الكل',
   back: 'رجوع',

@@ -39,7 +39,7 @@ export const deadlines = {
     many: 'بعد {{count}} يومًا',
     other: 'بعد {{count}} يوم',
   },
-  overdue: 'فات موعده',
+  overdue: 'فات الموعد',
   done: 'تم',
   openFilter: 'الجارية',
   doneFilter: 'التي تمت',

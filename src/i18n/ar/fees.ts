@@ -23,6 +23,7 @@ export const fees = {
   payments: {
     title: 'الدفعات',
     empty: 'لا دفعات بعد. أضف ما سدده الموكل لتطبع إيصاله.',
+    receiptHint: 'اضغط على الدفعة لطباعة إيصالها أو إرساله.',
     add: 'إضافة دفعة',
     newTitle: 'دفعة جديدة',
     editTitle: 'تعديل الدفعة',
@@ -47,7 +48,7 @@ export const fees = {
     clients: 'المتبقي على الموكلين',
     noPaymentsTitle: 'لا دفعات بعد',
     noPaymentsMessage: 'افتح قضية وأضف أول دفعة من تبويب الأتعاب.',
-    noDebtsTitle: 'لا متبقي على أي موكل',
+    noDebtsTitle: 'لا مبالغ متبقية على الموكلين',
     noDebtsMessage: 'حدّد الأتعاب في ملف القضية ليظهر هنا ما لم يُسدَّد منها.',
   },
   receipt: {

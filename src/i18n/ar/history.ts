@@ -72,7 +72,7 @@ export const trash = {
 
 export const historyFieldLabels = {
   decision: 'نوع القرار',
-  feesShared: 'مشاركة الأتعاب مع الموكل',
+  feesShared: 'إظهار الأتعاب للموكل',
   portalEnabled: 'تفعيل بوابة الموكل',
 };
 

@@ -8,4 +8,5 @@ export const home = {
   openCalendar: 'فتح الأجندة',
   welcomeTitle: 'مكتبك جاهز',
   welcomeMessage: 'ابدأ بموكل، ثم أضف قضيته وجلساتها.',
+  importCases: 'انقل قضاياك الحالية',
 };

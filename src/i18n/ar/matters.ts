@@ -18,7 +18,7 @@ export const matters = {
   showAll: 'عرض الكل',
   openClient: 'فتح ملف الموكل',
   delete: 'حذف العمل',
-  deleteMessage: 'سيُحذف العمل مع خطواته من أجهزة المكتب كلها.',
+  deleteMessage: 'سيُحذف العمل مع خطواته من أجهزة المكتب كلها. يمكن استعادته من «المحذوفات» خلال 30 يومًا.',
   deleted: 'حُذف العمل',
   remainingSteps: {
     zero: 'تمت كل الخطوات',

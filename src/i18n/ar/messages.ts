@@ -31,7 +31,7 @@ export const messages = {
   shareTitle: 'مشاركة المستند مع الموكل؟',
   shareMessage: 'سيظهر «{{title}}» في بوابة الموكل حتى توقف مشاركته.',
   shareAndSend: 'مشاركة وإرسال',
-  feesNotShared: 'في هذا المستند أتعاب. شارك الأتعاب مع الموكل أولًا.',
+  feesNotShared: 'في هذا المستند بيانات أتعاب. فعّل «إظهار الأتعاب للموكل» أولًا.',
   clientAlertTitle: 'رسالة جديدة من المكتب',
   clientAlertBody: 'افتح دوسيه لقراءتها.',
 };

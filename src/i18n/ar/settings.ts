@@ -6,7 +6,7 @@ export const settings = {
   increaseSize: 'تكبير الخط',
   sample: 'قررت المحكمة التأجيل لجلسة 11 فبراير للمذكرات.',
   digits: 'الأرقام',
-  digitOptions: { arabic: 'عربية {{sample}}', western: 'غربية {{sample}}' },
+  digitOptions: { arabic: 'عربية {{sample}}', western: 'إنجليزية {{sample}}' },
   theme: 'المظهر',
   themes: { system: 'حسب الهاتف', light: 'فاتح', dark: 'داكن' },
   version: 'دوسيه، الإصدار {{version}}',

@@ -5,7 +5,7 @@ export const templates = {
   officeTemplates: 'صيغ المكتب',
   officeTemplate: 'صيغة المكتب',
   kinds: { power_of_attorney: 'توكيلات', notice: 'إنذارات', memorandum: 'صحف ومذكرات', other: 'طلبات وعقود' },
-  restricted: 'مقيَّدة',
+  restricted: 'اطلاع محدود',
   emptyTitle: 'لا صيغ خاصة بالمكتب بعد',
   emptyMessage: 'اكتب صيغة جديدة، أو افتح صيغة جاهزة وانسخها وعدّلها.',
   add: 'إضافة صيغة',

@@ -3,7 +3,7 @@ import { cases } from './cases';
 
 /** Each names the cause and what to do about it. */
 const rowErrors = {
-  header_not_found: 'لم يُحدَّد أي عمود للاستيراد. ارجع إلى الأعمدة واختر ما يحمله كل عمود.',
+  header_not_found: 'لم يُحدَّد أي عمود للاستيراد. ارجع إلى الأعمدة وحدّد نوع البيانات في كل عمود.',
   no_data_rows: 'لا توجد صفوف بيانات في الملف.',
   unclosed_quote: 'علامة تنصيص تبدأ في هذا الصف ولا تُغلق. احذفها أو أغلقها.',
   extra_cells: 'خانات هذا الصف أكثر من أعمدة الجدول، والغالب أن فاصلة داخل نص أزاحت القيم.',
@@ -62,7 +62,7 @@ export const transfer = {
   preparing: 'جارٍ تجهيز الملف',
   downloading: 'نُزِّل {{megabytes}} ميجابايت. أبقِ التطبيق مفتوحًا.',
   cancelDownload: 'إلغاء {{title}}',
-  history: 'الاستيرادات السابقة',
+  history: 'الملفات المستوردة',
   noHistory: 'لم تستورد ملفًا بعد. ما تستورده يظهر هنا ويمكن التراجع عنه.',
   undoImport: 'التراجع عن استيراد {{fileName}}',
   undoTitle: 'التراجع عن الاستيراد؟',
@@ -76,7 +76,7 @@ export const transfer = {
   useWindowsEncoding: 'القراءة بترميز {{encoding}}',
   pickOtherFile: 'اختيار ملف آخر',
   columnsTitle: 'راجع الأعمدة',
-  columnsHint: 'اضغط على أي عمود لتغيير ما يحمله.',
+  columnsHint: 'اضغط على أي عمود لتغيير نوع بياناته.',
   csvSheet: 'جدول الملف',
   rowCount: {
     zero: 'لا صفوف',
@@ -130,7 +130,7 @@ export const transfer = {
   waitForImport: 'انتظر حتى ينتهي الاستيراد.',
   retryHint: 'إعادة المحاولة لا تكرر أي سجل.',
   imported: 'تم الاستيراد',
-  unassignedHint: 'لا تظهر القضايا المستوردة لمحامي المكتب حتى تكلّفهم بها.',
+  unassignedHint: 'لا يرى زملاؤك المحامون هذه القضايا حتى تسندها إليهم. اضغط لتوزيعها.',
   finish: 'إغلاق الصفحة',
 };
 

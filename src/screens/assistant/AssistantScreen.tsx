@@ -12,13 +12,14 @@ import { useAssistant } from '../../hooks/useAssistant';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useIsReadOnly } from '../../hooks/useOffice';
+import type { ScreenProps } from '../../navigation/routes';
 import { DraftCard } from './DraftCard';
 import { SourcesCard } from './SourcesCard';
 
-export function AssistantScreen(): ReactElement {
+export function AssistantScreen({ route }: ScreenProps<'Assistant'>): ReactElement {
   const { t } = useFormatter();
   const isReadOnly = useIsReadOnly();
-  const assistant = useAssistant();
+  const assistant = useAssistant(route.params?.caseId);
   const { form, input, draft } = assistant;
   const [usedDraftId, setUsedDraftId] = useState<string>();
   useDiscardGuard(draft ? draft.id !== usedDraftId : Boolean(input.prompt || input.pastedText));

@@ -13,7 +13,6 @@ import { Button } from '../../components/Button';
 import { ChipField } from '../../components/form/ChipField';
 import { DateField } from '../../components/form/DateField';
 import { FormScreen } from '../../components/form/FormScreen';
-import { PickerField } from '../../components/form/PickerField';
 import { ReminderField } from '../../components/form/ReminderField';
 import { TextField } from '../../components/form/TextField';
 import { MissingRecord } from '../../components/MissingRecord';
@@ -23,10 +22,10 @@ import { useToday } from '../../hooks/useClock';
 import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction, useMember, useOffice } from '../../hooks/useOffice';
-import { useClientOptions } from '../../hooks/usePickerOptions';
 import { useDraft, useSaveEdits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../utils/toast';
+import { ClientPickerField } from '../clients/ClientPickerField';
 
 // Offices receive clients in the evening, after court.
 const DEFAULT_APPOINTMENT_TIME = '18:00';
@@ -42,7 +41,6 @@ export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>)
   const saveEdits = useSaveEdits();
   const deleteRecord = useDeleteRecord();
   const [isDeleted, setIsDeleted] = useState(false);
-  const clientOptions = useClientOptions();
   const member = useMember();
   const { id, original } = useDraft('appointments', appointmentId);
   const ownerOptions = useOffice()
@@ -85,12 +83,10 @@ export function AppointmentFormScreen({ route }: ScreenProps<'AppointmentForm'>)
       <TextField control={form.control} name="title" label={t('calendar.appointmentTitle')} />
       <DateField control={form.control} name="date" label={t('calendar.appointmentDate')} />
       <DateField control={form.control} name="time" mode="time" label={t('hearings.time')} />
-      <PickerField
+      <ClientPickerField
         control={form.control}
         name="clientId"
         label={t('calendar.appointmentClient')}
-        icon="person-outline"
-        options={clientOptions}
         isClearable
       />
       <ReminderField control={form.control} name="reminderMinutes" />

@@ -1,4 +1,4 @@
-import { listMonthWeeks, listWeekDates, type CalendarDate } from '@dosseh/domain';
+import { listMonthWeeks, listWeekDates, type CalendarDate, type Hearing } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,6 +19,8 @@ import { useOfficeStores } from '../../hooks/useOfficeStores';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { listCalendarItems } from '../../stores/selectors/calendarItems';
+import { HearingResultSheet } from '../hearings/HearingResultSheet';
+import { AddHearingButton } from './AddHearingButton';
 import { CalendarItemCard } from './CalendarItemCard';
 import { DayGrid } from './DayGrid';
 import { DayHeading } from './DayHeading';
@@ -45,6 +47,7 @@ function CalendarView({
   const [mode, setMode] = useState<CalendarMode>('month');
   const [{ date = today, isWeekListed }, setSelection] = useState({ date: initialDate, isWeekListed: false });
   const [filterUid, setFilterUid] = useState<string | null>(null);
+  const [resultHearing, setResultHearing] = useState<Hearing | null>(null);
   const addAppointment = useEditAction(t('calendar.addAppointment'), () =>
     navigation.navigate('AppointmentForm', { date }),
   );
@@ -101,9 +104,10 @@ function CalendarView({
           typeof entry === 'string' ? (
             <DayHeading date={entry} filter={filter} />
           ) : (
-            <CalendarItemCard item={entry} />
+            <CalendarItemCard item={entry} onEnterResult={setResultHearing} />
           )
         }
+        footer={<AddHearingButton date={date} />}
         emptyState={
           <Card>
             <ListRow
@@ -137,6 +141,7 @@ function CalendarView({
         )}
       </ScreenList>
       {addAppointment && <AddButton {...addAppointment} />}
+      {resultHearing && <HearingResultSheet hearing={resultHearing} onClose={() => setResultHearing(null)} />}
     </Screen>
   );
 }

@@ -71,6 +71,18 @@ describe('calendar', () => {
     await waitForReminderTimes(phone, []);
   });
 
+  test('a hearing is added to the selected day, and takes its result there', async () => {
+    const owner = await server.createOwner();
+    await owner.createCase();
+    const phone = await TestPhone.startAs(owner);
+
+    await phone.tapControls('الأجندة', /^الأحد ١٠ يناير/, 'إضافة جلسة', CASE_TITLE, 'حفظ');
+    await phone.waitForRemoval('جلسة جديدة');
+    await phone.tapControls(`قرار جلسة ${CASE_TITLE}`, 'أسبوعان', 'حفظ وإضافة الجلسة القادمة');
+
+    await waitForReminderTimes(phone, [fromCairoTime('2027-01-23', '09:00')]);
+  });
+
   test('a hearing on a Friday and in a second court warns, and is saved', async () => {
     const owner = await server.createOwner();
     await addCaseWithHearing(owner, '2027-01-15', { caseNumber: '318', court: 'محكمة حلوان الابتدائية' });

@@ -1,4 +1,4 @@
-import { shortenCourtName, toCairoDate, type Case } from '@dosseh/domain';
+import { shortenCourtName, type Case } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { Card, Divider } from '../../components/Card';
@@ -6,23 +6,20 @@ import { IconLabel } from '../../components/IconLabel';
 import { SpreadRow } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
-import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords } from '../../hooks/useRecords';
 import { describeCase } from '../../i18n/recordDescriptions';
 import { listOpponents } from '../../stores/selectors/caseSelectors';
-import { findNextHearing } from '../../stores/selectors/hearingSelectors';
+import { CaseScheduleLabel } from './CaseScheduleLabel';
 import { CaseStatusPill } from './CaseStatusPill';
 
 export const CaseCard = memo(function CaseCard({ courtCase }: { courtCase: Case }): ReactElement {
   const formatter = useFormatter();
-  const { t, formatRelativeDate } = formatter;
+  const { t } = formatter;
   const navigation = useNavigation();
-  const today = useToday();
-  const { client, opponent, nextDateTime } = useRecords((records) => ({
+  const { client, opponent } = useRecords((records) => ({
     client: records.getRecord('clients', courtCase.clientId)?.name ?? '',
     opponent: listOpponents(records, courtCase)[0]?.name,
-    nextDateTime: findNextHearing(records, courtCase.id, today)?.dateTime,
   }));
 
   return (
@@ -41,14 +38,7 @@ export const CaseCard = memo(function CaseCard({ courtCase }: { courtCase: Case 
       <Divider />
       <SpreadRow>
         <IconLabel icon="business-outline" label={shortenCourtName(courtCase.court)} />
-        <IconLabel
-          icon="calendar-outline"
-          label={
-            nextDateTime === undefined
-              ? t('cases.noHearings')
-              : formatRelativeDate(toCairoDate(nextDateTime), today)
-          }
-        />
+        <CaseScheduleLabel courtCase={courtCase} />
       </SpreadRow>
     </Card>
   );

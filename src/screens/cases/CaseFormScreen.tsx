@@ -2,17 +2,17 @@ import { canBeAssignedCases, canManageOffice, CASE_STATUSES, hasFlag } from '@do
 import { useState, type ReactElement } from 'react';
 import { ChipField, MultiChipField } from '../../components/form/ChipField';
 import { FormScreen } from '../../components/form/FormScreen';
-import { PickerField } from '../../components/form/PickerField';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useServices } from '../../hooks/useAppStores';
 import { useEnsureConflictCheck } from '../../hooks/useConflictCheck';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMember } from '../../hooks/useOffice';
-import { useClientOptions, useLawyerOptions } from '../../hooks/usePickerOptions';
+import { useLawyerOptions } from '../../hooks/usePickerOptions';
 import { useDraft, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { listLitigants } from '../../stores/selectors/caseSelectors';
+import { ClientPickerField } from '../clients/ClientPickerField';
 import {
   caseFormSchema,
   getCaseFormValues,
@@ -37,7 +37,6 @@ export function CaseFormScreen({ route, navigation }: ScreenProps<'CaseForm'>): 
     litigants: listLitigants(records, id),
     noteId: createId(),
   }));
-  const clientOptions = useClientOptions();
   const lawyerOptions = useLawyerOptions(original?.assignedUids);
 
   const form = useAppForm({
@@ -60,13 +59,7 @@ export function CaseFormScreen({ route, navigation }: ScreenProps<'CaseForm'>): 
       form={form}
       onSubmitted={original ? undefined : () => navigation.replace('CaseDetail', { caseId: id })}
     >
-      <PickerField
-        control={control}
-        name="clientId"
-        label={t('fieldLabels.clientId')}
-        icon="person-outline"
-        options={clientOptions}
-      />
+      <ClientPickerField control={control} name="clientId" label={t('fieldLabels.clientId')} />
       <CourtFields form={form} />
       <PartyFields form={form} />
       {canManageOffice(member) && (

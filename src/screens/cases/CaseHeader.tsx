@@ -68,6 +68,11 @@ function CaseMenu({ courtCase }: { courtCase: Case }): ReactElement {
             navigation.navigate('TemplateList', { clientId: courtCase.clientId, caseId: courtCase.id }),
         },
         canEdit && {
+          icon: 'sparkles-outline',
+          label: t('assistant.summarizeCase'),
+          onPress: () => navigation.navigate('Assistant', { caseId: courtCase.id }),
+        },
+        canEdit && {
           icon: 'create-outline',
           label: t('cases.editTitle'),
           onPress: () => navigation.navigate('CaseForm', { caseId: courtCase.id }),

@@ -11,12 +11,12 @@ import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useEditAction } from '../../hooks/useOffice';
 import { usePrepareCaseSearch } from '../../hooks/usePrepareCaseSearch';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { createCaseListSelector, NO_CASE_FILTER, type CaseFilter } from '../../stores/selectors/caseList';
 import { CaseCard } from './CaseCard';
 import { CaseFilterSheet } from './CaseFilterSheet';
+import { NoCasesState } from './NoCasesState';
 
 const listMatchingCases = createCaseListSelector();
 
@@ -33,13 +33,7 @@ export function CaseListScreen(): ReactElement {
   const prepareSearch = usePrepareCaseSearch();
   const cases = useRecords((records) => listMatchingCases(records, filter));
   const hasCases = useRecords((records) => records.countRecords('cases') > 0);
-  const hasClients = useRecords((records) => records.countRecords('clients') > 0);
   const updateFilter = (changes: Partial<CaseFilter>): void => setFilter({ ...filter, ...changes });
-
-  // A case needs a client.
-  const addLabel = t(hasClients ? 'cases.add' : 'clients.addFirst');
-  const openForm = (): void => navigation.navigate(hasClients ? 'CaseForm' : 'ClientForm', {});
-  const addAction = useEditAction(addLabel, openForm);
 
   return (
     <Screen>
@@ -87,18 +81,13 @@ export function CaseListScreen(): ReactElement {
               action={{ label: t('cases.clearFilter'), onPress: () => setFilter(NO_CASE_FILTER) }}
             />
           ) : (
-            <EmptyState
-              icon="briefcase-outline"
-              title={t('cases.emptyTitle')}
-              message={t('cases.emptyMessage')}
-              action={addAction}
-            />
+            <NoCasesState />
           )
         }
       >
         <SyncBanner />
       </ScreenList>
-      {hasCases && <AddButton label={addLabel} onPress={openForm} />}
+      {hasCases && <AddButton label={t('cases.add')} onPress={() => navigation.navigate('CaseForm', {})} />}
       {isFilterOpen && (
         <CaseFilterSheet filter={filter} onChange={updateFilter} onClose={() => setIsFilterOpen(false)} />
       )}

@@ -31,6 +31,39 @@ test('the form saves a custom court, a judicial year, a litigant and a note', as
   expect(phone.queryText('الخصم، مستأنف ضده')).toBeOnTheScreen();
 });
 
+test('the form adds a client offline and keeps its typed text', async () => {
+  const owner = await server.createOwner();
+  const phone = await TestPhone.startAs(owner);
+  phone.setConnected(false);
+
+  await phone.tapControls('القضايا', 'إضافة قضية');
+  await phone.typeText('رقم القضية', '٧٧');
+  await phone.tapControls('الموكل');
+  await phone.typeText('بحث', 'هدى سمير');
+  await phone.tapControls('إضافة موكل', 'حفظ الموكل واختياره');
+  await phone.waitForRemoval('موكل جديد');
+  await phone.tapControls('المحكمة', 'محكمة حلوان الابتدائية', 'حفظ');
+  phone.setConnected(true);
+
+  await waitFor(async () => expect(await owner.listRecords('cases')).toHaveLength(1));
+  const [{ clientId, caseNumber }] = await owner.listRecords('cases');
+  expect(caseNumber).toBe('77');
+  expect(await owner.listRecords('clients')).toMatchObject([{ id: clientId, name: 'هدى سمير' }]);
+});
+
+test('a card without a next hearing names the last one, and flags it when it has no result', async () => {
+  const owner = await server.createOwner();
+  const dateTime = fromCairoTime('2027-01-03', '09:00');
+  for (const result of ['', 'حكم حضوري'])
+    await owner.createRecord('hearings', { caseId: (await owner.createCase()).id, dateTime, result });
+  const phone = await TestPhone.startAs(owner);
+
+  await phone.tapControls('القضايا');
+
+  expect(await phone.findText('جلسة ٣ يناير بلا قرار')).toBeOnTheScreen();
+  expect(phone.queryText('آخر جلسة ٣ يناير')).toBeOnTheScreen();
+});
+
 test('the decision "reserved for judgment" sets its own status', async () => {
   const owner = await server.createOwner();
   await owner.createRecord('hearings', {

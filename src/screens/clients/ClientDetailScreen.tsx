@@ -1,6 +1,7 @@
 import type { Client } from '@dosseh/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { MissingRecord } from '../../components/MissingRecord';
@@ -20,6 +21,9 @@ import { ClientMatters } from '../matters/ClientMatters';
 import { ClientPortalRows } from '../portal/ClientPortalRows';
 import { ClientPowers } from '../powers/ClientPowers';
 import { ClientHeader } from './ClientHeader';
+
+/** Keeps the sections under the cases within reach for a client with many cases. */
+const COLLAPSED_CASE_COUNT = 3;
 
 function ContactDetails({
   client: { mobile, nationalId, address },
@@ -53,17 +57,26 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
   const client = useRecord('clients', clientId);
   const cases = useRecords((records) => sortCases(records.listChildren('cases', 'clientId', clientId)));
   const addCase = useEditAction(t('cases.add'), () => navigation.navigate('CaseForm', { clientId }));
+  const [isExpanded, setIsExpanded] = useState(false);
   if (client === undefined) return <MissingRecord />;
 
+  const shownCases = isExpanded ? cases : cases.slice(0, COLLAPSED_CASE_COUNT);
   return (
     <Screen>
       <ScreenList
         header={<ClientHeader client={client} caseCount={cases.length} />}
-        items={cases}
+        items={shownCases}
         renderItem={(courtCase) => <CaseCard courtCase={courtCase} />}
         emptyState={<AppText color="textMuted">{t('clients.noCases')}</AppText>}
         footer={
           <>
+            {shownCases.length < cases.length && (
+              <Button
+                variant="tinted"
+                label={t('clients.showAllCases', { total: cases.length })}
+                onPress={() => setIsExpanded(true)}
+              />
+            )}
             <ClientPortalRows client={client} />
             <ClientPowers clientId={clientId} />
             <ClientMatters clientId={clientId} />

@@ -74,6 +74,11 @@ export function FeeEntrySection({ resource, caseId, onAdd, onSelect }: FeeEntryS
           {showMoreAction && <Button variant="text" {...showMoreAction} />}
         </RowGroup>
       )}
+      {resource === 'payments' && entries.length > 0 && (
+        <AppText size="xs" color="textMuted">
+          {t('fees.payments.receiptHint')}
+        </AppText>
+      )}
     </>
   );
 }

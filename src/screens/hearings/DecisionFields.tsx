@@ -90,7 +90,7 @@ export function DecisionFields({ form }: { form: ResultForm }): ReactElement {
         name="result"
         kind="line"
         label={t('hearings.resultText')}
-        hint={t('portalAccess.shownInPortal')}
+        hint={t(decision === 'judgment' ? 'hearings.judgmentHint' : 'portalAccess.shownInPortal')}
       />
     </>
   );

@@ -1,4 +1,10 @@
-import { hasResult, listCaseLawyerUids, shortenCourtName, type Hearing } from '@dosseh/domain';
+import {
+  getDecisionDefinition,
+  hasResult,
+  listCaseLawyerUids,
+  shortenCourtName,
+  type Hearing,
+} from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { AgendaCard } from '../../components/AgendaCard';
@@ -15,6 +21,34 @@ import { describeCase, describeResult } from '../../i18n/recordDescriptions';
 interface HearingCardProps {
   hearing: Hearing;
   onEnterResult?: (hearing: Hearing) => void;
+}
+
+function ResultLine({ hearing }: { hearing: Hearing }): ReactElement {
+  const formatter = useFormatter();
+  const { decision, nextDate } = hearing;
+  const lacksNextDate = decision !== null && getDecisionDefinition(decision).hasNextDate && nextDate === null;
+  return (
+    <AppText size="xs" weight="semibold" color={lacksNextDate ? 'warning' : 'success'}>
+      {joinValues(describeResult(formatter, hearing), lacksNextDate && formatter.t('hearings.noNextDate'))}
+    </AppText>
+  );
+}
+
+function PreparationLine({
+  hearing: { rollNumber, requiredAction },
+}: {
+  hearing: Hearing;
+}): ReactElement | null {
+  const { t } = useFormatter();
+  if (rollNumber === null && requiredAction === '') return null;
+  return (
+    <AppText size="xs" weight="semibold" color="primary">
+      {joinValues(
+        rollNumber !== null && t('roll.number', { number: rollNumber }),
+        requiredAction && t('hearings.requiredAction', { action: requiredAction }),
+      )}
+    </AppText>
+  );
 }
 
 /** A hearing in a day's list. A tap opens its case. */
@@ -53,11 +87,7 @@ export const HearingCard = memo(function HearingCard({
         )
       }
     >
-      {hasResult(hearing) && (
-        <AppText size="xs" weight="semibold" color="success">
-          {describeResult(formatter, hearing)}
-        </AppText>
-      )}
+      {hasResult(hearing) ? <ResultLine hearing={hearing} /> : <PreparationLine hearing={hearing} />}
     </AgendaCard>
   );
 });

@@ -8,6 +8,7 @@ import {
   pickChangedFields,
   toCairoDate,
   toCairoTime,
+  type CalendarDate,
 } from '@dosseh/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -38,10 +39,16 @@ interface HearingFormSheetProps {
   caseId: string;
   /** Undefined adds a hearing. */
   hearingId?: string;
+  initialDate?: CalendarDate;
   onClose: () => void;
 }
 
-export function HearingFormSheet({ caseId, hearingId, onClose }: HearingFormSheetProps): ReactElement {
+export function HearingFormSheet({
+  caseId,
+  hearingId,
+  initialDate,
+  onClose,
+}: HearingFormSheetProps): ReactElement {
   const formatter = useFormatter();
   const { t } = formatter;
   const courtCase = useRecord('cases', caseId);
@@ -53,7 +60,7 @@ export function HearingFormSheet({ caseId, hearingId, onClose }: HearingFormShee
   const form = useAppForm({
     schema: formSchema,
     defaultValues: {
-      date: original ? toCairoDate(original.dateTime) : null,
+      date: original ? toCairoDate(original.dateTime) : (initialDate ?? null),
       time: original ? toCairoTime(original.dateTime) : DEFAULT_HEARING_TIME,
       requiredAction: original?.requiredAction ?? '',
       rollNumber: String(original?.rollNumber ?? ''),

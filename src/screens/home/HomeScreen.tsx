@@ -1,14 +1,12 @@
 import { addCalendarDays, type Hearing } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useEditAction } from '../../hooks/useOffice';
 import { useRecords } from '../../hooks/useRecords';
 import { listHearingsInDays, listHearingsOnDate } from '../../stores/selectors/hearingSelectors';
 import { AttentionCard } from '../attention/AttentionCard';
@@ -20,36 +18,10 @@ import { OverdueSteps, useOverdueStepStatistic } from '../matters/OverdueSteps';
 import { SubscriptionBanner } from '../members/SubscriptionBanner';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { SearchButton } from '../search/SearchButton';
+import { HomeEmptyState } from './HomeEmptyState';
 import { HomeHeader } from './HomeHeader';
 
 const UPCOMING_DAY_COUNT = 7;
-
-function HomeEmptyState(): ReactElement {
-  const { t } = useFormatter();
-  const navigation = useNavigation();
-  const hasClients = useRecords((records) => records.countRecords('clients') > 0);
-  const addClient = useEditAction(t('clients.addFirst'), () => navigation.navigate('ClientForm', {}));
-  const openCalendar = {
-    label: t('home.openCalendar'),
-    onPress: () => navigation.navigate('Tabs', { screen: 'Calendar' }),
-  };
-
-  return hasClients ? (
-    <EmptyState
-      icon="cafe-outline"
-      title={t('home.noHearingsTitle')}
-      message={t('home.noHearingsMessage')}
-      action={openCalendar}
-    />
-  ) : (
-    <EmptyState
-      icon="person-add-outline"
-      title={t('home.welcomeTitle')}
-      message={t('home.welcomeMessage')}
-      action={addClient}
-    />
-  );
-}
 
 export function HomeScreen(): ReactElement {
   const { t } = useFormatter();

@@ -7,13 +7,12 @@ import { Card } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
 import { FieldFrame } from '../../components/form/Field';
 import { FormScreen } from '../../components/form/FormScreen';
-import { PickerField } from '../../components/form/PickerField';
 import { TextField } from '../../components/form/TextField';
 import { AS_USER_INPUT, useAppForm } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useClientOptions } from '../../hooks/usePickerOptions';
 import { useDraft, useSaveEdits } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
+import { ClientPickerField } from '../clients/ClientPickerField';
 
 /** An empty `stepListTitle` starts the matter without steps. */
 const formSchema = matterSchema.extend({ stepListTitle: z.string() });
@@ -70,7 +69,6 @@ function StepListPreview({ stepListTitle }: { stepListTitle: string }): ReactEle
 export function MatterFormScreen({ route, navigation }: ScreenProps<'MatterForm'>): ReactElement {
   const { t } = useFormatter();
   const saveEdits = useSaveEdits();
-  const clientOptions = useClientOptions();
   const { id, original } = useDraft('matters', route.params.matterId);
   const form = useAppForm({
     schema: formSchema,
@@ -104,13 +102,7 @@ export function MatterFormScreen({ route, navigation }: ScreenProps<'MatterForm'
     >
       {!original && (
         <>
-          <PickerField
-            control={form.control}
-            name="clientId"
-            label={t('fieldLabels.clientId')}
-            icon="person-outline"
-            options={clientOptions}
-          />
+          <ClientPickerField control={form.control} name="clientId" label={t('fieldLabels.clientId')} />
           <StepListChips value={stepListTitle} onChange={selectStepList} />
         </>
       )}

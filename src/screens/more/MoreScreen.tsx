@@ -16,7 +16,7 @@ import { useIsReadOnly, useMember, useOffice } from '../../hooks/useOffice';
 import { joinValues } from '../../i18n/formatter';
 import { InboxRow } from '../messages/InboxRow';
 import { OwnProfileRow } from '../profiles/OwnProfileRow';
-import { DisplaySettingsRow, PrivacyRow } from '../settings/SettingsLinks';
+import { DisplaySettingsRow, GuideRow, PrivacyLink } from '../settings/SettingsLinks';
 
 function AccountHeader(): ReactElement {
   const { t, formatDate } = useFormatter();
@@ -98,11 +98,6 @@ export function MoreScreen(): ReactElement {
               onPress={() => navigation.navigate('Transfer')}
             />
           )}
-          <ListRow
-            icon="notifications-outline"
-            title={t('notifications.title')}
-            onPress={() => navigation.navigate('Notifications')}
-          />
           <ListRow icon="sync-outline" title={t('sync.title')} onPress={() => navigation.navigate('Sync')} />
           <ListRow
             icon="trash-outline"
@@ -117,14 +112,10 @@ export function MoreScreen(): ReactElement {
             title={t('security.title')}
             onPress={() => navigation.navigate('AccountSecurity')}
           />
-          <ListRow
-            icon="help-circle-outline"
-            title={t('guide.title')}
-            onPress={() => navigation.navigate('Guide')}
-          />
-          <PrivacyRow />
+          <GuideRow />
           <ListRow icon="log-out-outline" title={t('more.logOut')} onPress={logOut} />
         </RowGroup>
+        <PrivacyLink />
       </ScreenContent>
     </Screen>
   );

@@ -40,7 +40,9 @@ export function PortalCaseCard({
         <IconLabel icon="business-outline" label={shortenCourtName(courtCase.court)} />
         <IconLabel
           icon="calendar-outline"
-          label={next ? formatRelativeDate(toCairoDate(next.hearing.dateTime), today) : t('cases.noHearings')}
+          label={
+            next ? formatRelativeDate(toCairoDate(next.hearing.dateTime), today) : t('portal.noNextHearing')
+          }
         />
       </SpreadRow>
       {courtCase.fees && <PortalFeeProgress fees={courtCase.fees} />}

@@ -24,6 +24,18 @@ export function DisplaySettingsRow(): ReactElement {
   );
 }
 
+export function GuideRow(): ReactElement {
+  const { t } = useFormatter();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon="help-circle-outline"
+      title={t('guide.title')}
+      onPress={() => navigation.navigate('Guide')}
+    />
+  );
+}
+
 export function PrivacyRow(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();

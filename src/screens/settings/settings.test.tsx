@@ -10,7 +10,7 @@ beforeEach(() => server.clock.setTime(fromCairoTime('2027-01-14', '08:00')));
 
 test('the sample follows the slider, and the display settings survive a restart', async () => {
   const phone = await TestPhone.startAs(await server.createOwner());
-  await phone.tapControls('المزيد', 'حجم القراءة والمظهر', 'غربية 123', 'داكن');
+  await phone.tapControls('المزيد', 'حجم القراءة والمظهر', 'إنجليزية 123', 'داكن');
   const slider = await phone.screen.findByLabelText('حجم القراءة');
   fireEvent(slider, 'valueChange', 200);
   expect(await phone.findText(/لجلسة 11 فبراير/)).toHaveStyle({ fontSize: 2 * FONT_SIZE.sm });

@@ -5,7 +5,7 @@ import {
   type ImportSummary,
   type SheetMapping,
 } from '@dosseh/domain';
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
@@ -44,6 +44,7 @@ function RunningStep(): ReactElement {
 function DoneStep({ summary, onFinish }: { summary: ImportSummary; onFinish: () => void }): ReactElement {
   const formatter = useFormatter();
   const { t } = formatter;
+  const navigation = useNavigation();
   return (
     <ScreenContent>
       <EmptyState
@@ -54,7 +55,12 @@ function DoneStep({ summary, onFinish }: { summary: ImportSummary; onFinish: () 
         action={{ label: t('transfer.finish'), onPress: onFinish }}
       />
       {summary.counts.cases > 0 && (
-        <Banner tone="info" icon="information-circle-outline" message={t('transfer.unassignedHint')} />
+        <Banner
+          tone="info"
+          icon="information-circle-outline"
+          message={t('transfer.unassignedHint')}
+          onPress={() => navigation.navigate('CaseDistribution')}
+        />
       )}
     </ScreenContent>
   );

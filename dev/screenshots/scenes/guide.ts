@@ -1,0 +1,5 @@
+import type { Scene } from '../scene';
+
+export const SCENES: Scene[] = [
+  { name: 'guide', navigate: (driver) => driver.tapControls('المزيد', 'دليل الاستخدام', 'يوم الجلسة') },
+];
