@@ -18,8 +18,9 @@ export interface StalledCases {
   unscheduledCases: readonly Case[];
 }
 
-/** Evaluates every case once a day, and in between only the cases whose records changed. */
+/** Evaluates every unclosed case once a day, and in between only the cases whose records changed. */
 class StalledCaseTracker {
+  private readonly unclosedCaseIds = new Set<string>();
   private readonly staleCaseIds = new Set<string>();
   private readonly unrecordedHearingsByCaseId = new Map<string, Hearing[]>();
   private readonly unscheduledCasesById = new Map<string, Case>();
@@ -28,16 +29,21 @@ class StalledCaseTracker {
 
   constructor(private readonly records: RecordCache) {
     const markStale = (caseId: string | undefined): void => {
-      if (caseId !== undefined) this.staleCaseIds.add(caseId);
+      if (caseId !== undefined && this.unclosedCaseIds.has(caseId)) this.staleCaseIds.add(caseId);
     };
-    records.observeRecords('cases', (previous, next) => markStale((next ?? previous)?.id));
+    records.observeRecords('cases', (previous, next) => {
+      markStale(previous?.id);
+      if (previous !== undefined) this.unclosedCaseIds.delete(previous.id);
+      if (next !== undefined && next.status !== 'closed') this.unclosedCaseIds.add(next.id);
+      markStale(next?.id);
+    });
     records.observeRecords('hearings', (previous, next) => markStale((next ?? previous)?.caseId));
     records.observeRecords('deadlines', (previous, next) => markStale((next ?? previous)?.caseId));
   }
 
   getSnapshot(today: CalendarDate): StalledCases {
     if (today !== this.evaluationDate) {
-      for (const { id } of this.records.listRecords('cases')) this.staleCaseIds.add(id);
+      for (const id of this.unclosedCaseIds) this.staleCaseIds.add(id);
       this.evaluationDate = today;
     }
     const dayStart = fromCairoTime(today, '00:00');
