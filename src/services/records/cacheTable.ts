@@ -50,6 +50,7 @@ export class CacheTable {
 
   setRecord(id: string, record: AnyRecord | undefined): void {
     const previous = this.records.get(id);
+    if (record === previous) return;
     for (const { field, childIds } of this.parentRelations)
       childIds.moveId(id, previous?.[field], record?.[field]);
     if (record === undefined) this.records.delete(id);

@@ -1,18 +1,36 @@
 import { toCairoDayNumber, type Hearing } from '@dosseh/domain';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
+import { findSortedIndex } from '../../utils/SortedList';
 import type { RecordCache } from './recordCache';
-import { SortedGroups } from './sortedGroups';
 
 export function compareHearings(first: Hearing, second: Hearing): number {
   return first.dateTime - second.dateTime || compareText(first.id, second.id);
 }
 
-/** Groups the visible hearings by Cairo day number, earliest first, and follows every later change. */
-export const getHearingsByDay = memoizeByIdentity((records: RecordCache) => {
-  const groups = new SortedGroups<number, Hearing>(compareHearings);
+const getHearingsByDay = memoizeByIdentity((records: RecordCache) => {
+  const hearingsByDay = new Map<number, Hearing[]>();
+
+  function addHearing(hearing: Hearing): void {
+    const dayNumber = toCairoDayNumber(hearing.dateTime);
+    const hearings = hearingsByDay.get(dayNumber);
+    if (hearings === undefined) hearingsByDay.set(dayNumber, [hearing]);
+    else hearings.splice(findSortedIndex(hearings, hearing, compareHearings), 0, hearing);
+  }
+
+  function replaceHearing(hearing: Hearing, replacements: Hearing[]): void {
+    const hearings = hearingsByDay.get(toCairoDayNumber(hearing.dateTime));
+    hearings?.splice(hearings.indexOf(hearing), 1, ...replacements);
+  }
+
   records.observeRecords('hearings', (previous, next) => {
-    if (previous !== undefined) groups.removeItem(toCairoDayNumber(previous.dateTime), previous);
-    if (next !== undefined) groups.addItem(toCairoDayNumber(next.dateTime), next);
+    const keepsPosition = next !== undefined && next.dateTime === previous?.dateTime;
+    if (previous !== undefined) replaceHearing(previous, keepsPosition ? [next] : []);
+    if (next !== undefined && !keepsPosition) addHearing(next);
   });
-  return groups;
+  return hearingsByDay;
 });
+
+/** Returns the visible hearings of a Cairo day, earliest first. The array changes in place, so copy it to keep it. */
+export function getDayHearings(records: RecordCache, dayNumber: number): readonly Hearing[] {
+  return getHearingsByDay(records).get(dayNumber) ?? [];
+}

@@ -21,6 +21,13 @@ export function getChangeTime(change: Pick<Change, 'fieldTimestamps'>): number {
   return Math.max(0, ...Object.values(change.fieldTimestamps));
 }
 
+/** Keeps the identity of a record that already has `fields`, so that removing a confirmed change updates nothing. */
+function applyFields(record: AnyRecord, fields: Change['fields']): AnyRecord {
+  return Object.keys(fields).every((field) => record[field] === fields[field])
+    ? record
+    : { ...record, ...fields };
+}
+
 /** Keeps `cache` equal to the confirmed records with the queued changes applied on top. */
 export class QueueOverlay {
   readonly cache = new RecordCache();
@@ -95,7 +102,7 @@ export class QueueOverlay {
     let record = pending.confirmedRecord;
     for (const change of changes) {
       record ??= this.createRecord(change);
-      record &&= { ...record, ...change.fields };
+      record &&= applyFields(record, change.fields);
     }
     this.cache.setRecord(resource, id, record);
   }

@@ -14,7 +14,7 @@ import {
 } from '@dosseh/domain';
 import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
-import { getHearingsByDay } from '../records/hearingsByDay';
+import { getDayHearings } from '../records/hearingsByDay';
 import type { RecordCache } from '../records/recordCache';
 import { DamagedFileError, type EncryptedDirectory } from '../storage/encryptedDirectory';
 import { checkpointSchema, type Checkpoint } from '../storage/segmentLog';
@@ -35,7 +35,7 @@ export interface StoredPreview {
 /** Returns the hearings of `date`, and every record that showing them or entering their results reads. */
 function listDayRecords(records: RecordCache, date: CalendarDate): [ResourceName, readonly AnyRecord[]][] {
   const dayNumber = toDayNumber(date);
-  const dayHearings = getHearingsByDay(records).listItems(dayNumber);
+  const dayHearings = getDayHearings(records, dayNumber);
   const cases = [...new Set(dayHearings.flatMap(({ caseId }) => records.getRecord('cases', caseId) ?? []))];
   const clients = cases.flatMap(({ clientId }) => records.getRecord('clients', clientId) ?? []);
   const laterHearings = cases

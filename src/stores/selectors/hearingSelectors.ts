@@ -1,5 +1,5 @@
 import { hasResult, toCairoDate, toDayNumber, type CalendarDate, type Hearing } from '@dosseh/domain';
-import { compareHearings, getHearingsByDay } from '../../services/records/hearingsByDay';
+import { compareHearings, getDayHearings } from '../../services/records/hearingsByDay';
 import type { RecordCache } from '../../services/records/recordCache';
 
 /** Returns the hearings of `dayCount` days from `firstDate` on, earliest first. */
@@ -8,17 +8,16 @@ export function listHearingsInDays(
   firstDate: CalendarDate,
   dayCount: number,
 ): Hearing[] {
-  const hearingsByDay = getHearingsByDay(records);
   const firstDayNumber = toDayNumber(firstDate);
   const days = Array.from({ length: dayCount }, (_, offset) =>
-    hearingsByDay.listItems(firstDayNumber + offset),
+    getDayHearings(records, firstDayNumber + offset),
   );
   // `concat` copies in bulk, whereas `flat` visits each element.
   return new Array<Hearing>().concat(...days);
 }
 
 export function listHearingsOnDate(records: RecordCache, date: CalendarDate): Hearing[] {
-  return [...getHearingsByDay(records).listItems(toDayNumber(date))];
+  return [...getDayHearings(records, toDayNumber(date))];
 }
 
 /** Earliest first. */
