@@ -101,13 +101,13 @@ export const CASE_SHEETS: Pick<ExportSheets, 'clients' | 'cases' | 'litigants' |
       idHeader: 'كود الجلسة',
       fields: HEARING_FIELDS,
       sortField: 'dateTime',
-      isIncluded: (hearing) => !hasResult(hearing),
+      filter: { fields: ['result', 'nextDate'], isIncluded: (hearing) => !hasResult(hearing) },
     },
     {
       name: 'الجلسات السابقة',
       fields: HEARING_FIELDS,
       sortField: 'dateTime',
-      isIncluded: hasResult,
+      filter: { fields: ['result', 'nextDate'], isIncluded: hasResult },
     },
   ],
 };

@@ -19,7 +19,12 @@ const LOOKUP_RESOURCES = RESOURCE_NAMES.filter(
     resource === 'holidays' || resource === 'documents' || listChildResources(resource).length > 0,
 );
 
-export type SortField = 'createdAt' | 'dateTime';
+export interface RecordSelection<Name extends ResourceName> {
+  /** The default is `createdAt`. */
+  sortField?: 'createdAt' | 'dateTime';
+  /** `isIncluded` receives only `fields`, so that an excluded record is never read whole. */
+  filter?: { fields: (keyof RecordOf<Name> & string)[]; isIncluded: (record: RecordOf<Name>) => boolean };
+}
 
 /** The visible records of one office. `repository` must belong to one transaction, so that all pages agree. */
 export class OfficeSnapshot {
@@ -37,7 +42,7 @@ export class OfficeSnapshot {
   async loadLookups(): Promise<void> {
     for (const resource of LOOKUP_RESOURCES) {
       const recordsById = new Map<string, AnyRecord>();
-      for await (const page of this.readPages(resource, 'createdAt')) {
+      for await (const page of this.readPages(resource, {})) {
         for (const record of page) recordsById.set(record.id, record);
       }
       this.lookups.set(resource, recordsById);
@@ -54,12 +59,12 @@ export class OfficeSnapshot {
     return this.getLookup(resource).get(id) as RecordOf<Name> | undefined;
   }
 
-  /** Yields the records in the order of `sortField`. Only the ids and one page are in memory. */
+  /** Yields the records of `selection`. Only the ids and one page are in memory. */
   async *readPages<Name extends ResourceName>(
     resource: Name,
-    sortField: SortField,
+    selection: RecordSelection<Name>,
   ): AsyncGenerator<RecordOf<Name>[]> {
-    for (const ids of splitIntoBatches(await this.listSortedIds(resource, sortField), PAGE_SIZE)) {
+    for (const ids of splitIntoBatches(await this.listSortedIds(resource, selection), PAGE_SIZE)) {
       const page = await this.selectRecords(resource, listColumns(resource), { where: { id: ids } });
       const visibleRecords = page.filter((record) => this.isVisible(resource, record));
       const recordsById = new Map(visibleRecords.map((record) => [record.id, record]));
@@ -81,19 +86,21 @@ export class OfficeSnapshot {
   }
 
   /** No index covers `sortField`, so the keys are read in `id` order and sorted here. */
-  private async listSortedIds(resource: ResourceName, sortField: SortField): Promise<string[]> {
-    const keys: AnyRecord[] = [];
-    let page: AnyRecord[];
+  private async listSortedIds<Name extends ResourceName>(
+    resource: Name,
+    { sortField = 'createdAt', filter }: RecordSelection<Name>,
+  ): Promise<string[]> {
+    const columns = ['id', sortField, ...(filter?.fields ?? [])];
+    const keys: { id: string; sortValue: number }[] = [];
+    let page: AnyRecord[] = [];
     do {
-      page = await this.selectRecords(resource, ['id', sortField], {
-        afterId: keys.at(-1)?.id,
-        limit: PAGE_SIZE,
-      });
-      keys.push(...page);
+      page = await this.selectRecords(resource, columns, { afterId: page.at(-1)?.id, limit: PAGE_SIZE });
+      for (const row of page) {
+        if (filter?.isIncluded(row as RecordOf<Name>) ?? true)
+          keys.push({ id: row.id, sortValue: Number(row[sortField]) });
+      }
     } while (page.length === PAGE_SIZE);
-    return keys
-      .sort((first, second) => Number(first[sortField]) - Number(second[sortField]))
-      .map(({ id }) => id);
+    return keys.sort((first, second) => first.sortValue - second.sortValue).map(({ id }) => id);
   }
 
   private selectRecords(resource: ResourceName, columns: string[], query: RecordQuery): Promise<AnyRecord[]> {
