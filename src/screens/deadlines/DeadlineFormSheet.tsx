@@ -5,11 +5,10 @@ import {
   type DeadlineTerms,
 } from '@dosseh/domain';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormSheet } from '../../components/form/FormSheet';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useToday } from '../../hooks/useClock';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDraft, useSaveEdits } from '../../hooks/useRecords';
 import { showToast } from '../../utils/toast';
@@ -35,7 +34,6 @@ export function DeadlineFormSheet({
   const { t } = useFormatter();
   const today = useToday();
   const saveEdits = useSaveEdits();
-  const deleteRecord = useDeleteRecord();
   const { id, original } = useDraft('deadlines', deadlineId);
   const form = useAppForm({
     schema: deadlineFormSchema,
@@ -62,17 +60,12 @@ export function DeadlineFormSheet({
       <RuleField form={form} />
       <DeadlineFields form={form} />
       {original && (
-        <Button
-          variant="danger"
+        <DeleteRecordButton
+          resource="deadlines"
+          id={id}
           label={t('deadlines.delete')}
-          onPress={() =>
-            deleteRecord({
-              resource: 'deadlines',
-              id,
-              doneMessage: t('deadlines.deleted'),
-              onDeleted: onClose,
-            })
-          }
+          doneMessage={t('deadlines.deleted')}
+          onDeleted={onClose}
         />
       )}
     </FormSheet>

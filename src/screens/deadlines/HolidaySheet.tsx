@@ -7,13 +7,12 @@ import {
 } from '@dosseh/domain';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { Button } from '../../components/Button';
 import { ChipField } from '../../components/form/ChipField';
 import { DateField } from '../../components/form/DateField';
+import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDraft, useSaveEdits } from '../../hooks/useRecords';
 
@@ -29,7 +28,6 @@ interface HolidaySheetProps {
 export function HolidaySheet({ holiday, onClose }: HolidaySheetProps): ReactElement {
   const { t, formatDigits } = useFormatter();
   const saveEdits = useSaveEdits();
-  const deleteRecord = useDeleteRecord();
   const { id, original } = useDraft('holidays', holiday?.id);
   const form = useAppForm({
     schema: formSchema,
@@ -66,12 +64,12 @@ export function HolidaySheet({ holiday, onClose }: HolidaySheetProps): ReactElem
         options={DAY_COUNTS.map((value) => ({ value, label: formatDigits(value) }))}
       />
       {original && (
-        <Button
-          variant="danger"
+        <DeleteRecordButton
+          resource="holidays"
+          id={id}
           label={t('holidays.delete')}
-          onPress={() =>
-            deleteRecord({ resource: 'holidays', id, doneMessage: t('holidays.deleted'), onDeleted: onClose })
-          }
+          doneMessage={t('holidays.deleted')}
+          onDeleted={onClose}
         />
       )}
     </FormSheet>

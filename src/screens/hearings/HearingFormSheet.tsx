@@ -13,14 +13,13 @@ import {
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Button } from '../../components/Button';
 import { DateField } from '../../components/form/DateField';
+import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormSheet } from '../../components/form/FormSheet';
 import { ReminderField } from '../../components/form/ReminderField';
 import { TextField } from '../../components/form/TextField';
 import { EqualColumns } from '../../components/Layout';
 import { useAppForm } from '../../hooks/useAppForm';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDraft, useRecord, useRecordCache, useSaveEdits } from '../../hooks/useRecords';
 import { describeCase } from '../../i18n/recordDescriptions';
@@ -54,7 +53,6 @@ export function HearingFormSheet({
   const courtCase = useRecord('cases', caseId);
   const records = useRecordCache();
   const saveEdits = useSaveEdits();
-  const deleteRecord = useDeleteRecord();
   const { id, original } = useDraft('hearings', hearingId);
 
   const form = useAppForm({
@@ -103,12 +101,12 @@ export function HearingFormSheet({
       </EqualColumns>
       <ReminderField control={form.control} name="reminderMinutes" />
       {original && (
-        <Button
-          variant="danger"
+        <DeleteRecordButton
+          resource="hearings"
+          id={id}
           label={t('hearings.delete')}
-          onPress={() =>
-            deleteRecord({ resource: 'hearings', id, doneMessage: t('hearings.deleted'), onDeleted: onClose })
-          }
+          doneMessage={t('hearings.deleted')}
+          onDeleted={onClose}
         />
       )}
     </FormSheet>

@@ -1,10 +1,9 @@
 import { noteSchema, pickChangedFields } from '@dosseh/domain';
 import type { ReactElement } from 'react';
-import { Button } from '../../components/Button';
+import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDraft, useSaveEdits } from '../../hooks/useRecords';
 
@@ -18,7 +17,6 @@ interface NoteSheetProps {
 export function NoteSheet({ caseId, noteId, onClose }: NoteSheetProps): ReactElement {
   const { t } = useFormatter();
   const saveEdits = useSaveEdits();
-  const deleteRecord = useDeleteRecord();
   const { id, original } = useDraft('notes', noteId);
   const form = useAppForm({
     schema: noteSchema,
@@ -36,12 +34,12 @@ export function NoteSheet({ caseId, noteId, onClose }: NoteSheetProps): ReactEle
         hint={t('notes.privacyHint')}
       />
       {original && (
-        <Button
-          variant="danger"
+        <DeleteRecordButton
+          resource="notes"
+          id={id}
           label={t('notes.delete')}
-          onPress={() =>
-            deleteRecord({ resource: 'notes', id, doneMessage: t('notes.deleted'), onDeleted: onClose })
-          }
+          doneMessage={t('notes.deleted')}
+          onDeleted={onClose}
         />
       )}
     </FormSheet>

@@ -1,13 +1,12 @@
 import { pickChangedFields, planPowerLink, POWER_KINDS, powerSchema } from '@dosseh/domain';
 import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
-import { Button } from '../../components/Button';
 import { ChipField, MultiChipField } from '../../components/form/ChipField';
+import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormSheet } from '../../components/form/FormSheet';
 import { TextField } from '../../components/form/TextField';
 import { EqualColumns } from '../../components/Layout';
 import { useAppForm } from '../../hooks/useAppForm';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOfficeStores } from '../../hooks/useOfficeStores';
 import { useDraft, useRecordCache, useRecords, useSaveEdits } from '../../hooks/useRecords';
@@ -35,7 +34,6 @@ export function PowerSheet({ clientId, powerId, caseId, onClose }: PowerSheetPro
   const { clock } = useOfficeStores();
   const cache = useRecordCache();
   const saveEdits = useSaveEdits();
-  const deleteRecord = useDeleteRecord();
   const { id, original } = useDraft('powers', powerId);
   const [linkedIds] = useState(() =>
     cache.listChildren('powerLinks', 'powerId', id).map((link) => link.caseId),
@@ -92,12 +90,12 @@ export function PowerSheet({ clientId, powerId, caseId, onClose }: PowerSheetPro
         />
       )}
       {original && (
-        <Button
-          variant="danger"
+        <DeleteRecordButton
+          resource="powers"
+          id={id}
           label={t('powers.delete')}
-          onPress={() =>
-            deleteRecord({ resource: 'powers', id, doneMessage: t('powers.deleted'), onDeleted: onClose })
-          }
+          doneMessage={t('powers.deleted')}
+          onDeleted={onClose}
         />
       )}
     </FormSheet>
