@@ -82,7 +82,7 @@ export function ScreenList<Item extends { id: string }>({
             {props.header}
             <View style={styles.content}>
               {props.children}
-              <View>{items.length === 0 && emptyState}</View>
+              <View style={items.length === 0 && styles.emptyState}>{items.length === 0 && emptyState}</View>
             </View>
           </>
         }
@@ -112,6 +112,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
     row: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+    emptyState: { paddingBottom: SPACING.md },
     footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
     statusBarCover: { position: 'absolute', top: 0, start: 0, end: 0, backgroundColor: colors.header },
   }),

@@ -59,6 +59,21 @@ test('Home warns from 14 days before the subscription ends, and is read-only aft
   expect(phone.queryText('أضف أول موكل')).toBeNull();
 });
 
+test('a change that the expired subscription holds in the queue is counted in a banner', async () => {
+  const owner = await server.createOwner();
+  const phone = await TestPhone.startAs(owner);
+  phone.setConnected(false);
+  await phone.tapControls('أضف أول موكل');
+  await phone.typeText('الاسم', CLIENT_NAME);
+  await phone.tapControls('حفظ');
+  await phone.waitForRemoval('موكل جديد');
+
+  await server.updateOffice(owner, { subscriptionUntil: '2027-01-13' });
+  phone.setConnected(true);
+
+  expect(await phone.findText('تعديل واحد في انتظار الإرسال')).toBeOnTheScreen();
+});
+
 test('an uncaught error is reported with the uid and without its message', async () => {
   const owner = await server.createOwner();
   const { crashReporter } = (await TestPhone.startAs(owner)).services;
