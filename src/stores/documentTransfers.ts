@@ -1,15 +1,24 @@
-import { isSubscriptionExpired, ProblemError, toCairoDate, type Clock } from '@dosseh/domain';
+import {
+  isSubscriptionExpired,
+  MAX_DOCUMENT_BYTES,
+  ProblemError,
+  toCairoDate,
+  type Clock,
+} from '@dosseh/domain';
 import type { StoreApi } from 'zustand/vanilla';
 import { isRequestError, type ApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
 import { reportError } from '../services/crashReports';
-import type { DocumentCache } from '../services/documents/documentCache';
+import { selectFittingDocuments, type DocumentCache } from '../services/documents/documentCache';
 import type { UploadQueue } from '../services/documents/uploadQueue';
 import { sendUploads } from '../services/documents/uploadSender';
 import { TaskScheduler, type ScheduledTask } from '../services/sync/taskScheduler';
 import type { RecordState } from './recordStore';
 import { listUpcomingHearingDocuments } from './selectors/documentSelectors';
 import type { SyncState } from './syncStore';
+
+/** Cached documents count toward it too, so that repeated runs do not add up. */
+const MAX_METERED_PREFETCH_BYTES = 2 * MAX_DOCUMENT_BYTES;
 
 export interface DocumentDependencies {
   services: AppServices;
@@ -58,16 +67,26 @@ export function startDocumentTransfers(
   }
 
   async function prefetchDocuments(): Promise<boolean> {
-    if (recordStore.getState().office === null) return true;
+    const { office } = recordStore.getState();
+    if (office === null) return true;
     cache.retainDocuments((id) =>
       Boolean(records.getStoredRecord('documents', id) ?? queue.uploads.getItem(id)),
     );
-    const upcomingDocuments = listUpcomingHearingDocuments(records, uid, toCairoDate(clock.getTime()));
+    const today = toCairoDate(clock.getTime());
+    const { ownDocuments, otherDocuments } = listUpcomingHearingDocuments(
+      records,
+      office.members,
+      uid,
+      today,
+    );
+    const meteredDocuments = new Set(selectFittingDocuments(ownDocuments, MAX_METERED_PREFETCH_BYTES));
     let isDone = true;
-    for (const document of cache.pinDocuments(upcomingDocuments)) {
+    for (const document of cache.pinDocuments([...ownDocuments, ...otherDocuments])) {
+      if (cache.hasDocument(document.id) || queue.uploads.getItem(document.id)) continue;
+      // Read for each document, because the phone can leave Wi-Fi during a run.
+      if (!meteredDocuments.has(document) && (await services.deviceStatus.isConnectionMetered())) continue;
       try {
-        if (!cache.hasDocument(document.id) && !queue.uploads.getItem(document.id))
-          await cache.readDocument(document);
+        await cache.readDocument(document);
       } catch (error) {
         if (!isRequestError(error)) throw error;
         isDone &&= error instanceof ProblemError && error.problem.status < 500;

@@ -20,6 +20,7 @@ export function createNetworkError(): AxiosError {
 /** A phone's connection and foreground state. Its transports carry nothing while it is disconnected. */
 export class FakeDevice implements DeviceStatus {
   modelName = 'Galaxy A15';
+  isMetered = false;
   /** Wraps each request, for example to delay it or to lose its response. */
   interceptRequest: Interceptor | undefined;
   private isConnected = true;
@@ -33,6 +34,10 @@ export class FakeDevice implements DeviceStatus {
 
   setForeground(isForeground: boolean): void {
     for (const listener of this.foregroundListeners) listener(isForeground);
+  }
+
+  isConnectionMetered(): Promise<boolean> {
+    return Promise.resolve(this.isMetered);
   }
 
   watchConnection(listener: Listener): Unsubscribe {

@@ -11,6 +11,18 @@ const MAX_PINNED_FRACTION = 0.9;
 
 export type DocumentFile = Pick<OfficeDocument, 'id' | 'byteCount'>;
 
+/** Returns those of `documents` that fit in `maxBytes` together, earlier ones first. */
+export function selectFittingDocuments(documents: readonly DocumentFile[], maxBytes: number): DocumentFile[] {
+  let freeBytes = maxBytes;
+  const fittingDocuments: DocumentFile[] = [];
+  for (const document of documents) {
+    if (document.byteCount > freeBytes) continue;
+    freeBytes -= document.byteCount;
+    fittingDocuments.push(document);
+  }
+  return fittingDocuments;
+}
+
 /** Encrypted copies of documents' files, up to a size cap. A file never changes, so a copy is never stale. */
 export class DocumentCache {
   onChange: (() => void) | undefined;
@@ -58,13 +70,7 @@ export class DocumentCache {
 
   /** Exempts from eviction those of `documents` that fit, earlier ones first, and returns them. */
   pinDocuments(documents: readonly DocumentFile[]): DocumentFile[] {
-    let freeBytes = this.maxBytes * MAX_PINNED_FRACTION;
-    const pinnedDocuments: DocumentFile[] = [];
-    for (const document of documents) {
-      if (document.byteCount > freeBytes) continue;
-      freeBytes -= document.byteCount;
-      pinnedDocuments.push(document);
-    }
+    const pinnedDocuments = selectFittingDocuments(documents, this.maxBytes * MAX_PINNED_FRACTION);
     this.pinnedIds = new Set(pinnedDocuments.map(({ id }) => id));
     return pinnedDocuments;
   }

@@ -1,4 +1,4 @@
-import type { CalendarDate, OfficeDocument } from '@dosseh/domain';
+import { listCaseLawyerUids, type CalendarDate, type Member, type OfficeDocument } from '@dosseh/domain';
 import type { Upload } from '../../services/documents/uploadQueue';
 import type { RecordCache } from '../../services/records/recordCache';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
@@ -63,18 +63,20 @@ export function listDocuments(
   );
 }
 
-/**
- * Returns the documents of the cases that have a hearing soon, by hearing time. The cases assigned to `uid` come
- * first, because the documents of a whole office may not fit in the cache.
- */
+/** Returns the documents of the cases that have a hearing soon, by hearing time, split by whose hearing it is. */
 export function listUpcomingHearingDocuments(
   records: RecordCache,
+  members: readonly Member[],
   uid: string,
   today: CalendarDate,
-): DocumentItem[] {
-  const caseIds = listHearingsInDays(records, today, PREFETCH_DAY_COUNT).map(({ caseId }) => caseId);
-  const assignedCaseIds = caseIds.filter((id) => records.getRecord('cases', id)?.assignedUids.includes(uid));
-  return [...new Set([...assignedCaseIds, ...caseIds])].flatMap((caseId) =>
-    listDocuments(records, [], { caseId }),
-  );
+): { ownDocuments: DocumentItem[]; otherDocuments: DocumentItem[] } {
+  const caseIds = new Set(listHearingsInDays(records, today, PREFETCH_DAY_COUNT).map(({ caseId }) => caseId));
+  const ownDocuments: DocumentItem[] = [];
+  const otherDocuments: DocumentItem[] = [];
+  for (const caseId of caseIds) {
+    const courtCase = records.getRecord('cases', caseId);
+    const isOwn = courtCase !== undefined && listCaseLawyerUids(courtCase, members).includes(uid);
+    (isOwn ? ownDocuments : otherDocuments).push(...listDocuments(records, [], { caseId }));
+  }
+  return { ownDocuments, otherDocuments };
 }
