@@ -5,8 +5,8 @@ import { defineRoute, type Route } from '../http/route';
 import { limitHeavyRequests } from '../limits/heavyRequests';
 import { writeArchive, writeOfficeWorkbook } from './exportService';
 
-/** Destroys the socket of a stalled download, which releases its transaction. */
-const IDLE_TIMEOUT_MS = MINUTE_MS;
+/** Destroys the socket of a stalled download, which releases its transaction. Slow queries count as idle too. */
+const IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 function startDownload(response: Response, clock: Clock, extension: string): Response {
   return response
