@@ -48,6 +48,20 @@ describe.each(DATABASE_KINDS)('the portal on %s', async (kind) => {
     });
   });
 
+  it('refuses a document that is shared with another client', async () => {
+    const id = await shareDocument({ caseId: null });
+    const otherClient = await signInClient(owner);
+    expect((await client.getRecord('documents', id)).status).toBe(200);
+    expect((await otherClient.getRecord('documents', id)).status).toBe(403);
+  });
+
+  it("omits the cases of another office's client with the same id", async () => {
+    const otherOwner = await server.createOwner();
+    await otherOwner.createRecord('clients', { name: 'هدى' }, client.id);
+    await otherOwner.createCase({ clientId: client.id });
+    expect((await client.getSnapshot()).body.cases.map(({ id }) => id)).toEqual([caseId]);
+  });
+
   it.each([
     ['it is deleted', {}, (id) => owner.deleteRecord('documents', id)],
     ['its case is deleted', {}, () => owner.deleteRecord('cases', caseId)],
