@@ -1,11 +1,4 @@
 export const hearings = {
-  count: {
-    zero: 'لا جلسات',
-    one: 'جلسة واحدة',
-    two: 'جلستان',
-    few: '{{count}} جلسات',
-    other: '{{count}} جلسة',
-  },
   add: 'إضافة جلسة',
   newTitle: 'جلسة جديدة',
   editTitle: 'تعديل الجلسة',

@@ -34,7 +34,7 @@ export interface TrashRequest {
 }
 
 /** Returns the deletions that hide a record: those of its ancestors, outermost first, and then its own. */
-export function listHidingDeletions(records: RecordCache, { resource, id }: RecordKey): DeletedRecord[] {
+function listHidingDeletions(records: RecordCache, { resource, id }: RecordKey): DeletedRecord[] {
   const record = records.getStoredRecord(resource, id);
   if (record === undefined) return [];
   const deletions = listParentLinks(resource, record).flatMap((link) => listHidingDeletions(records, link));

@@ -12,7 +12,7 @@ export const VERIFICATION_CODE_LENGTH = 6;
 const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 
-export const passwordField = z.string().min(1).max(MAX_PASSWORD_LENGTH);
+const passwordField = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 export const newPasswordField = z
   .string()
   .min(MIN_PASSWORD_LENGTH, 'password_too_short')

@@ -7,7 +7,7 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
   return addCalendarDays(date, -((getWeekday(date) - SATURDAY + DAYS_PER_WEEK) % DAYS_PER_WEEK));
 }
 
-export function getMonthStart(date: CalendarDate): CalendarDate {
+function getMonthStart(date: CalendarDate): CalendarDate {
   return `${date.slice(0, 7)}-01`;
 }
 

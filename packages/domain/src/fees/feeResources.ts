@@ -9,7 +9,6 @@ export const feeSchema = z.object({
   caseId: idField,
   agreed: amountField,
 });
-export type Fee = RecordMetadata & z.output<typeof feeSchema>;
 
 export const paymentSchema = z.object({
   caseId: idField,

@@ -48,7 +48,7 @@ const PLACEHOLDERS_BY_KEY = new Map(
 );
 
 /** Accepts any usual Arabic spelling of the name. */
-export function findPlaceholder(name: string): Placeholder | undefined {
+function findPlaceholder(name: string): Placeholder | undefined {
   return PLACEHOLDERS_BY_KEY.get(toSearchKey(name));
 }
 

@@ -6,7 +6,7 @@ import {
   MAX_LINE_LENGTH,
   MAX_NAME_LENGTH,
 } from '../records/fields';
-import type { RecordMetadata, ResourceDefinition } from '../records/resourceDefinition';
+import type { ResourceDefinition } from '../records/resourceDefinition';
 import { normalizeDigitString } from '../text';
 
 export const TEMPLATE_KINDS = ['power_of_attorney', 'notice', 'memorandum', 'other'] as const;
@@ -24,7 +24,6 @@ export const templateSchema = z.object({
   containsNotes: z.boolean().default(false),
 });
 export type TemplateFields = z.output<typeof templateSchema>;
-export type Template = RecordMetadata & TemplateFields;
 
 /** The fields that limit who may read a text. */
 export type ContentRestrictions = Pick<TemplateFields, 'caseId' | 'containsFees' | 'containsNotes'>;

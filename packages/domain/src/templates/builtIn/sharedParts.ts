@@ -6,10 +6,10 @@ export type BuiltInForm = { id: string } & Pick<TemplateFields, 'title' | 'kind'
 export const DOTTED_LINE = '.'.repeat(24);
 export const BLANK_DATE = '....../....../............';
 
-export const CLIENT = '**{{اسم الموكل}}**، المهنة: {{مهنة الموكل}}، العنوان: {{عنوان الموكل}}';
+const CLIENT = '**{{اسم الموكل}}**، المهنة: {{مهنة الموكل}}، العنوان: {{عنوان الموكل}}';
 export const IDENTIFIED_CLIENT = `${CLIENT}، الجنسية: {{جنسية الموكل}}، الرقم القومي: {{الرقم القومي}}`;
 export const OPPONENT = '**{{اسم الخصم}}**، المهنة: {{مهنة الخصم}}، العنوان: {{عنوان الخصم}}';
-export const CHOSEN_DOMICILE =
+const CHOSEN_DOMICILE =
   'ومحله المختار {{اسم المكتب}} (الأستاذ/ {{اسم المحامي}} المحامي) الكائن في {{عنوان المكتب}}';
 export const RECEIVER = `مخاطبًا مع: ${DOTTED_LINE.repeat(3)}`;
 export const COSTS = 'المصروفات ومقابل أتعاب المحاماة';
