@@ -4,6 +4,7 @@ export * from './assistant';
 export * from './calendar';
 export * from './cases';
 export * from './clients';
+export * from './collections';
 export * from './deadlines';
 export * from './documents';
 export * from './fees';

@@ -1,6 +1,7 @@
 import {
   canReadResource,
   formatRecordKey,
+  groupItems,
   listChildResources,
   type HistoryPage,
   type HistorySubject,
@@ -9,7 +10,6 @@ import {
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
 import { createImportLogEntry } from '../imports/importHistory';
-import type { ChangeLogEntry } from '../records/changeLogRepository';
 import { requireReadableRecord } from '../records/readService';
 import { RecordLoader } from '../records/recordLoader';
 import type { StoredRecord } from '../records/recordRepository';
@@ -51,13 +51,10 @@ export async function getHistoryPage(
   const records = await listSubjectRecords(context, membership, subject);
   const recordIds = records.map(({ record }) => record.id);
   // Keyed by resource too, because a case's `fees` record has the case's id and needs its own permission.
-  const logsByKey = new Map<string, ChangeLogEntry[]>();
-  for (const entry of await context.database.changeLog.listEntries(membership.office.officeId, recordIds)) {
-    const key = formatRecordKey({ resource: entry.resource, id: entry.recordId });
-    const log = logsByKey.get(key) ?? [];
-    log.push(entry);
-    logsByKey.set(key, log);
-  }
+  const logsByKey = groupItems(
+    await context.database.changeLog.listEntries(membership.office.officeId, recordIds),
+    ({ resource, recordId }) => formatRecordKey({ resource, id: recordId }),
+  );
 
   const entries = records
     .flatMap(({ resource, record }) => {
