@@ -8,7 +8,7 @@ import { endMembership, refuseOwner, saveMember } from '../members/membership';
 import { runOfficeTransaction, type OfficeTransaction } from '../records/officeTransaction';
 
 async function anonymizeMember(transaction: OfficeTransaction, uid: string): Promise<void> {
-  const member = (await transaction.listMembers()).find((candidate) => candidate.uid === uid);
+  const member = await transaction.findMember(uid);
   if (member === undefined) return;
   refuseOwner(member);
   if (member.status === 'active') await endMembership(transaction, member);

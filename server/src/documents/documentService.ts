@@ -35,7 +35,7 @@ async function storeFileAndRow(
   // The office is locked only now, so that a slow upload delays no other write.
   return runOfficeTransaction(context, office.officeId, async (transaction) => {
     // The member's access may have changed while the file was arriving.
-    const member = (await transaction.listMembers()).find((candidate) => candidate.uid === uid);
+    const member = await transaction.findMember(uid);
     if (member?.status !== 'active') throw new ProblemError(403, 'forbidden');
     if ((await transaction.loader.loadRecord('documents', id)) === undefined) {
       const fields = { ...details, mime, byteCount, storagePath };

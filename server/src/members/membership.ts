@@ -20,7 +20,7 @@ export function refuseOwner(member: Member): void {
 
 /** Returns an active member or an invitation, or throws a 404 problem. */
 export async function requireMember(transaction: OfficeTransaction, uid: string): Promise<Member> {
-  const member = (await transaction.listMembers()).find((candidate) => candidate.uid === uid);
+  const member = await transaction.findMember(uid);
   if (member === undefined || member.status === 'removed') throw new ProblemError(404, 'member_not_found');
   return member;
 }

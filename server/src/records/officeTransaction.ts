@@ -51,6 +51,11 @@ export class OfficeTransaction {
     return this.members;
   }
 
+  /** Reads `listMembers`, so the result may be an invitation or a removed member. */
+  async findMember(uid: string): Promise<Member | undefined> {
+    return (await this.listMembers()).find((member) => member.uid === uid);
+  }
+
   /** Returns the records whose `field` is `value` or one of its elements, staged and deleted ones included. */
   async listRecordsByField<Name extends ResourceName>(
     resource: Name,
@@ -122,6 +127,7 @@ export class OfficeTransaction {
       );
     }
   }
+
   private takeVersion(): number {
     this.office.version += 1;
     return this.office.version;
