@@ -1,22 +1,18 @@
 import { z } from 'zod';
 import {
+  createNumberedTextField,
   createOptionalTextField,
   createRequiredTextField,
   idField,
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
-  textField,
 } from '../records/fields';
 import type { RecordMetadata, ResourceDefinition } from '../records/resourceDefinition';
-import { removeDirectionMarks, toWesternDigits } from '../text';
 import { CAPACITIES, CASE_STATUSES, COURT_KINDS, COURT_LEVELS, YEAR_KINDS } from './terms';
 
 const MAX_ASSIGNED_LAWYER_COUNT = 50;
 
-const numberedTextField = textField
-  .overwrite((text) => toWesternDigits(removeDirectionMarks(text)).trim())
-  .max(MAX_NAME_LENGTH)
-  .default('');
+const numberedTextField = createNumberedTextField(MAX_NAME_LENGTH).default('');
 
 export const caseSchema = z.object({
   clientId: idField,

@@ -1,15 +1,14 @@
 import { z } from 'zod';
 import { CASE_CHILD } from '../cases/caseResources';
 import {
+  createNumberedTextField,
   createOptionalTextField,
   createRequiredTextField,
   dateField,
   idField,
   MAX_NAME_LENGTH,
-  textField,
 } from '../records/fields';
 import type { RecordMetadata, ResourceDefinition } from '../records/resourceDefinition';
-import { removeDirectionMarks, toWesternDigits } from '../text';
 
 const MAX_NUMBER_LENGTH = 40;
 const MAX_LETTER_LENGTH = 10;
@@ -18,9 +17,7 @@ export const POWER_KINDS = ['litigation', 'general', 'special'] as const;
 export const TASK_KINDS = ['administrative', 'bailiff_paper', 'expert_session'] as const;
 export const SERVICE_OUTCOMES = ['served', 'addressee_not_found', 'serve_again'] as const;
 
-const registerNumberField = textField
-  .overwrite((text) => toWesternDigits(removeDirectionMarks(text)).trim())
-  .max(MAX_NUMBER_LENGTH);
+const registerNumberField = createNumberedTextField(MAX_NUMBER_LENGTH);
 
 /** A power of attorney (توكيل). */
 export const powerSchema = z.object({

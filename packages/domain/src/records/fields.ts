@@ -1,6 +1,6 @@
 // Field schemas shared by the forms and the server. An error message is a code that the app translates.
 import { z } from 'zod';
-import { parseMobile } from '../text';
+import { parseMobile, removeDirectionMarks, toWesternDigits } from '../text';
 
 export const MAX_NAME_LENGTH = 200;
 export const MAX_LINE_LENGTH = 500;
@@ -48,4 +48,9 @@ export function createRequiredTextField(maxLength: number): z.ZodString {
 /** Absent text is the empty string, never null. */
 export function createOptionalTextField(maxLength: number): z.ZodDefault<z.ZodString> {
   return textField.trim().max(maxLength).default('');
+}
+
+/** Text that holds a number, such as a case number. It is stored with Western digits and no direction marks. */
+export function createNumberedTextField(maxLength: number): z.ZodString {
+  return textField.overwrite((text) => toWesternDigits(removeDirectionMarks(text)).trim()).max(maxLength);
 }
