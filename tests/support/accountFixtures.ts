@@ -41,13 +41,17 @@ export async function joinOffice(owner, user, permissions = {}) {
 }
 
 /** Returns a connected socket. Closing the server closes it. */
-export async function connectSocket({ server, token }) {
-  const socket = io(server.url, {
+export function createSocket({ server, token }) {
+  return io(server.url, {
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
     reconnection: false,
   });
+}
+
+export async function connectSocket(caller) {
+  const socket = createSocket(caller);
   await once(socket, 'connect');
   return socket;
 }

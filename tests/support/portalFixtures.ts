@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { io } from 'socket.io-client';
+import { createSocket } from './accountFixtures';
 
 export async function issueAccessCode(owner, client) {
   return (await owner.sendRequest('POST', `/clients/${client.id}/portal-code`)).body.accessCode;
@@ -32,13 +32,8 @@ export async function signInClient(owner, existingClient?) {
   });
 }
 
-export async function connectSocket({ server, token }) {
-  const socket = io(server.url, {
-    auth: { token },
-    transports: ['websocket'],
-    forceNew: true,
-    reconnection: false,
-  });
+export async function recordSocketEvents(caller) {
+  const socket = createSocket(caller);
   const events = [];
   socket.onAny((...event) => events.push(event));
   const disconnection = new Promise((resolve) => socket.once('disconnect', resolve));
@@ -48,7 +43,7 @@ export async function connectSocket({ server, token }) {
 
 /** Returns the socket events that `client` receives because of `work`. */
 export async function collectSocketEvents(client, work) {
-  const { events, disconnection } = await connectSocket(client);
+  const { events, disconnection } = await recordSocketEvents(client);
   await work();
   // Packets arrive in order, so every event precedes the disconnection.
   client.server.context.liveUpdates.disconnectClient(client.session.client);

@@ -1,9 +1,9 @@
 import { DAY_MS, MINUTE_MS, toArabicDigits, toLocalMobile } from '@dosseh/domain';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import {
-  connectSocket,
   issueAccessCode,
   postPortalSignIn,
+  recordSocketEvents,
   signInClient,
 } from '../../../tests/support/portalFixtures';
 import { DATABASE_KINDS } from '../../../tests/support/testDatabase';
@@ -107,7 +107,7 @@ describe.each(DATABASE_KINDS)('portal access on %s', async (kind) => {
         ),
     ],
   ])('ends the token, the socket and the code on %s', async (_name, endAccess) => {
-    const { disconnection } = await connectSocket(client);
+    const { disconnection } = await recordSocketEvents(client);
     await endAccess();
     expect(await disconnection).toBe('io server disconnect');
     expect((await client.getSnapshot()).status).toBe(401);
