@@ -3,7 +3,7 @@ import { listCaseOptions, listPickerCases, type CaseOption } from '../stores/sel
 import { useFormatter } from './useFormatter';
 import { useRecordCache, useRecords } from './useRecords';
 
-/** Returns a picker's options for the cases of `clientId`, or for all cases without one. Newest first. */
+/** Returns a picker's options for the cases of `clientId`, or for all cases without one. */
 export function useCaseOptions(clientId?: string | null): CaseOption[] {
   const formatter = useFormatter();
   const cache = useRecordCache();

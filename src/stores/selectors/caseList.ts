@@ -69,7 +69,7 @@ function createPredicate(
     (getSearchKey === null || isMatch(getSearchKey(courtCase)));
 }
 
-/** The returned selector lists the cases that pass a filter, newest first. Declare it as a module constant. */
+/** The returned selector lists the cases that pass a filter. Declare it as a module constant. */
 export function createCaseListSelector(): MatchListSelector<CaseFilter> {
   return createMatchList({
     resource: 'cases',

@@ -25,7 +25,7 @@ export class CaseOption {
   }
 }
 
-/** Returns the cases of `clientId`, or all cases without one. Newest first. */
+/** Returns the cases of `clientId`, or all cases without one, in the order of `compareCases`. */
 export function listPickerCases(records: RecordCache, clientId?: string | null): readonly { id: string }[] {
   return clientId
     ? sortCases(records.listChildren('cases', 'clientId', clientId))

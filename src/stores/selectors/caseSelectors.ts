@@ -3,9 +3,13 @@ import type { RecordCache } from '../../services/records/recordCache';
 import { createSortedList } from '../../services/records/sortedRecords';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
 
-/** Newest first. */
+/** Closed cases last, and otherwise newest first. */
 export function compareCases(first: Case, second: Case): number {
-  return second.createdAt - first.createdAt || compareText(first.id, second.id);
+  return (
+    Number(first.status === 'closed') - Number(second.status === 'closed') ||
+    second.createdAt - first.createdAt ||
+    compareText(first.id, second.id)
+  );
 }
 
 export function sortCases(cases: readonly Case[]): Case[] {

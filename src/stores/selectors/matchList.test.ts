@@ -15,6 +15,18 @@ describe('the case list', () => {
   const listCaseIds = (filter) =>
     listMatchingCases(records, { ...NO_CASE_FILTER, ...filter }).map(({ id }) => id);
 
+  it('moves a case to the end while it is closed', () => {
+    records.addCase();
+    records.addCase();
+    const [firstId, secondId] = listCaseIds({});
+
+    records.updateRecord('cases', firstId, { status: 'closed' });
+    expect(listCaseIds({})).toEqual([secondId, firstId]);
+
+    records.updateRecord('cases', firstId, { status: 'open' });
+    expect(listCaseIds({})).toEqual([firstId, secondId]);
+  });
+
   it.each([
     ['its status', { status: 'closed' }, (id) => records.updateRecord('cases', id, { status: 'closed' })],
     ['its number', { query: '٧٧' }, (id) => records.updateRecord('cases', id, { caseNumber: '77' })],
