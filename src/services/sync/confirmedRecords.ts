@@ -102,8 +102,7 @@ export class ConfirmedRecords {
       if (this.differsFromStored(checkpoint)) await this.storePage({ removals, tables }, checkpoint);
       return hasMore;
     }
-    await this.replacement.receiveTables(tables);
-    await this.storePage({ removals, tables }, { ...this.checkpoint, ...details });
+    await this.storePage(await this.replacement.receivePage(response), { ...this.checkpoint, ...details });
     if (hasMore) this.replacement.cursor = cursor;
     else await this.finishReplacement(this.replacement, checkpoint);
     return hasMore;
@@ -160,6 +159,8 @@ export class ConfirmedRecords {
   }
 
   private async finishReplacement(replacement: Replacement, checkpoint: Checkpoint): Promise<void> {
+    const removals = replacement.listStandingRemovals();
+    if (removals.length > 0) await this.storePage({ removals, tables: [] }, this.checkpoint);
     await replacement.saveMissingRecords();
     await this.log.appendPage(EMPTY_PAGE, checkpoint, replacement.firstSequence);
     await replacement.dropMissingRecords();

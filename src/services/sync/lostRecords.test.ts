@@ -115,6 +115,28 @@ describe('after a restore from backup', () => {
     expect((await owner.getRecord('cases', courtCase.id)).body.status).toBe('closed');
   });
 
+  it('a lawyer is offered a lost hearing of a case that was once taken from them and given back', async () => {
+    const lawyer = await server.addMember(owner, 'lawyer');
+    for (const assignedUids of [[lawyer.uid], [], [lawyer.uid]])
+      await owner.patchRecord('cases', courtCase.id, { assignedUids });
+    restoreOffice = await backUpOffice(owner);
+    const lawyerDevice = await TestReplica.open(lawyer);
+    const id = await lawyerDevice.saveRecord('hearings', { caseId: courtCase.id, dateTime: 2 });
+    await syncAcrossRestore(lawyerDevice);
+    expect(listLostRecords(lawyerDevice)).toMatchObject([{ id }]);
+  });
+
+  it('a lawyer is offered nothing of a case that has since been taken from them', async () => {
+    const lawyer = await server.addMember(owner, 'lawyer');
+    await owner.patchRecord('cases', courtCase.id, { assignedUids: [lawyer.uid] });
+    restoreOffice = await backUpOffice(owner);
+    const lawyerDevice = await TestReplica.open(lawyer);
+    await restoreOffice();
+    await owner.patchRecord('cases', courtCase.id, { assignedUids: [] });
+    await lawyerDevice.runSync();
+    expect(listLostRecords(lawyerDevice)).toEqual([]);
+  });
+
   it('a member who has lost a flag is offered only what they may still read', async () => {
     const secretary = await server.addMember(owner, 'secretary', { canSeeNotes: true });
     await owner.createRecord('notes', { caseId: courtCase.id, text: 'private' });

@@ -4,7 +4,7 @@ import {
   RESOURCE_NAMES,
   type AnyRecord,
   type MemberAccess,
-  type RecordTable,
+  type RecordPage,
   type ResourceName,
 } from '@dosseh/domain';
 import type { QueueOverlay } from '../records/queueOverlay';
@@ -25,6 +25,7 @@ export interface RestoreContext {
 export class Replacement {
   cursor = '';
   private readonly receivedKeys = new RecordKeyMap<true>();
+  private readonly deferredRemovals: RecordPage['removals'] = [];
 
   constructor(
     private readonly overlay: QueueOverlay,
@@ -33,8 +34,14 @@ export class Replacement {
     readonly restore: RestoreContext | null,
   ) {}
 
-  /** Call before `tables` overwrite the confirmed records. */
-  async receiveTables(tables: readonly RecordTable[]): Promise<void> {
+  /** Call before the page overwrites the confirmed records. Resolves with the part of it to store now. */
+  async receivePage({ removals, tables }: RecordPage): Promise<RecordPage> {
+    // A full pull repeats old removals. One that was later undone would drop lost records before they are seen.
+    const isDeferred = ({ resource, id }: RecordPage['removals'][number]): boolean =>
+      this.restore !== null && !this.isReceived(resource, id);
+    const immediateRemovals = removals.filter((removal) => !isDeferred(removal));
+    this.deferredRemovals.push(...removals.filter(isDeferred));
+
     for (const { resource, columns } of tables) {
       if (!isResourceName(resource)) continue;
       const records = decodeTable(resource, columns).filter(({ id }) => !this.isReceived(resource, id));
@@ -43,6 +50,12 @@ export class Replacement {
       );
       for (const { id } of records) this.receivedKeys.setValue(resource, id, true);
     }
+    return { removals: immediateRemovals, tables };
+  }
+
+  /** Call after the last page. Returns the deferred removals that no later page has undone. */
+  listStandingRemovals(): RecordPage['removals'] {
+    return this.deferredRemovals.filter(({ resource, id }) => !this.isReceived(resource, id));
   }
 
   /** Call after the last page, and before the old segments are deleted. */
@@ -60,8 +73,8 @@ export class Replacement {
     });
   }
 
-  private isReceived(resource: ResourceName, id: string): boolean {
-    return this.receivedKeys.getValue(resource, id) ?? false;
+  private isReceived(resource: string, id: string): boolean {
+    return isResourceName(resource) && this.receivedKeys.getValue(resource, id) === true;
   }
 
   /** Visits the confirmed records that no page has brought, and yields the thread after each full step. */
