@@ -3,7 +3,7 @@ import { useStore, type StoreApi } from 'zustand';
 import { useAction } from '../hooks/useAction';
 import { useServices } from '../hooks/useAppStores';
 import { useFormatter } from '../hooks/useFormatter';
-import { useCanRequestPermission } from '../hooks/useNotificationCenter';
+import { useCanRequestPermission } from '../hooks/useNotificationPermission';
 import type { ReminderState } from '../stores/reminderStore';
 import { Banner } from './Banner';
 

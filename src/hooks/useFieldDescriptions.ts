@@ -9,7 +9,7 @@ import { joinValues } from '../i18n/formatter';
 import { describeCase, describeReminder } from '../i18n/recordDescriptions';
 import { hasKey } from '../utils/collections';
 import { useFormatter } from './useFormatter';
-import { useMemberLabels } from './useOffice';
+import { useMemberLabels } from './useMemberLabels';
 import { useRecordCache } from './useRecords';
 
 export interface FieldDescription {

@@ -8,7 +8,8 @@ import { listUnreadNotifications } from '../services/notifications/notificationI
 import { describePayload } from '../services/notifications/pushContent';
 import type { NotificationState } from '../stores/notificationStore';
 import { useFormatter } from './useFormatter';
-import { useNotificationPermissionRequest, useNotificationTaps } from './useNotificationCenter';
+import { useNotificationPermissionRequest } from './useNotificationPermission';
+import { useNotificationTaps } from './useNotificationTaps';
 import { useOfficeStores } from './useOfficeStores';
 
 /** Compares the slice one level deep. */

@@ -1,15 +1,7 @@
 import { isSubscriptionExpired, type Member, type OfficeDetails } from '@dosseh/domain';
 import type { LabeledAction } from '../utils/toast';
 import { useToday } from './useClock';
-import { useFormatter } from './useFormatter';
 import { useOfficeStores, useRecordStore } from './useOfficeStores';
-import { useColors } from './useTheme';
-
-export interface MemberLabel {
-  /** The title and first name, such as «أ. منى». */
-  shortName: string;
-  color: string;
-}
 
 export function useOffice(): OfficeDetails {
   const office = useRecordStore((state) => state.office);
@@ -34,22 +26,4 @@ export function useIsReadOnly(): boolean {
 /** Returns an action that edits records, or undefined while the office is read-only. */
 export function useEditAction(label: string, onPress: () => void): LabeledAction | undefined {
   return useIsReadOnly() ? undefined : { label, onPress };
-}
-
-/** The returned function labels the owner when `uid` is undefined, as for a case with no assigned lawyer. */
-export function useMemberLabels(): (uid: string | undefined) => MemberLabel {
-  const { members } = useOffice();
-  const colors = useColors();
-  const { t } = useFormatter();
-  return (uid) => {
-    const index = members.findIndex((member) =>
-      uid === undefined ? member.role === 'owner' : member.uid === uid,
-    );
-    // «عبد» and «أبو» are half of a first name.
-    const name = /^((عبد|أبو|ابو) )?\S+/.exec(members[index]?.name ?? '')?.[0];
-    return {
-      shortName: name === undefined ? t('common.formerMember') : t('common.lawyerName', { name }),
-      color: colors.members[index % colors.members.length] ?? colors.textMuted,
-    };
-  };
 }

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useFormatter } from '../hooks/useFormatter';
-import { useNotificationPermissionRequest, useNotificationTaps } from '../hooks/useNotificationCenter';
+import { useNotificationPermissionRequest } from '../hooks/useNotificationPermission';
+import { useNotificationTaps } from '../hooks/useNotificationTaps';
 import { usePortalStore, usePortalStores } from '../hooks/usePortalStores';
 import { PortalLoadingScreen } from '../screens/portal/PortalLoadingScreen';
 import { PortalMessagesScreen } from '../screens/portal/PortalMessagesScreen';

@@ -3,7 +3,7 @@
 // one label a page, and each is drawn into the bottom margin of the page with the same index.
 import { PDFDocument } from '@cantoo/pdf-lib';
 import { html } from '@dosseh/domain';
-import { buildFontFace, buildHtmlDocument } from './printPage';
+import { buildFontFace, buildHtmlDocument } from './htmlDocument';
 
 /** In points. The band is higher than a label, because each web view scales a page a little differently. */
 const LABEL_BAND_HEIGHT = 32;

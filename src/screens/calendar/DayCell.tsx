@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useMemberLabels } from '../../hooks/useOffice';
+import { useMemberLabels } from '../../hooks/useMemberLabels';
 import { useRecords } from '../../hooks/useRecords';
 import { createThemedStyles, useColors } from '../../hooks/useTheme';
 import { joinValues } from '../../i18n/formatter';

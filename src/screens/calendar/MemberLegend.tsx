@@ -5,7 +5,7 @@ import { Row } from '../../components/Layout';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useMemberLabels } from '../../hooks/useOffice';
+import { useMemberLabels } from '../../hooks/useMemberLabels';
 import { createThemedStyles } from '../../hooks/useTheme';
 import type { CalendarFilter } from '../../stores/selectors/calendarItems';
 import { MemberDot } from './MemberDot';

@@ -11,7 +11,8 @@ import {
 import type { ReactElement } from 'react';
 import { Banner } from '../../components/Banner';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useMemberLabels, useOffice } from '../../hooks/useOffice';
+import { useMemberLabels } from '../../hooks/useMemberLabels';
+import { useOffice } from '../../hooks/useOffice';
 import { useRecordStore } from '../../hooks/useOfficeStores';
 import { useRecords } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';

@@ -7,7 +7,8 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSaveEdits } from '../../hooks/useRecords';
 import { EXPENSE_LABELS } from '../../i18n/ar/fees';
-import { FeeEntrySheet, useFeeEntryDraft, type FeeEntryProps } from './FeeEntrySheet';
+import { FeeEntrySheet, type FeeEntryProps } from './FeeEntrySheet';
+import { useFeeEntryDraft } from './useFeeEntryDraft';
 
 const formSchema = expenseSchema.extend({ amount: amountTextSchema.pipe(positiveAmountField) });
 const LABEL_OPTIONS = EXPENSE_LABELS.map((label) => ({ id: label, label }));

@@ -14,8 +14,9 @@ import { useAppForm } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords, useSaveEdits } from '../../hooks/useRecords';
 import { PAYMENT_METHODS } from '../../i18n/ar/fees';
-import { FeeEntrySheet, useFeeEntryDraft, type FeeEntryProps } from './FeeEntrySheet';
+import { FeeEntrySheet, type FeeEntryProps } from './FeeEntrySheet';
 import { OverpaymentWarning } from './OverpaymentWarning';
+import { useFeeEntryDraft } from './useFeeEntryDraft';
 
 const formSchema = paymentSchema.extend({ amount: amountTextSchema.pipe(positiveAmountField) });
 

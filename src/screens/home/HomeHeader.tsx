@@ -8,7 +8,8 @@ import { EqualColumns, Expanded, Row } from '../../components/Layout';
 import { SPACING } from '../../constants/theme';
 import { useClockValue, useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useMember, useMemberLabels } from '../../hooks/useOffice';
+import { useMemberLabels } from '../../hooks/useMemberLabels';
+import { useMember } from '../../hooks/useOffice';
 import { useIsLargeText } from '../../hooks/useTheme';
 
 const CARD_OVERLAP = 38;

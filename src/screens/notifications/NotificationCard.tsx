@@ -9,8 +9,8 @@ import { Pill } from '../../components/Pill';
 import type { Tone } from '../../constants/theme';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useMemberLabels } from '../../hooks/useMemberLabels';
 import { useOpenTarget, usePayloadContent } from '../../hooks/useMemberNotifications';
-import { useMemberLabels } from '../../hooks/useOffice';
 import { useRecord } from '../../hooks/useRecords';
 import { joinValues } from '../../i18n/formatter';
 

@@ -1,3 +1,4 @@
 export * from './accessCode';
 export * from './sharing';
 export * from './snapshot';
+export * from './upcomingHearings';

@@ -1,7 +1,5 @@
 import type { Case } from '../cases';
-import { hasResult } from '../hearings';
-import { toCairoDate, type CalendarDate } from '../time';
-import type { PortalCase, PortalDocument, PortalHearing } from './snapshot';
+import type { PortalDocument } from './snapshot';
 
 /**
  * Whether the client of `document` may read it. `clientCases` are that client's undeleted cases. A document
@@ -16,17 +14,4 @@ export function isDocumentShared(
   if (caseId === null && !containsFees) return true;
   const coveredCases = clientCases.filter(({ id }) => caseId === null || id === caseId);
   return coveredCases.length > 0 && coveredCases.every(({ feesShared }) => feesShared || !containsFees);
-}
-
-export interface UpcomingHearing {
-  hearing: PortalHearing;
-  courtCase: PortalCase;
-}
-
-/** Returns the hearings from `today` on that have no result, earliest first. */
-export function listUpcomingHearings(cases: readonly PortalCase[], today: CalendarDate): UpcomingHearing[] {
-  return cases
-    .flatMap((courtCase) => courtCase.hearings.map((hearing) => ({ hearing, courtCase })))
-    .filter(({ hearing }) => !hasResult(hearing) && toCairoDate(hearing.dateTime) >= today)
-    .sort((first, second) => first.hearing.dateTime - second.hearing.dateTime);
 }
