@@ -34,7 +34,7 @@ export interface FilledForm {
   markup: string;
   setMarkup: (markup: string) => void;
   /** The placeholders that no record fills. */
-  askedNames: string[];
+  missingNames: string[];
   getAnswer: (name: string) => string;
   setAnswer: (name: string, answer: string) => void;
   getValue: ValueLookup;
@@ -87,7 +87,7 @@ export function useFilledForm(template: LibraryTemplate, initialSubject: FormSub
         editedMarkup,
         hasInsertedFees: input.hasInsertedFees || hasPlaceholderGroup(editedMarkup, 'fees'),
       }),
-    askedNames: listMissingNames(markup, recordValues),
+    missingNames: listMissingNames(markup, recordValues),
     getAnswer,
     setAnswer: (name, answer) =>
       setInput((current) => ({

@@ -48,7 +48,7 @@ describe.each([
     });
   });
 
-  it('has a number at the foot of each page', () => {
+  it('has a page number in each footer', () => {
     const { formatDigits } = createFormatter('arabic');
     const footers = readPdfPages(pdf.bytes).map((page) => page.split('\n').at(-1).replaceAll(' ', ''));
     expect(pdf.pageCount).toBeGreaterThan(2);

@@ -27,7 +27,7 @@ async function reconnectDevice() {
 }
 
 describe('an upload', () => {
-  it('waits encrypted', async () => {
+  it('is queued encrypted', async () => {
     device.setConnected(false);
     const document = await device.addPdf(filing, createPdfBytes('settlement offer'));
     expect(Buffer.from(await device.documents.readDocument(document)).includes('settlement offer')).toBe(
@@ -65,7 +65,7 @@ describe('an upload', () => {
     expect(await owner.listRecords('documents')).toMatchObject([{ clientId }]);
   });
 
-  it('is retried by itself after a 503', async () => {
+  it('is retried automatically after a 503', async () => {
     let attemptCount = 0;
     device.services.deviceStatus.interceptRequest = async (config, sendRequest) =>
       config.url.endsWith('/documents') && ++attemptCount === 1
@@ -250,7 +250,7 @@ describe("a colleague's document", () => {
     expect([...fileStore.files.keys()].sort().join()).toMatch(new RegExp(ids.reverse().join('.*')));
   });
 
-  it('leaves the phone when the lawyer loses its case', async () => {
+  it('is deleted from the device when the lawyer loses its case', async () => {
     const document = (await uploadDocument(owner, filing)).body;
     await device.runSync();
     await device.documents.readDocument(document);

@@ -22,7 +22,7 @@ import type { SyncState } from './syncStore';
 
 export interface NotificationState {
   inbox: NotificationInbox;
-  /** Works offline. The server is told after the next sync. */
+  /** Works offline. The read mark is sent after the next sync. */
   markAllRead: () => void;
   /** Resolves when a fetch that started after the call has ended, whether or not it succeeded. */
   refreshNotifications: () => Promise<void>;

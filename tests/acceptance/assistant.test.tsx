@@ -50,7 +50,7 @@ test('a 5xx keeps the prompt, and a cut-off reply is marked incomplete', async (
   expect(await phone.findText(/^المسودة غير مكتملة/)).toBeOnTheScreen();
 });
 
-test('names and numbers are masked on the way out and restored in the saved note', async () => {
+test('names and numbers are masked in the request and restored in the saved note', async () => {
   const owner = await server.createOwner();
   const { id: caseId } = await owner.createCase();
   await owner.createRecord('litigants', { caseId, name: 'طارق حسن', capacity: 'defendant' });

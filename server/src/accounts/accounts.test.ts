@@ -55,7 +55,7 @@ describe('sign-up', () => {
 });
 
 describe('password sign-in', () => {
-  it('answers alike for a wrong password and an unknown mobile', async () => {
+  it('gives the same response for a wrong password and an unknown mobile', async () => {
     const { mobile } = await server.createOwner();
     const wrongPassword = await postPasswordSignIn(server, mobile, 'wrong');
     expect(wrongPassword.status).toBe(401);

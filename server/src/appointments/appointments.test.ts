@@ -24,7 +24,7 @@ test("a colleague's edit keeps the appointment's owner", async () => {
   );
 });
 
-test('an appointment outlives its deleted client', async () => {
+test('an appointment remains after its client is deleted', async () => {
   const client = await owner.createRecord('clients', { name: 'هدى سمير' });
   const { id } = await owner.createRecord('appointments', { ...FIELDS, clientId: client.id });
   await owner.deleteRecord('clients', client.id);

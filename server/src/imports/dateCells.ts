@@ -90,8 +90,8 @@ function parseDateText(text: string): ParsedDate {
 
   const monthNameIndex = words.findIndex((word) => MONTHS_BY_NAME.has(word));
   const monthFirstDate = createDate(third, first, second);
-  const usualDate = createDate(first, second, third) ?? createDate(third, second, first);
-  const date = monthNameIndex === 0 ? monthFirstDate : usualDate;
+  const dayOrYearFirstDate = createDate(first, second, third) ?? createDate(third, second, first);
+  const date = monthNameIndex === 0 ? monthFirstDate : dayOrYearFirstDate;
   if (date === undefined || monthNameIndex === 2) {
     throw new CellError(monthFirstDate === undefined ? 'invalid_date' : 'month_first_date');
   }

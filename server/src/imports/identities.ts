@@ -6,7 +6,7 @@ import { toCourtKey } from './termCells';
 
 export type InCase<Values> = Values & { caseId: string };
 
-/** A name alone matches a namesake. With an ID or a mobile, the two must share one and differ in neither. */
+/** A name alone matches an equal name. With an ID or a mobile, the two must share one and differ in neither. */
 export function getClientIdentity({ clientName = '', nationalId = '', mobile = '' }: ClientValues): Identity {
   const nameKey = toSearchKey(clientName);
   const numberKeys = [nationalId, mobile]

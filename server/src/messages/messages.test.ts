@@ -65,7 +65,7 @@ describe("a client's message", () => {
 });
 
 describe("the office's message", () => {
-  it("cannot pose as the client's or as read", async () => {
+  it('cannot set its own senderRole or readAt', async () => {
     const { id } = (await postMessage({ senderRole: 'client', readAt: 1 })).body;
     await owner.patchRecord('messages', id, { senderRole: 'client', readAt: 1 });
     expect(await listThread()).toMatchObject([{ senderRole: 'office', readAt: null }]);

@@ -29,7 +29,7 @@ describe.each(DATABASE_KINDS)('portal access on %s', async (kind) => {
     return bodies;
   }
 
-  it('issues 8 characters without look-alikes', () => {
+  it('issues 8 unambiguous characters', () => {
     expect(client.accessCode).toMatch(/^[^01OILZSBGQUVa-z\W]{8}$/);
   });
 

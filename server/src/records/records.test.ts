@@ -99,43 +99,43 @@ describe('reading records', () => {
 });
 
 describe('another office', () => {
-  let stranger;
+  let otherOwner;
   let courtCase;
 
   beforeEach(async () => {
-    stranger = await server.createOwner();
+    otherOwner = await server.createOwner();
     courtCase = await owner.createCase();
   });
 
   it('cannot read a record', async () => {
-    expect((await stranger.getRecord('cases', courtCase.id)).status).toBe(404);
-    expect(await stranger.listRecords('cases')).toEqual([]);
+    expect((await otherOwner.getRecord('cases', courtCase.id)).status).toBe(404);
+    expect(await otherOwner.listRecords('cases')).toEqual([]);
   });
 
   it('pulls only its own records', async () => {
-    const ownCase = await stranger.createCase();
-    expect((await stranger.pullPage()).records.cases.map(({ id }) => id)).toEqual([ownCase.id]);
+    const ownCase = await otherOwner.createCase();
+    expect((await otherOwner.pullPage()).records.cases.map(({ id }) => id)).toEqual([ownCase.id]);
   });
 
   it('cannot change a record, even by reusing its id', async () => {
-    expect((await stranger.deleteRecord('clients', courtCase.clientId)).status).toBe(404);
-    await stranger.createRecord('clients', { name: 'دخيل' }, courtCase.clientId);
+    expect((await otherOwner.deleteRecord('clients', courtCase.clientId)).status).toBe(404);
+    await otherOwner.createRecord('clients', { name: 'دخيل' }, courtCase.clientId);
     expect((await owner.getRecord('clients', courtCase.clientId)).body.name).toBe('أحمد عبد الله منصور');
   });
 
   it('cannot refer to a record', async () => {
-    const { body } = await stranger.postRecord('notes', { caseId: courtCase.id, text: 'س' });
+    const { body } = await otherOwner.postRecord('notes', { caseId: courtCase.id, text: 'س' });
     expect(body.errors).toEqual([{ field: 'caseId', code: 'not_found' }]);
   });
 
   it('cannot be assigned a case', async () => {
-    expect((await owner.patchRecord('cases', courtCase.id, { assignedUids: [stranger.uid] })).status).toBe(
+    expect((await owner.patchRecord('cases', courtCase.id, { assignedUids: [otherOwner.uid] })).status).toBe(
       422,
     );
   });
 
   it('is refused as a parent by the database itself', async () => {
-    const { clientId } = await stranger.createCase();
+    const { clientId } = await otherOwner.createCase();
     const update = server.runSql('UPDATE cases SET clientId = ? WHERE id = ?', [clientId, courtCase.id]);
     await expect(update).rejects.toMatchObject({ code: 'ER_NO_REFERENCED_ROW_2' });
   });

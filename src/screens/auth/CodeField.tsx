@@ -8,7 +8,7 @@ import { InputBox } from '../../components/form/InputBox';
 import { SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 
-/** One invisible input lies over the boxes, so that pasting and the system's autofill work. */
+/** One invisible input overlays the boxes, so that pasting and the system's autofill work. */
 export function CodeField<Input extends FieldValues, Output>(
   field: FieldProps<Input, Output, string>,
 ): ReactElement {

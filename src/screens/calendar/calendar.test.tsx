@@ -111,7 +111,7 @@ describe('notifications', () => {
     await waitFor(() => expect(phone.services.notifications.permissionRequestCount).toBe(1));
   });
 
-  test('the banner for a denied permission opens the settings, and goes once it is granted', async () => {
+  test('the banner for a denied permission opens the settings, and is hidden once it is granted', async () => {
     const phone = new TestPhone(server);
     phone.services.notifications.permission = 'denied';
     await phone.startSignedIn(await server.createOwner());
@@ -167,7 +167,7 @@ describe('notifications', () => {
     expect(await phone.screen.findByDisplayValue('توقيع العقد')).toBeOnTheScreen();
   });
 
-  test("the bell counts a colleague's change until the list is opened", async () => {
+  test("the notification badge counts a colleague's change until the list is opened", async () => {
     const owner = await server.createOwner();
     const phone = await TestPhone.startAs(owner);
     await addCaseWithHearing(await server.addMember(owner, 'secretary'), '2027-01-20');

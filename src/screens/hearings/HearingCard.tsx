@@ -26,10 +26,14 @@ interface HearingCardProps {
 function ResultLine({ hearing }: { hearing: Hearing }): ReactElement {
   const formatter = useFormatter();
   const { decision, nextDate } = hearing;
-  const lacksNextDate = decision !== null && getDecisionDefinition(decision).hasNextDate && nextDate === null;
+  const isNextDateMissing =
+    decision !== null && getDecisionDefinition(decision).hasNextDate && nextDate === null;
   return (
-    <AppText size="xs" weight="semibold" color={lacksNextDate ? 'warning' : 'success'}>
-      {joinValues(describeResult(formatter, hearing), lacksNextDate && formatter.t('hearings.noNextDate'))}
+    <AppText size="xs" weight="semibold" color={isNextDateMissing ? 'warning' : 'success'}>
+      {joinValues(
+        describeResult(formatter, hearing),
+        isNextDateMissing && formatter.t('hearings.noNextDate'),
+      )}
     </AppText>
   );
 }

@@ -35,7 +35,7 @@ export function getResultValues(hearing: Hearing): ResultValues {
   };
 }
 
-/** Text that starts with a decision's own term outranks the selected chip. */
+/** Text that starts with a decision's own term takes precedence over the selected chip. */
 export function toHearingResult({ decision, result, nextDate, nextTime }: ResultValues): HearingResult {
   return {
     decision: inferDecision(result, nextDate !== null) ?? decision,

@@ -117,7 +117,7 @@ export function planValueRestoration(records: RecordCache, value: EarlierValue, 
     parseInput(deadlineFormSchema, getDeadlineFormValues(deadlineSchema.parse({ ...deadline, ...values })));
 
   const document = resource === 'documents' && records.getRecord(resource, id);
-  // The server shares a document only with the client that the user had in mind.
+  // The server shares a document only when `clientId` names its current client.
   if (document && values.sharedWithClient === true)
     return [{ resource, id, fields: { ...values, clientId: getCurrentClientId(records, document) } }];
   return [{ resource, id, fields: pickChangedFields(records.getRecord(resource, id), values) }];

@@ -44,25 +44,25 @@ export function SubjectPickers({
   );
 }
 
-export function AskedValues({
-  filledForm: { askedNames, getAnswer, setAnswer },
+export function MissingValueFields({
+  filledForm: { missingNames, getAnswer, setAnswer },
 }: {
   filledForm: FilledForm;
 }): ReactElement {
   const { t } = useFormatter();
-  if (askedNames.length === 0)
+  if (missingNames.length === 0)
     return <Banner tone="success" icon="checkmark-circle-outline" message={t('templates.nothingMissing')} />;
   return (
     <>
       <Column gap="xs">
         <AppText role="heading" size="md" weight="bold">
-          {t('templates.missingCount', { count: askedNames.length })}
+          {t('templates.missingCount', { count: missingNames.length })}
         </AppText>
         <AppText size="xs" color="textSecondary">
           {t('templates.missingHint')}
         </AppText>
       </Column>
-      {askedNames.map((name) => (
+      {missingNames.map((name) => (
         <FieldFrame key={name} label={name}>
           <InputBox>
             <AppTextInput

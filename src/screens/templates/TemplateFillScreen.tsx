@@ -18,7 +18,7 @@ import type { FormSubject } from '../../stores/selectors/placeholderValues';
 import { listLibraryTemplates } from '../../stores/selectors/templateSelectors';
 import { EditTextSheet } from './EditTextSheet';
 import { ExportBar } from './ExportBar';
-import { AskedValues, SubjectPickers } from './FormValues';
+import { MissingValueFields, SubjectPickers } from './FormValues';
 import { TemplateMenu } from './TemplateMenu';
 
 const TABS = ['values', 'preview'] as const;
@@ -48,7 +48,7 @@ function TemplateFill({
       {tab === 'values' && (
         <ScreenContent>
           {template.caseId === null && <SubjectPickers filledForm={filledForm} />}
-          <AskedValues filledForm={filledForm} />
+          <MissingValueFields filledForm={filledForm} />
         </ScreenContent>
       )}
       {tab === 'preview' && (

@@ -71,7 +71,7 @@ function saveRemainingEdits(
   { edits }: Upload,
 ): Promise<void> {
   const fields = pickChangedFields(record, edits);
-  // The server shares a document only with the client that the user had in mind.
+  // The server shares a document only when `clientId` names its current client.
   const clientId = fields.sharedWithClient ? edits.clientId : undefined;
   return saveEdits([{ resource: 'documents', id: record.id, fields: { ...fields, clientId } }]);
 }

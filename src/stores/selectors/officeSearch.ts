@@ -48,7 +48,7 @@ interface SearchSource<Item> {
   getRank?: (record: Item, matcher: TextMatcher) => number;
 }
 
-/** Outranks any timestamp. */
+/** Greater than any timestamp. */
 const BEST_MATCH_BONUS = 1e14;
 
 // `!` separates fields, so that no token matches across two of them.

@@ -32,7 +32,7 @@ describe('maskText', () => {
     },
   );
 
-  it('leaves case numbers, dates and amounts alone', () => {
+  it('does not mask case numbers, dates or amounts', () => {
     const text = 'الدعوى 1245 لسنة 2026 بجلسة 2027-01-14 بمبلغ 1,000,000 جنيه';
     expect(maskText(text, NAME_KEYS).text).toBe(text);
   });
@@ -52,7 +52,7 @@ describe('restoreMaskedText', () => {
     },
   );
 
-  it('leaves an invented token visible', () => {
+  it('leaves an unknown token unchanged', () => {
     expect(restoreMaskedText('[اسم_2]', ['هدى'])).toBe('[اسم_2]');
   });
 

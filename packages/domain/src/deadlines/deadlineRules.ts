@@ -38,8 +38,8 @@ export interface DeadlineRule {
   abroadPeriod?: Period;
 }
 
-const inDays = (count: number): Period => ({ unit: 'days', count });
-const inMonths = (count: number): Period => ({ unit: 'months', count });
+const createDayPeriod = (count: number): Period => ({ unit: 'days', count });
+const createMonthPeriod = (count: number): Period => ({ unit: 'months', count });
 
 function citeArticles(law: Law, ...articles: string[]): LegalCitation {
   return { law, articles };
@@ -54,65 +54,68 @@ function defineServiceRule(period: Period, ...articles: string[]): DeadlineRule 
 }
 
 const RULES = {
-  civil_appeal: defineCivilRule(inDays(40), '227'),
-  urgent_appeal: defineCivilRule(inDays(15), '227'),
-  civil_cassation: defineCivilRule(inDays(60), '252'),
-  cassation_defense: defineCivilRule(inDays(15), '258'),
-  reconsideration: defineCivilRule(inDays(40), '242'),
-  claim_service: defineServiceRule(inMonths(3), '70', '240'),
-  strike_out_renewal: defineServiceRule(inDays(60), '82'),
+  civil_appeal: defineCivilRule(createDayPeriod(40), '227'),
+  urgent_appeal: defineCivilRule(createDayPeriod(15), '227'),
+  civil_cassation: defineCivilRule(createDayPeriod(60), '252'),
+  cassation_defense: defineCivilRule(createDayPeriod(15), '258'),
+  reconsideration: defineCivilRule(createDayPeriod(40), '242'),
+  claim_service: defineServiceRule(createMonthPeriod(3), '70', '240'),
+  strike_out_renewal: defineServiceRule(createDayPeriod(60), '82'),
   penal_stay_resumption: {
-    ...defineServiceRule(inDays(15), '99'),
-    waitingPeriod: { kind: 'stay', ...inMonths(1) },
+    ...defineServiceRule(createDayPeriod(15), '99'),
+    waitingPeriod: { kind: 'stay', ...createMonthPeriod(1) },
   },
   agreed_stay_resumption: {
-    ...defineServiceRule(inDays(8), '128'),
-    waitingPeriod: { kind: 'stay', ...inMonths(3) },
+    ...defineServiceRule(createDayPeriod(8), '128'),
+    waitingPeriod: { kind: 'stay', ...createMonthPeriod(3) },
   },
-  proceedings_lapse: defineServiceRule(inMonths(6), '134'),
+  proceedings_lapse: defineServiceRule(createMonthPeriod(6), '134'),
   proceedings_expiry: defineCivilRule({ unit: 'years', count: 2 }, '140'),
-  petition_order_grievance: defineCivilRule(inDays(10), '197'),
-  petition_order_execution: defineCivilRule(inDays(30), '200'),
-  payment_order_service: defineServiceRule(inMonths(3), '205'),
-  payment_order_grievance: defineCivilRule(inDays(10), '206'),
-  payment_order_appeal: defineCivilRule(inDays(40), '206', '227'),
+  petition_order_grievance: defineCivilRule(createDayPeriod(10), '197'),
+  petition_order_execution: defineCivilRule(createDayPeriod(30), '200'),
+  payment_order_service: defineServiceRule(createMonthPeriod(3), '205'),
+  payment_order_grievance: defineCivilRule(createDayPeriod(10), '206'),
+  payment_order_appeal: defineCivilRule(createDayPeriod(40), '206', '227'),
   misdemeanor_objection: {
-    period: inDays(10),
+    period: createDayPeriod(10),
     citations: [citeArticles('criminalProcedure', '398'), citeArticles('newCriminalProcedure', '380')],
   },
   misdemeanor_appeal: {
-    period: inDays(10),
+    period: createDayPeriod(10),
     citations: [
       citeArticles('criminalProcedure', '406', '407'),
       citeArticles('newCriminalProcedure', '389', '390'),
     ],
   },
   felony_appeal: {
-    period: inDays(40),
+    period: createDayPeriod(40),
     citations: [citeArticles('criminalProcedure', '419 مكرر 4'), citeArticles('newCriminalProcedure', '407')],
     excludesDistance: true,
   },
   criminal_cassation: {
-    period: inDays(60),
+    period: createDayPeriod(60),
     citations: [citeArticles('criminalCassation', '34')],
     excludesDistance: true,
   },
-  admin_annulment: { period: inDays(60), citations: [citeArticles('stateCouncil', '24')] },
+  admin_annulment: { period: createDayPeriod(60), citations: [citeArticles('stateCouncil', '24')] },
   admin_implied_rejection: {
-    period: inDays(60),
+    period: createDayPeriod(60),
     citations: [citeArticles('stateCouncil', '24')],
-    waitingPeriod: { kind: 'silence', ...inDays(60) },
+    waitingPeriod: { kind: 'silence', ...createDayPeriod(60) },
   },
-  admin_appeal: { period: inDays(60), citations: [citeArticles('stateCouncil', '13')] },
-  supreme_admin_appeal: { period: inDays(60), citations: [citeArticles('stateCouncil', '44')] },
-  economic_appeal: { period: inDays(40), citations: [citeArticles('economicCourts', '10')] },
+  admin_appeal: { period: createDayPeriod(60), citations: [citeArticles('stateCouncil', '13')] },
+  supreme_admin_appeal: { period: createDayPeriod(60), citations: [citeArticles('stateCouncil', '44')] },
+  economic_appeal: { period: createDayPeriod(40), citations: [citeArticles('economicCourts', '10')] },
   family_appeal: {
-    period: inDays(40),
+    period: createDayPeriod(40),
     citations: [citeArticles('civilProcedure', '227'), citeArticles('familyProcedure', '61')],
-    abroadPeriod: inDays(60),
+    abroadPeriod: createDayPeriod(60),
   },
-  obedience_objection: { period: inDays(30), citations: [citeArticles('personalStatus', '11 مكرر ثانيًا')] },
-  labor_settlement: { period: inDays(10), citations: [citeArticles('labor', '149')] },
+  obedience_objection: {
+    period: createDayPeriod(30),
+    citations: [citeArticles('personalStatus', '11 مكرر ثانيًا')],
+  },
+  labor_settlement: { period: createDayPeriod(10), citations: [citeArticles('labor', '149')] },
 } satisfies Record<string, DeadlineRule>;
 
 export type DeadlineRuleId = keyof typeof RULES;

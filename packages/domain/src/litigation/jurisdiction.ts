@@ -17,7 +17,7 @@ export interface Jurisdiction {
 
 // The patterns in this module match search keys, which have no spaces, hamza or ta marbuta.
 function getBranch({ court, courtKind }: CaseForum, forumKey: string): Branch {
-  // The API defaults `courtKind`, so the directory outranks it.
+  // The API defaults `courtKind`, so the directory takes precedence.
   const kind = findCourt(court)?.kind ?? courtKind;
   if (kind === 'other') return 'unknown';
   if (/جنايات|جنايه/.test(forumKey)) return 'felony';
