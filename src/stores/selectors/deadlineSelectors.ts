@@ -1,4 +1,5 @@
 import {
+  groupItems,
   listHolidayDates,
   resolveDeadline,
   type CalendarDate,
@@ -55,13 +56,9 @@ export function listOpenDeadlines(records: RecordCache): readonly ScheduledDeadl
   return scheduleDeadlines(records, listOpenRecords(records));
 }
 
-const groupByDueDate = memoizeByIdentity((deadlines: readonly ScheduledDeadline[]) => {
-  const deadlinesByDate = new Map<CalendarDate, ScheduledDeadline[]>();
-  for (const deadline of deadlines) {
-    deadlinesByDate.set(deadline.dueDate, [...(deadlinesByDate.get(deadline.dueDate) ?? []), deadline]);
-  }
-  return deadlinesByDate;
-});
+const groupByDueDate = memoizeByIdentity((deadlines: readonly ScheduledDeadline[]) =>
+  groupItems(deadlines, ({ dueDate }) => dueDate),
+);
 
 export function listOpenDeadlinesOnDate(
   records: RecordCache,
