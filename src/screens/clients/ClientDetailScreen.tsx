@@ -13,7 +13,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
-import { sortCases } from '../../stores/selectors/caseSelectors';
+import { listClientCases } from '../../stores/selectors/caseSelectors';
 import { CaseCard } from '../cases/CaseCard';
 import { ClientDocumentsSection } from '../documents/ClientDocumentsSection';
 import { ClientStatement } from '../fees/ClientStatement';
@@ -55,7 +55,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
   const { clientId } = route.params;
   const { t } = useFormatter();
   const client = useRecord('clients', clientId);
-  const cases = useRecords((records) => sortCases(records.listChildren('cases', 'clientId', clientId)));
+  const cases = useRecords((records) => listClientCases(records, clientId));
   const addCase = useEditAction(t('cases.add'), () => navigation.navigate('CaseForm', { clientId }));
   const [isExpanded, setIsExpanded] = useState(false);
   if (client === undefined) return <MissingRecord />;

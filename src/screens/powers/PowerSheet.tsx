@@ -11,7 +11,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useOfficeStores } from '../../hooks/useOfficeStores';
 import { useDraft, useRecordCache, useRecords, useSaveEdits } from '../../hooks/useRecords';
 import { describeCase } from '../../i18n/recordDescriptions';
-import { sortCases } from '../../stores/selectors/caseSelectors';
+import { listClientCases } from '../../stores/selectors/caseSelectors';
 import { createIntegerInput } from '../../utils/formFields';
 
 const formSchema = powerSchema.extend({
@@ -38,7 +38,7 @@ export function PowerSheet({ clientId, powerId, caseId, onClose }: PowerSheetPro
   const [linkedIds] = useState(() =>
     cache.listChildren('powerLinks', 'powerId', id).map((link) => link.caseId),
   );
-  const cases = useRecords((records) => sortCases(records.listChildren('cases', 'clientId', clientId)));
+  const cases = useRecords((records) => listClientCases(records, clientId));
 
   const form = useAppForm({
     schema: formSchema,

@@ -2,7 +2,7 @@ import { joinValues, type Formatter } from '../../i18n/formatter';
 import { describeCase } from '../../i18n/recordDescriptions';
 import type { RecordCache } from '../../services/records/recordCache';
 import { createCaseListSelector, NO_CASE_FILTER } from './caseList';
-import { sortCases } from './caseSelectors';
+import { listClientCases } from './caseSelectors';
 
 const listMatchingCases = createCaseListSelector();
 
@@ -27,9 +27,7 @@ export class CaseOption {
 
 /** Returns the cases of `clientId`, or all cases without one, in the order of `compareCases`. */
 export function listPickerCases(records: RecordCache, clientId?: string | null): readonly { id: string }[] {
-  return clientId
-    ? sortCases(records.listChildren('cases', 'clientId', clientId))
-    : listMatchingCases(records, NO_CASE_FILTER);
+  return clientId ? listClientCases(records, clientId) : listMatchingCases(records, NO_CASE_FILTER);
 }
 
 export function listCaseOptions(

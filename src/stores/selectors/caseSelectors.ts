@@ -16,6 +16,11 @@ export function sortCases(cases: readonly Case[]): Case[] {
   return [...cases].sort(compareCases);
 }
 
+/** Newest first. */
+export function listClientCases(records: RecordCache, clientId: string): Case[] {
+  return sortCases(records.listChildren('cases', 'clientId', clientId));
+}
+
 export const listCases = createSortedList('cases', compareCases);
 
 const getUsageByCourt = memoizeByIdentity((records: RecordCache) => {

@@ -7,7 +7,7 @@ import {
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { compareText } from '../../utils/collections';
-import { sortCases } from './caseSelectors';
+import { listClientCases } from './caseSelectors';
 
 export type FeeEntryResource = 'payments' | 'expenses';
 
@@ -40,9 +40,7 @@ export function hasAmounts({
 
 /** Returns the client's cases that have an agreed amount, a payment or an expense, newest first. */
 export function listCasesWithFees(records: RecordCache, clientId: string): Case[] {
-  return sortCases(records.listChildren('cases', 'clientId', clientId)).filter(({ id }) =>
-    hasAmounts(getCaseFeeSummary(records, id)),
-  );
+  return listClientCases(records, clientId).filter(({ id }) => hasAmounts(getCaseFeeSummary(records, id)));
 }
 
 export function getClientFeeSummary(records: RecordCache, clientId: string): FeeSummary {
