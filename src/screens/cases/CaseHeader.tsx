@@ -6,18 +6,16 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DetailHeader } from '../../components/Header';
 import { EqualColumns } from '../../components/Layout';
-import { OptionsMenu } from '../../components/OptionsMenu';
 import { PendingBadge } from '../../components/PendingBadge';
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useDeleteRecord } from '../../hooks/useDeleteRecord';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMemberLabels } from '../../hooks/useMemberLabels';
-import { useIsReadOnly } from '../../hooks/useOffice';
 import { useRecord, useRecords } from '../../hooks/useRecords';
 import { createThemedStyles } from '../../hooks/useTheme';
 import { joinValues } from '../../i18n/formatter';
 import { describeCase, describeCourt } from '../../i18n/recordDescriptions';
 import { listOpponents } from '../../stores/selectors/caseSelectors';
+import { CaseMenu } from './CaseMenu';
 import { CaseStatusPill } from './CaseStatusPill';
 
 function PartyCard({
@@ -38,59 +36,6 @@ function PartyCard({
         {name}
       </AppText>
     </Card>
-  );
-}
-
-function CaseMenu({ courtCase }: { courtCase: Case }): ReactElement {
-  const formatter = useFormatter();
-  const { t } = formatter;
-  const navigation = useNavigation();
-  const canEdit = !useIsReadOnly();
-  const deleteRecord = useDeleteRecord();
-
-  function deleteCase(): void {
-    deleteRecord({
-      resource: 'cases',
-      id: courtCase.id,
-      confirmation: { title: t('cases.delete'), message: t('cases.deleteMessage') },
-      doneMessage: t('cases.deleted'),
-      onDeleted: () => navigation.goBack(),
-    });
-  }
-
-  return (
-    <OptionsMenu
-      title={describeCase(formatter, courtCase)}
-      items={[
-        {
-          icon: 'documents-outline',
-          label: t('templates.fillForm'),
-          onPress: () =>
-            navigation.navigate('TemplateList', { clientId: courtCase.clientId, caseId: courtCase.id }),
-        },
-        canEdit && {
-          icon: 'sparkles-outline',
-          label: t('assistant.summarizeCase'),
-          onPress: () => navigation.navigate('Assistant', { caseId: courtCase.id }),
-        },
-        canEdit && {
-          icon: 'create-outline',
-          label: t('cases.editTitle'),
-          onPress: () => navigation.navigate('CaseForm', { caseId: courtCase.id }),
-        },
-        {
-          icon: 'time-outline',
-          label: t('history.title'),
-          onPress: () => navigation.navigate('History', { resource: 'cases', id: courtCase.id }),
-        },
-        canEdit && {
-          icon: 'trash-outline',
-          label: t('cases.delete'),
-          isDestructive: true,
-          onPress: deleteCase,
-        },
-      ]}
-    />
   );
 }
 

@@ -1,11 +1,4 @@
-import {
-  getCapacityTerm,
-  hasResult,
-  toCairoDate,
-  type CalendarDate,
-  type PortalFees,
-  type PortalHearing,
-} from '@dosseh/domain';
+import { getCapacityTerm, hasResult, toCairoDate, type PortalHearing } from '@dosseh/domain';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
@@ -19,11 +12,10 @@ import { ScreenList } from '../../components/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
-import { formatAmount } from '../../i18n/amounts';
 import { describeCase, describeCourt, describeResult } from '../../i18n/recordDescriptions';
 import { CaseStatusPill } from '../cases/CaseStatusPill';
-import { PortalDocumentCard } from './PortalDocumentsView';
-import { PortalFeeProgress } from './PortalFeeProgress';
+import { PortalDocumentCard } from './PortalDocumentCard';
+import { PortalFeeSection } from './PortalFeeSection';
 import type { PortalViewProps } from './portalViewProps';
 
 function PortalHearingCard({ hearing }: { hearing: PortalHearing }): ReactElement {
@@ -48,50 +40,6 @@ function PortalHearingCard({ hearing }: { hearing: PortalHearing }): ReactElemen
         />
       )}
     </Card>
-  );
-}
-
-function FeeEntryRow({
-  title,
-  date,
-  amount,
-}: {
-  title: string;
-  date: CalendarDate;
-  amount: number;
-}): ReactElement {
-  const formatter = useFormatter();
-  return (
-    <ListRow
-      title={title}
-      subtitle={formatter.formatDate(date)}
-      trailing={<AppText weight="bold">{formatAmount(formatter, amount)}</AppText>}
-    />
-  );
-}
-
-function FeeSection({ fees }: { fees: PortalFees }): ReactElement {
-  const { t } = useFormatter();
-  return (
-    <>
-      <SectionHeader title={t('portal.fees')} />
-      <Card>
-        <PortalFeeProgress fees={fees} />
-        {fees.payments.map(({ id, date, amount }) => (
-          <FeeEntryRow key={id} title={t('portal.payment')} date={date} amount={amount} />
-        ))}
-      </Card>
-      {fees.expenses.length > 0 && (
-        <>
-          <SectionHeader title={t('portal.expenses')} />
-          <RowGroup>
-            {fees.expenses.map(({ id, label, date, amount }) => (
-              <FeeEntryRow key={id} title={label || t('portal.expense')} date={date} amount={amount} />
-            ))}
-          </RowGroup>
-        </>
-      )}
-    </>
   );
 }
 
@@ -127,7 +75,7 @@ export function PortalCaseView({
         emptyState={<AppText color="textMuted">{t('portal.noHearings')}</AppText>}
         footer={
           <>
-            {fees && <FeeSection fees={fees} />}
+            {fees && <PortalFeeSection fees={fees} />}
             {documents.length > 0 && <SectionHeader title={t('portal.tabs.documents')} />}
             {documents.map((document) => (
               <PortalDocumentCard key={document.id} document={document} onOpen={onOpenDocument} />

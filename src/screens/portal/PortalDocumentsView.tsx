@@ -1,35 +1,9 @@
-import { isImageType, toCairoDate, type PortalDocument } from '@dosseh/domain';
 import type { ReactElement } from 'react';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
 import { ScreenList } from '../../components/ScreenList';
 import { useFormatter } from '../../hooks/useFormatter';
-import { joinValues } from '../../i18n/formatter';
+import { PortalDocumentCard } from './PortalDocumentCard';
 import type { PortalViewProps } from './portalViewProps';
-
-export function PortalDocumentCard({
-  document: { id, title, mime, pages, createdAt },
-  onOpen,
-}: {
-  document: PortalDocument;
-  onOpen: (documentId: string) => void;
-}): ReactElement {
-  const { t, formatDate } = useFormatter();
-  return (
-    <Card onPress={() => onOpen(id)}>
-      <ListRow
-        icon={isImageType(mime) ? 'image-outline' : 'document-text-outline'}
-        title={title}
-        subtitle={joinValues(
-          pages !== null && t('documents.pageCount', { count: pages }),
-          formatDate(toCairoDate(createdAt)),
-        )}
-        hasChevron
-      />
-    </Card>
-  );
-}
 
 export function PortalDocumentsView({ snapshot, onOpenDocument, banners }: PortalViewProps): ReactElement {
   const { t } = useFormatter();

@@ -15,7 +15,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { describeEventTime } from '../../i18n/notificationDescriptions';
 import { describeCourt } from '../../i18n/recordDescriptions';
 import { PortalCaseCard } from './PortalCaseCard';
-import { PortalDocumentCard } from './PortalDocumentsView';
+import { PortalDocumentCard } from './PortalDocumentCard';
 import type { PortalViewProps } from './portalViewProps';
 
 const CARD_OVERLAP = 38;
