@@ -8,7 +8,7 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useLawyerOptions } from '../../hooks/usePickerOptions';
 import { useRecords } from '../../hooks/useRecords';
 import type { CaseFilter } from '../../stores/selectors/caseList';
-import { listUsedCourts } from '../../stores/selectors/caseSelectors';
+import { listUsedCourts } from '../../stores/selectors/courtSelectors';
 
 interface CaseFilterSheetProps {
   filter: CaseFilter;

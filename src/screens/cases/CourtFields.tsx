@@ -17,7 +17,7 @@ import type { PickerOption } from '../../components/PickerSheet';
 import { AS_USER_INPUT } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords } from '../../hooks/useRecords';
-import { listUsedCourts } from '../../stores/selectors/caseSelectors';
+import { listUsedCourts } from '../../stores/selectors/courtSelectors';
 import type { CaseForm } from './caseForm';
 
 const CLASSIFICATION_OPTIONS = CLASSIFICATIONS.map((name) => ({ id: name, label: name }));

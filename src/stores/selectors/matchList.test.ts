@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { LitigationRecords } from '../../../tests/support/litigationRecords';
 import { createCaseListSelector, NO_CASE_FILTER } from './caseList';
-import { listUsedCourts } from './caseSelectors';
+import { listUsedCourts } from './courtSelectors';
 import { listMatchingMatters } from './matterSelectors';
 
 const listMatchingCases = createCaseListSelector();
