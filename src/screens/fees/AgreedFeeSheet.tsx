@@ -2,11 +2,11 @@ import { amountTextSchema, feeSchema, pickChangedFields } from '@dosseh/domain';
 import type { ReactElement } from 'react';
 import { DeleteRecordButton } from '../../components/form/DeleteRecordButton';
 import { FormSheet } from '../../components/form/FormSheet';
-import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDraft, useSaveEdits } from '../../hooks/useRecords';
 import { formatAmountInput } from '../../i18n/amounts';
+import { AmountField } from './AmountField';
 
 const formSchema = feeSchema.extend({ agreed: amountTextSchema });
 
@@ -27,14 +27,7 @@ export function AgreedFeeSheet({ caseId, onClose }: { caseId: string; onClose: (
 
   return (
     <FormSheet title={t(original ? 'fees.editFee' : 'fees.setFee')} form={form} onClose={onClose}>
-      <TextField
-        control={form.control}
-        name="agreed"
-        kind="amount"
-        label={t('fieldLabels.agreed')}
-        suffix={t('fees.currency')}
-        autoFocus
-      />
+      <AmountField control={form.control} name="agreed" label={t('fieldLabels.agreed')} autoFocus />
       {original && (
         <DeleteRecordButton
           resource="fees"

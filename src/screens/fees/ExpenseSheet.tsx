@@ -2,11 +2,11 @@ import { amountTextSchema, expenseSchema, pickChangedFields, positiveAmountField
 import type { ReactElement } from 'react';
 import { DateField } from '../../components/form/DateField';
 import { PickerField } from '../../components/form/PickerField';
-import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSaveEdits } from '../../hooks/useRecords';
 import { EXPENSE_LABELS } from '../../i18n/ar/fees';
+import { AmountField } from './AmountField';
 import { FeeEntrySheet, type FeeEntryProps } from './FeeEntrySheet';
 import { useFeeEntryDraft } from './useFeeEntryDraft';
 
@@ -26,12 +26,10 @@ export function ExpenseSheet({ caseId, entryId, onClose }: FeeEntryProps): React
 
   return (
     <FeeEntrySheet resource="expenses" savedId={original?.id} form={form} onClose={onClose}>
-      <TextField
+      <AmountField
         control={form.control}
         name="amount"
-        kind="amount"
         label={t('fieldLabels.amount')}
-        suffix={t('fees.currency')}
         autoFocus={!original}
       />
       <PickerField

@@ -9,11 +9,11 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ChipField } from '../../components/form/ChipField';
 import { DateField } from '../../components/form/DateField';
-import { TextField } from '../../components/form/TextField';
 import { useAppForm } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords, useSaveEdits } from '../../hooks/useRecords';
 import { PAYMENT_METHODS } from '../../i18n/ar/fees';
+import { AmountField } from './AmountField';
 import { FeeEntrySheet, type FeeEntryProps } from './FeeEntrySheet';
 import { OverpaymentWarning } from './OverpaymentWarning';
 import { useFeeEntryDraft } from './useFeeEntryDraft';
@@ -47,12 +47,10 @@ export function PaymentSheet({ caseId, entryId, onClose }: FeeEntryProps): React
 
   return (
     <FeeEntrySheet resource="payments" savedId={original?.id} form={form} onClose={onClose}>
-      <TextField
+      <AmountField
         control={form.control}
         name="amount"
-        kind="amount"
         label={t('fieldLabels.amount')}
-        suffix={t('fees.currency')}
         autoFocus={!original}
       />
       <OverpaymentWarning amount={overpaid} />
