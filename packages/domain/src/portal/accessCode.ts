@@ -21,7 +21,7 @@ export const portalSignInSchema = z.object({
 export type PortalSignIn = z.infer<typeof portalSignInSchema>;
 
 /** Identifies a client across offices. */
-export const clientKeySchema = z.object({ officeId: z.string(), clientId: z.string() });
+const clientKeySchema = z.object({ officeId: z.string(), clientId: z.string() });
 export type ClientKey = z.infer<typeof clientKeySchema>;
 
 export const portalSignInResponseSchema = tokenResponseSchema.extend({ client: clientKeySchema });
