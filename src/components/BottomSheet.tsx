@@ -96,7 +96,12 @@ const useStyles = createThemedStyles((colors) =>
       borderRadius: RADIUS.full,
       backgroundColor: colors.border,
     },
-    header: { paddingStart: SPACING.lg, paddingEnd: SPACING.xs, paddingVertical: SPACING.xs },
+    header: {
+      paddingStart: SPACING.lg,
+      paddingEnd: SPACING.xs,
+      paddingTop: SPACING.xs,
+      paddingBottom: SPACING.sm,
+    },
     content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
   }),
 );

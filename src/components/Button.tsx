@@ -81,6 +81,6 @@ const useStyles = createThemedStyles((colors) =>
     tinted: { backgroundColor: colors.primaryTint },
     outlined: { borderWidth: 1, borderColor: colors.primaryText },
     text: { paddingHorizontal: 0 },
-    danger: { backgroundColor: colors.tones.error.background },
+    danger: { borderWidth: 1, borderColor: colors.dangerBorder },
   }),
 );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { SPACING, type Tone } from '../constants/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { RADIUS, SPACING, type Tone } from '../constants/theme';
 import { useFormatter } from '../hooks/useFormatter';
 import { useColors } from '../hooks/useTheme';
 import type { LabeledAction } from '../utils/toast';
@@ -32,6 +32,17 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
   );
 }
 
+/** Takes the place of the cards under a `SectionHeader`. */
+export function EmptySection({ message }: { message: string }): ReactElement {
+  return (
+    <View style={[styles.section, { borderColor: useColors().border }]}>
+      <AppText color="textMuted" isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
 export function LoadingState({ message }: { message?: string }): ReactElement {
   const { t } = useFormatter();
   return (
@@ -46,5 +57,6 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xxl },
+  section: { padding: SPACING.md, borderWidth: 1, borderRadius: RADIUS.lg },
   action: { marginTop: SPACING.sm },
 });

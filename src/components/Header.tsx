@@ -7,12 +7,15 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/theme';
 import { useFormatter } from '../hooks/useFormatter';
 import { createThemedStyles, useColors } from '../hooks/useTheme';
 import { AppText } from './AppText';
+import { Avatar } from './Avatar';
 import { BACK_ICON } from './Icon';
 import { IconButton } from './IconButton';
 import { Expanded, Row } from './Layout';
 
 // A title is already large, and a header must leave room for the content.
 const MAX_TITLE_SCALE = 1.5;
+/** A title of more characters, such as a company's name, is set in a smaller size. */
+const LONG_TITLE_LENGTH = 45;
 
 interface HeaderProps {
   title: string;
@@ -20,6 +23,12 @@ interface HeaderProps {
   /** Controls at the end of the first line. */
   actions?: ReactNode;
   children?: ReactNode;
+}
+
+interface HeaderTitleProps extends Pick<HeaderProps, 'title' | 'subtitle'> {
+  isCompact?: boolean;
+  /** Limits the subtitle's reading size too, for a header that does not scroll away. */
+  isFixed?: boolean;
 }
 
 function BackButton(): ReactElement {
@@ -41,12 +50,14 @@ export function HeaderTitle({
   title,
   subtitle,
   isCompact = false,
-}: Pick<HeaderProps, 'title' | 'subtitle'> & { isCompact?: boolean }): ReactElement {
+  isFixed = false,
+}: HeaderTitleProps): ReactElement {
+  const [size, longTitleSize] = isCompact ? (['lg', 'sm'] as const) : (['xl', 'md'] as const);
   return (
     <View>
       <AppText
         role="heading"
-        size={isCompact ? 'lg' : 'xl'}
+        size={title.length > LONG_TITLE_LENGTH ? longTitleSize : size}
         weight="bold"
         color="onPrimary"
         maxScale={MAX_TITLE_SCALE}
@@ -54,7 +65,7 @@ export function HeaderTitle({
         {title}
       </AppText>
       {subtitle ? (
-        <AppText size="xs" color="onPrimaryMuted">
+        <AppText size="xs" color="onPrimaryMuted" maxScale={isFixed ? MAX_TITLE_SCALE : undefined}>
           {subtitle}
         </AppText>
       ) : null}
@@ -76,7 +87,7 @@ export function Header({
       <Row gap="xs" style={styles.titleRow}>
         {!isRoot && <BackButton />}
         <Expanded>
-          <HeaderTitle title={title} subtitle={subtitle} isCompact={!isRoot} />
+          <HeaderTitle title={title} subtitle={subtitle} isCompact={!isRoot} isFixed />
         </Expanded>
         {actions}
       </Row>
@@ -118,6 +129,21 @@ export function DetailHeader({ title, subtitle, actions, children }: HeaderProps
         <HeaderTitle title={title} subtitle={subtitle} />
       </View>
       {children}
+    </GradientHeader>
+  );
+}
+
+/** The gradient header of the signed-in person, whose name is `title`. */
+export function AccountHeader({ title, subtitle, children }: Omit<HeaderProps, 'actions'>): ReactElement {
+  return (
+    <GradientHeader>
+      <Row>
+        <Avatar name={title} isOnHeader />
+        <Expanded>
+          <HeaderTitle title={title} subtitle={subtitle} isCompact />
+          {children}
+        </Expanded>
+      </Row>
     </GradientHeader>
   );
 }

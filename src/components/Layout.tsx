@@ -42,7 +42,7 @@ export function EqualColumns({ gap = 'md', style, children, ...props }: LayoutPr
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  spread: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  spread: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: SPACING.xs },
   columns: { flexDirection: 'row' },
   expanded: { flex: 1 },
 });

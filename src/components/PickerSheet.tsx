@@ -1,11 +1,15 @@
 import { createSearchMatcher, toSearchKey } from '@dosseh/domain';
 import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../constants/theme';
 import { useFormatter } from '../hooks/useFormatter';
 import { memoizeByIdentity } from '../utils/collections';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { Divider } from './Card';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { Column } from './Layout';
 import { ListRow } from './ListRow';
 import { ScreenList } from './ScreenList';
 import { SearchField } from './SearchField';
@@ -63,13 +67,16 @@ export function PickerSheet({
   );
   const renderOption = useCallback(
     ({ id, label, description }: PickerOption) => (
-      <ListRow
-        title={label}
-        subtitle={description}
-        hasChevron={false}
-        trailing={id === selectedId && <Icon name="checkmark-circle" color="primary" />}
-        onPress={() => pickOption(id)}
-      />
+      <Column gap="xs" style={styles.option}>
+        <ListRow
+          title={label}
+          subtitle={description}
+          hasChevron={false}
+          trailing={id === selectedId && <Icon name="checkmark-circle" color="primary" />}
+          onPress={() => pickOption(id)}
+        />
+        <Divider />
+      </Column>
     ),
     [pickOption, selectedId],
   );
@@ -119,3 +126,6 @@ export function PickerSheet({
     </BottomSheet>
   );
 }
+
+// Narrows the gap that `ScreenList` leaves between cards.
+const styles = StyleSheet.create({ option: { marginBottom: -SPACING.sm } });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING, TOUCH_TARGET_SIZE } from '../constants/theme';
+import { useIsLargeText } from '../hooks/useTheme';
 import type { LabeledAction } from '../utils/toast';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -8,7 +9,7 @@ import { SpreadRow } from './Layout';
 
 export function SectionHeader({ title, action }: { title: string; action?: LabeledAction }): ReactElement {
   return (
-    <SpreadRow style={styles.header}>
+    <SpreadRow style={!useIsLargeText() && styles.header}>
       <AppText role="heading" size="md" weight="bold" style={styles.title}>
         {title}
       </AppText>

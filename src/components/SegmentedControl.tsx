@@ -50,6 +50,6 @@ const useStyles = createThemedStyles((colors) =>
       backgroundColor: colors.surfaceVariant,
     },
     segment: { flexGrow: 1, paddingHorizontal: SPACING.xs, borderRadius: RADIUS.md - 2 },
-    selected: { backgroundColor: colors.surface, boxShadow: SHADOW.low },
+    selected: { backgroundColor: colors.surfaceRaised, boxShadow: SHADOW.low },
   }),
 );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
-import { useColors } from '../hooks/useTheme';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS } from '../constants/theme';
+import { createThemedStyles } from '../hooks/useTheme';
 import { Expanded, Row } from './Layout';
 import { ListRow } from './ListRow';
 import { Touchable } from './Touchable';
@@ -21,7 +22,7 @@ export function SwitchRow({
   onChange,
   isDisabled = false,
 }: SwitchRowProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
   return (
     <Touchable
       role="switch"
@@ -34,14 +35,18 @@ export function SwitchRow({
         <Expanded>
           <ListRow title={title} subtitle={subtitle} />
         </Expanded>
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch
-            value={value}
-            trackColor={{ false: colors.textMuted, true: colors.primary }}
-            thumbColor={colors.onPrimary}
-          />
+        <View style={[styles.track, value && styles.checkedTrack]}>
+          <View style={styles.thumb} />
         </View>
       </Row>
     </Touchable>
   );
 }
+
+const useStyles = createThemedStyles((colors) =>
+  StyleSheet.create({
+    track: { width: 48, padding: 3, borderRadius: RADIUS.full, backgroundColor: colors.switchTrack },
+    checkedTrack: { alignItems: 'flex-end', backgroundColor: colors.primaryText },
+    thumb: { width: 22, height: 22, borderRadius: RADIUS.full, backgroundColor: colors.surface },
+  }),
+);

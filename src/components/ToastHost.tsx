@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { SHADOW, SPACING, TAB_BAR } from '../constants/theme';
 import { useKeyboardHeight } from '../hooks/useKeyboard';
+import { useColors } from '../hooks/useTheme';
 import type { LabeledAction } from '../utils/toast';
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -20,16 +21,13 @@ function ToastCard({
   isVisible,
   hide,
 }: ToastParameters): ReactElement | null {
+  const { tones } = useColors();
   if (!isVisible) return null;
-  const isError = type === 'error';
+  const tone = type === 'error' ? 'error' : 'success';
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, { borderColor: tones[tone].text }]}>
       <Row aria-live="polite">
-        <Icon
-          name={isError ? 'alert-circle' : 'checkmark-circle'}
-          size={24}
-          color={isError ? 'error' : 'success'}
-        />
+        <Icon name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'} size={24} color={tone} />
         <AppText role="alert" weight="semibold" style={styles.message}>
           {text1}
         </AppText>
@@ -61,6 +59,6 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { width: '92%', boxShadow: SHADOW.high },
+  card: { width: '92%', borderWidth: 1, boxShadow: SHADOW.high },
   message: { flex: 1 },
 });

@@ -14,7 +14,11 @@ export interface Colors {
   background: string;
   surface: string;
   surfaceVariant: string;
+  /** A selected part that lies on `surfaceVariant`. */
+  surfaceRaised: string;
+  switchTrack: string;
   border: string;
+  dangerBorder: string;
   backdrop: string;
   text: string;
   textSecondary: string;
@@ -32,6 +36,7 @@ const SHARED_COLORS = {
   onPrimaryTint: 'rgba(255, 255, 255, 0.15)',
   accent: '#F59E0B',
   onAccent: '#0F172A',
+  dangerBorder: '#DC5454',
   backdrop: 'rgba(15, 23, 42, 0.6)',
 };
 
@@ -43,6 +48,8 @@ export const LIGHT_COLORS: Colors = {
   background: '#F8FAFC',
   surface: '#FFFFFF',
   surfaceVariant: '#F1F5F9',
+  surfaceRaised: '#FFFFFF',
+  switchTrack: '#8493A8',
   border: '#E2E8F0',
   text: '#0F172A',
   textSecondary: '#475569',
@@ -67,6 +74,8 @@ export const DARK_COLORS: Colors = {
   background: '#0F0F1A',
   surface: '#1E1E2E',
   surfaceVariant: '#2A2A3C',
+  surfaceRaised: '#414157',
+  switchTrack: '#6B7590',
   border: '#3A3A4C',
   text: '#E2E8F0',
   textSecondary: '#CBD5E1',

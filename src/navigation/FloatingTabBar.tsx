@@ -1,4 +1,5 @@
 import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -6,7 +7,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { RADIUS, SHADOW, SPACING, TAB_BAR } from '../constants/theme';
 import { useIsKeyboardVisible } from '../hooks/useKeyboard';
-import { createThemedStyles } from '../hooks/useTheme';
+import { createThemedStyles, useColors } from '../hooks/useTheme';
 
 export function createTabOptions(
   title: string,
@@ -22,14 +23,8 @@ export function createTabOptions(
   };
 }
 
-export function FloatingTabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement | null {
+function TabList({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  if (useIsKeyboardVisible()) return null;
   return (
     <View role="tablist" style={[styles.bar, { bottom: insets.bottom + TAB_BAR.inset }]}>
       {state.routes.map((route, index) => {
@@ -63,8 +58,26 @@ export function FloatingTabBar({
   );
 }
 
+/** Floats over a scrim, which fades out the content that scrolls beside and below it. */
+export function FloatingTabBar(props: BottomTabBarProps): ReactElement | null {
+  const styles = useStyles();
+  const { background } = useColors();
+  if (useIsKeyboardVisible()) return null;
+  return (
+    <>
+      <LinearGradient
+        colors={[`${background}00`, background]}
+        locations={[0, 0.5]}
+        style={[styles.scrim, { height: props.insets.bottom + TAB_BAR.inset + TAB_BAR.height }]}
+      />
+      <TabList {...props} />
+    </>
+  );
+}
+
 const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
+    scrim: { position: 'absolute', start: 0, end: 0, bottom: 0 },
     bar: {
       position: 'absolute',
       start: TAB_BAR.inset,

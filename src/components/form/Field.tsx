@@ -6,6 +6,8 @@ import {
   type FieldValues,
   type RefCallBack,
 } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeFieldError } from '../../i18n/errorMessages';
 import { AppText } from '../AppText';
@@ -50,7 +52,7 @@ interface FieldFrameProps {
 export function FieldFrame({ label, hint, errorCode, children }: FieldFrameProps): ReactElement {
   const formatter = useFormatter();
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={(errorCode ?? hint) !== undefined && styles.withCaption}>
       {label !== undefined && <AppText weight="bold">{label}</AppText>}
       {children}
       {errorCode !== undefined && (
@@ -66,3 +68,5 @@ export function FieldFrame({ label, hint, errorCode, children }: FieldFrameProps
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ withCaption: { paddingBottom: SPACING.xs } });

@@ -19,6 +19,7 @@ export const clients = {
   unusualNationalId: 'تاريخ الميلاد أو كود المحافظة في هذا الرقم غير معتاد. راجعه على البطاقة.',
   call: 'اتصال بالموكل',
   showAllCases: 'كل القضايا ({{total}})',
+  communication: 'التواصل',
   noCases: 'لا قضايا لهذا الموكل بعد.',
   delete: 'حذف الموكل',
   deleteMessage:

@@ -1,8 +1,8 @@
 import type { Client } from '@dosseh/domain';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { MissingRecord } from '../../components/MissingRecord';
 import { Screen } from '../../components/Screen';
@@ -67,7 +67,7 @@ export function ClientDetailScreen({ route, navigation }: ScreenProps<'ClientDet
         header={<ClientHeader client={client} caseCount={cases.length} />}
         items={shownCases}
         renderItem={(courtCase) => <CaseCard courtCase={courtCase} />}
-        emptyState={<AppText color="textMuted">{t('clients.noCases')}</AppText>}
+        emptyState={<EmptySection message={t('clients.noCases')} />}
         footer={
           <>
             {shownCases.length < cases.length && (

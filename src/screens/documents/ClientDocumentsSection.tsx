@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EmptySection } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useDocuments } from '../../hooks/useDocuments';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -25,7 +25,7 @@ export function ClientDocumentsSection({ clientId }: { clientId: string }): Reac
     <>
       <SectionHeader title={t('documents.title')} action={addDocument} />
       <CaptureDraftBanners filing={filing} />
-      {documents.length === 0 && <AppText color="textMuted">{t('documents.noClientDocuments')}</AppText>}
+      {documents.length === 0 && <EmptySection message={t('documents.noClientDocuments')} />}
       {documents.slice(0, MAX_SHOWN_DOCUMENT_COUNT).map((document) => (
         <DocumentCard key={document.id} document={document} showsFiling={document.caseId !== null} />
       ))}

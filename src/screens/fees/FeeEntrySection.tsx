@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { PendingBadge } from '../../components/PendingBadge';
@@ -67,7 +68,7 @@ export function FeeEntrySection({ resource, caseId, onAdd, onSelect }: FeeEntryS
     <>
       <SectionHeader title={t(`fees.${resource}.title`)} action={addAction} />
       {entries.length === 0 ? (
-        <AppText color="textMuted">{t(`fees.${resource}.empty`)}</AppText>
+        <EmptySection message={t(`fees.${resource}.empty`)} />
       ) : (
         <RowGroup>
           {visibleItems.map(renderEntry)}

@@ -29,11 +29,13 @@ function CaseFeeSummary({ caseId, onEdit }: { caseId: string; onEdit: () => void
   return (
     <>
       <Card>
-        {(hasFee || hasAmounts(summary)) && <FeeTotals totals={summary} />}
+        {(hasFee || hasAmounts(summary)) && (
+          <FeeTotals totals={summary} editAction={hasFee ? editAction : undefined} />
+        )}
         {!hasFee && (
           <ListRow icon="wallet-outline" title={t('fees.noFeeTitle')} subtitle={t('fees.noFeeMessage')} />
         )}
-        {editAction && <Button variant={hasFee ? 'tinted' : 'filled'} {...editAction} />}
+        {editAction && !hasFee && <Button {...editAction} />}
       </Card>
       <OverpaymentWarning amount={summary.overpaid} />
     </>

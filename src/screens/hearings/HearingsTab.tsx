@@ -1,9 +1,8 @@
 import { hasResult, toCairoDate, type Hearing } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptySection, EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { MenuSheet } from '../../components/OptionsMenu';
@@ -69,7 +68,7 @@ export function HearingsTab({ courtCase, header }: CaseTabProps): ReactElement {
               action={addHearing}
             />
           ) : (
-            <AppText color="textMuted">{t('hearings.noPrevious')}</AppText>
+            <EmptySection message={t('hearings.noPrevious')} />
           )
         }
       >

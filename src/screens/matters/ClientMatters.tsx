@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { EmptySection } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
@@ -20,7 +20,7 @@ export function ClientMatters({ clientId }: { clientId: string }): ReactElement 
   return (
     <>
       <SectionHeader title={t('matters.title')} action={addMatter} />
-      {matters.length === 0 && <AppText color="textMuted">{t('matters.noneForClient')}</AppText>}
+      {matters.length === 0 && <EmptySection message={t('matters.noneForClient')} />}
       {visibleItems.map((matter) => (
         <MatterCard key={matter.id} matter={matter} />
       ))}

@@ -1,9 +1,11 @@
 import { useState } from 'react';
 import { Animated, type LayoutChangeEvent, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import { RADIUS, SHADOW } from '../../constants/theme';
 
 /** Less than the touch slop of a scroll view, so that a drag on the handle activates before scrolling. */
 const ACTIVATION_DISTANCE = 4;
+const DRAGGED_ROW_STYLE = { zIndex: 1, borderRadius: RADIUS.lg, boxShadow: SHADOW.high };
 
 interface DraggableRow {
   /** For the row's handle. */
@@ -41,7 +43,7 @@ export function useDragReorder(
   function getRowStyle(index: number): DraggableRow['style'] {
     if (drag === null) return {};
     const { sourceIndex, targetIndex } = drag;
-    if (index === sourceIndex) return { zIndex: 1, opacity: 0.9, transform: [{ translateY }] };
+    if (index === sourceIndex) return { ...DRAGGED_ROW_STYLE, transform: [{ translateY }] };
     if (index < Math.min(sourceIndex, targetIndex) || index > Math.max(sourceIndex, targetIndex)) return {};
     return {
       transform: [{ translateY: Math.sign(sourceIndex - index) * (listRowHeights()[sourceIndex] ?? 0) }],

@@ -2,10 +2,8 @@ import { canHaveProfile, canManageOffice } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { RowGroup } from '../../components/Card';
-import { GradientHeader, HeaderTitle } from '../../components/Header';
-import { Expanded, Row } from '../../components/Layout';
+import { AccountHeader } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenList';
@@ -18,29 +16,19 @@ import { InboxRow } from '../messages/InboxRow';
 import { OwnProfileRow } from '../profiles/OwnProfileRow';
 import { DisplaySettingsRow, GuideRow, PrivacyLink } from '../settings/SettingsLinks';
 
-function AccountHeader(): ReactElement {
+function MemberHeader(): ReactElement {
   const { t, formatDate } = useFormatter();
   const member = useMember();
   const office = useOffice();
   const isReadOnly = useIsReadOnly();
   return (
-    <GradientHeader>
-      <Row>
-        <Avatar name={member.name} isOnHeader />
-        <Expanded>
-          <HeaderTitle
-            title={member.name}
-            subtitle={joinValues(office.name, t(`common.roles.${member.role}`))}
-            isCompact
-          />
-          <AppText size="xs" color="onPrimaryMuted">
-            {t(isReadOnly ? 'subscription.endedOn' : 'more.subscriptionUntil', {
-              date: formatDate(office.subscriptionUntil),
-            })}
-          </AppText>
-        </Expanded>
-      </Row>
-    </GradientHeader>
+    <AccountHeader title={member.name} subtitle={joinValues(office.name, t(`common.roles.${member.role}`))}>
+      <AppText size="xs" color="onPrimaryMuted">
+        {t(isReadOnly ? 'subscription.endedOn' : 'more.subscriptionUntil', {
+          date: formatDate(office.subscriptionUntil),
+        })}
+      </AppText>
+    </AccountHeader>
   );
 }
 
@@ -52,7 +40,7 @@ export function MoreScreen(): ReactElement {
   const hasProfile = canHaveProfile(useMember().role);
   return (
     <Screen>
-      <ScreenContent header={<AccountHeader />}>
+      <ScreenContent header={<MemberHeader />}>
         <SyncBanner />
         <RowGroup>
           <InboxRow />

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { RowGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
+import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMember } from '../../hooks/useOffice';
 import { UnreadPill } from '../messages/InboxRow';
@@ -18,6 +19,7 @@ export function ClientPortalRows({ client }: { client: Client }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
+      <SectionHeader title={t('clients.communication')} />
       <RowGroup>
         <ListRow
           icon="chatbubbles-outline"

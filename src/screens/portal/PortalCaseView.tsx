@@ -2,6 +2,7 @@ import { getCapacityTerm, hasResult, toCairoDate, type PortalHearing } from '@do
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card, RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptyState';
 import { DetailHeader } from '../../components/Header';
 import { Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -72,7 +73,7 @@ export function PortalCaseView({
         }
         items={[...hearings].reverse()}
         renderItem={(hearing) => <PortalHearingCard hearing={hearing} />}
-        emptyState={<AppText color="textMuted">{t('portal.noHearings')}</AppText>}
+        emptyState={<EmptySection message={t('portal.noHearings')} />}
         footer={
           <>
             {fees && <PortalFeeSection fees={fees} />}

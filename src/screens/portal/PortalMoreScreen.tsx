@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { RowGroup } from '../../components/Card';
-import { Header } from '../../components/Header';
+import { AccountHeader } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenContent } from '../../components/ScreenList';
@@ -15,8 +15,7 @@ export function PortalMoreScreen(): ReactElement {
   const logOut = usePortalLogOut();
   return (
     <Screen>
-      <Header title={snapshot.clientName} subtitle={snapshot.officeName} isRoot />
-      <ScreenContent>
+      <ScreenContent header={<AccountHeader title={snapshot.clientName} subtitle={snapshot.officeName} />}>
         {banners}
         <RowGroup>
           <DisplaySettingsRow />

@@ -1,7 +1,7 @@
 import { ACCESS_CODE_LENGTH, portalSignInSchema, ProblemError, SECOND_MS } from '@dosseh/domain';
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { TextField } from '../../components/form/TextField';
 import { Header } from '../../components/Header';
@@ -48,7 +48,7 @@ export function PortalSignInScreen({ route }: ScreenProps<'PortalSignIn'>): Reac
     <Screen>
       <Header title={t('portal.signInTitle')} />
       <ScreenContent>
-        <AppText color="textSecondary">{t('portal.signInIntro')}</AppText>
+        <EmptyState icon="key-outline" title={t('portalAccess.title')} message={t('portal.signInIntro')} />
         <TextField
           control={form.control}
           name="mobile"

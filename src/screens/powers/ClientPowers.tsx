@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptyState';
 import { Column } from '../../components/Layout';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -20,7 +20,7 @@ export function ClientPowers({ clientId }: { clientId: string }): ReactElement {
     <Column gap="xs">
       <SectionHeader title={t('powers.title')} action={addPower} />
       {powers.length === 0 ? (
-        <AppText color="textMuted">{t('powers.empty')}</AppText>
+        <EmptySection message={t('powers.empty')} />
       ) : (
         <RowGroup>
           {powers.map((power) => (

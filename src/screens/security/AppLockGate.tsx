@@ -79,6 +79,6 @@ const useStyles = createThemedStyles((colors) =>
       padding: SPACING.huge,
       backgroundColor: colors.header,
     },
-    button: { alignSelf: 'stretch' },
+    button: { alignSelf: 'stretch', borderWidth: 1, borderColor: colors.primaryText },
   }),
 );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { QueryBoundary } from '../../components/QueryBoundary';
@@ -101,7 +102,7 @@ export function TransferScreen(): ReactElement {
         <QueryBoundary query={importList}>
           {(imports) =>
             imports.length === 0 ? (
-              <AppText color="textMuted">{t('transfer.noHistory')}</AppText>
+              <EmptySection message={t('transfer.noHistory')} />
             ) : (
               imports.map((summary) => <ImportCard key={summary.id} summary={summary} />)
             )
