@@ -2,7 +2,7 @@ import { rmSync, writeFileSync } from 'node:fs';
 import { runSql } from './services';
 
 export const getBackupDirectory = (api) => `${api.directory}/backup`;
-export const getLogPath = (api) => `${api.directory}/server.log`;
+const getLogPath = (api) => `${api.directory}/server.log`;
 
 export async function runBackup(api) {
   const { exitCode, stderr } = await api.runAdmin('create-backup', '--directory', getBackupDirectory(api));

@@ -11,7 +11,7 @@ export const SESSION_RETENTION_MS = 365 * DAY_MS;
 /** A lost phone receives an erase order only while its session exists. */
 export const ERASE_ORDER_RETENTION_MS = 5 * SESSION_RETENTION_MS;
 
-export async function deleteExpiredRows({ database: { expiry }, clock }: ServerContext): Promise<void> {
+async function deleteExpiredRows({ database: { expiry }, clock }: ServerContext): Promise<void> {
   const now = clock.getTime();
   await expiry.deleteCodes(now);
   await expiry.deleteCounters(now);

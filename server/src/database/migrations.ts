@@ -27,7 +27,7 @@ export function getSchemaVersion(connection: Connection): Promise<number> {
   return createMigrator(connection).getDatabaseVersion();
 }
 
-export async function getExpectedSchemaVersion(connection: Connection): Promise<number> {
+async function getExpectedSchemaVersion(connection: Connection): Promise<number> {
   const version = await createMigrator(connection).getMaxVersion();
   if (version > 0) return version;
   throw new OperatorError(`No file matches ${MIGRATION_PATTERN}: run from the project's root directory`);
