@@ -1,4 +1,5 @@
 // A file that a row has referred to is deleted only here: after the row is gone, and never during a backup.
+import { groupItems } from '@dosseh/domain';
 import type { ServerContext } from '../context';
 import { getOwnerPrefix, listReferencedKeys } from './fileReferences';
 import type { FileRepository } from './fileRepository';
@@ -37,13 +38,7 @@ export async function deleteScheduledFiles(
   keys: readonly string[],
   signal?: AbortSignal,
 ): Promise<void> {
-  const keysByOwner = new Map<string, string[]>();
-  for (const key of keys) {
-    const ownerKeys = keysByOwner.get(getOwnerPrefix(key)) ?? [];
-    ownerKeys.push(key);
-    keysByOwner.set(getOwnerPrefix(key), ownerKeys);
-  }
-  for (const [ownerPrefix, ownerKeys] of keysByOwner) {
+  for (const [ownerPrefix, ownerKeys] of groupItems(keys, getOwnerPrefix)) {
     if (signal?.aborted) return;
     try {
       await deleteOwnerFiles(context, ownerPrefix, ownerKeys, signal);

@@ -1,4 +1,10 @@
-import { toCairoDate, type FieldsOf, type ImportedResource, type ImportField } from '@dosseh/domain';
+import {
+  groupItems,
+  toCairoDate,
+  type FieldsOf,
+  type ImportedResource,
+  type ImportField,
+} from '@dosseh/domain';
 import { forEachYielding } from '../iteration';
 import { listUnconfirmedRows } from './clientConfirmation';
 import {
@@ -186,12 +192,9 @@ class ImportPlanner {
   }
 
   private *listKnownCases(): Generator<KnownRecord> {
-    const opponentNames = new Map<string, string[]>();
-    for (const { caseId, name } of this.office.litigants) {
-      opponentNames.set(caseId, [...(opponentNames.get(caseId) ?? []), name]);
-    }
+    const litigantsByCaseId = groupItems(this.office.litigants, ({ caseId }) => caseId);
     for (const courtCase of this.office.cases) {
-      for (const name of opponentNames.get(courtCase.id) ?? ['']) {
+      for (const { name } of litigantsByCaseId.get(courtCase.id) ?? [{ name: '' }]) {
         yield { id: courtCase.id, identity: getCaseIdentity(courtCase, name) };
       }
     }
