@@ -34,7 +34,7 @@ async function withdrawInvitations(transaction: OfficeTransaction): Promise<void
 }
 
 async function removeMember(transaction: OfficeTransaction, uid: string): Promise<void> {
-  const member = (await transaction.listMembers()).find((candidate) => candidate.uid === uid);
+  const member = await transaction.findMember(uid);
   if (member?.status === 'removed') return;
   if (member?.status !== 'active') return withdrawInvitations(transaction);
   if (!canManageOffice(member)) await endMembership(transaction, member);
