@@ -23,7 +23,7 @@ export function setLoggedCaller(
   if (res !== undefined) Object.assign(res.locals, ids);
 }
 
-// Generous, because a mobile carrier puts many users behind one address.
+// High, because a mobile carrier puts many users behind one address.
 const IP_ADDRESS_LIMIT: AttemptLimit = {
   name: 'ipAddress',
   maxAttemptCount: 3000,

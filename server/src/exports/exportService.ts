@@ -49,7 +49,7 @@ export function writeOfficeWorkbook(
   officeId: string,
   destination: Writable,
 ): Promise<ArchiveEntry[]> {
-  // The transaction takes no row lock. It makes every query read the same moment.
+  // The transaction takes no row lock. It makes every query read the same snapshot.
   return writeWorkbook(destination, (addSheet) =>
     runExportJob(() =>
       database.runTransaction((repositories) => addOfficeSheets(repositories, officeId, addSheet)),

@@ -97,7 +97,7 @@ describe('the workbook of the sample office', async () => {
 });
 
 describe('the workbook', () => {
-  it('carries namesakes, unfiled cases and unusual values to a new office unchanged', async () => {
+  it('carries clients with the same name, unfiled cases and unusual values to a new office unchanged', async () => {
     await owner.createRecord('clients', {
       name: 'الإجمالي',
       address: 'سطر  أول\nسطر ثانٍ',
@@ -172,16 +172,14 @@ describe('a streamed workbook', () => {
         return method(officeId, resource, ...args);
       },
     ];
-    const spy = vi
-      .spyOn(database, 'runTransaction')
-      .mockImplementation((work) =>
-        runTransaction((repositories) =>
-          work({
-            ...repositories,
-            records: Object.fromEntries(Object.entries(repositories.records).map(wrapMethod)),
-          }),
-        ),
-      );
+    const spy = vi.spyOn(database, 'runTransaction').mockImplementation((work) =>
+      runTransaction((repositories) =>
+        work({
+          ...repositories,
+          records: Object.fromEntries(Object.entries(repositories.records).map(wrapMethod)),
+        }),
+      ),
+    );
     onTestFinished(() => spy.mockRestore());
   }
 
@@ -219,10 +217,10 @@ describe('a streamed workbook', () => {
 describe('the archive', () => {
   it('holds the workbook and each document, under its client and case and with a name of its own', async () => {
     const { id: caseId, clientId } = await owner.createCase({ caseNumber: '12/ب' });
-    const namesake = await owner.createRecord('clients', { name: 'أحمد عبد الله منصور' });
+    const sameNameClient = await owner.createRecord('clients', { name: 'أحمد عبد الله منصور' });
     await uploadDocument(owner, { clientId, caseId, title: 'عقد' }, createPdfBytes('first'));
     await uploadDocument(owner, { clientId, caseId, title: 'عقد' }, createPdfBytes('second'));
-    await uploadDocument(owner, { clientId: namesake.id, title: '../بطاقة' }, createPdfBytes('third'));
+    await uploadDocument(owner, { clientId: sameNameClient.id, title: '../بطاقة' }, createPdfBytes('third'));
 
     expect(await readZip((await owner.sendRequest('GET', '/exports/archive')).bytes)).toEqual({
       'بيانات المكتب.xlsx': expect.any(Buffer),
@@ -232,7 +230,7 @@ describe('the archive', () => {
     });
   });
 
-  it('breaks off, instead of looking complete, when a file cannot be read', async () => {
+  it('aborts the response when a file cannot be read', async () => {
     const { body } = await uploadDocument(owner, { clientId: (await owner.createCase()).clientId });
     await server.context.fileStorage.deleteFile(body.storagePath);
     await expect(owner.sendRequest('GET', '/exports/archive')).rejects.toThrow();

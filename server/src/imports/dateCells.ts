@@ -109,7 +109,7 @@ export function parseTimeCell(cell: Cell): number {
 
   const [, hourText = '', minutes = 0, seconds = 0, morning, evening] = TIME.exec(toTypedText(cell)) ?? [];
   const hasPeriod = morning !== undefined || evening !== undefined;
-  // Nobody means the night by 1:30, but neither is it safe to assume the afternoon.
+  // Without a period, 1:30 is ambiguous: 01:30 is implausible, and 13:30 is unsafe to assume.
   const isHourValid = hasPeriod ? Number(hourText) <= 12 : /^(?:[7-9]|[01]\d|2[0-3])$/.test(hourText);
   if (!isHourValid || Number(minutes) >= 60 || Number(seconds) >= 60) throw new CellError('invalid_time');
   const hours = hasPeriod ? (Number(hourText) % 12) + (evening === undefined ? 0 : 12) : Number(hourText);

@@ -1,4 +1,4 @@
-/** What tells one client, case or hearing from another. */
+/** The values that distinguish one client, case or hearing from another. */
 export interface Identity {
   /** Two identities are compatible when, at each position, their identifiers are equal or one is empty. */
   identifiers: readonly string[];

@@ -197,7 +197,7 @@ describe('clients', () => {
   });
 
   it.each([{ الموبايل: '01100000999' }, { 'الرقم القومي': '29001010101234' }])(
-    'stay apart when a namesake has %o',
+    'stay apart when a row with the same name has %o',
     async (cells) => {
       expect((await readRecords(createCsv(ROW, { ...OTHER_CASE, ...cells }))).clients).toHaveLength(2);
     },
@@ -209,7 +209,7 @@ describe('clients', () => {
     ]);
   });
 
-  it('are ambiguous when a name alone fits two namesakes', async () => {
+  it('are ambiguous when a name alone matches two clients', async () => {
     const { errors } = await readRecords(createCsv(ROW, NAME_ONLY, { ...ROW, الموبايل: '01100000999' }));
     expect(errors).toMatchObject([{ rowNumber: 3, code: 'ambiguous_client' }]);
   });

@@ -68,7 +68,7 @@ describe.each(DATABASE_KINDS)('an import on the %s database', async (kind) => {
     expect(body.counts).toEqual({ ...NO_RECORDS, hearings: 1 });
   });
 
-  it("does not give a stored client a namesake's case", async () => {
+  it('does not give a stored client the case of another person with the same name', async () => {
     const { body } = await previewFile(owner, createCsv({ ...FIRST_ROW, الموبايل: '01200000999' }));
     expect(body.newCounts).toMatchObject({ clients: 1, cases: 1 });
   });

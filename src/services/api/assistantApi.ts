@@ -14,7 +14,7 @@ import { ConnectionError, type ApiClient } from './apiClient';
 /** The extra minute covers rendering page images. */
 const RUN_TIMEOUT_MS = MAX_ASSISTANT_TIMEOUT_SECONDS * SECOND_MS + MINUTE_MS;
 
-/** The user can do about a 5xx only what they do about no signal: keep the prompt and try again. */
+/** A 5xx is handled like a connection error: the user keeps the prompt and retries. */
 function rethrowFailure(error: unknown): never {
   const isServerFailure = error instanceof ProblemError && error.problem.status >= 500;
   throw isServerFailure ? new ConnectionError(error.message) : error;

@@ -25,7 +25,7 @@ export const nativeCrashReporter: CrashReporter = {
     await setUserId(getCrashlytics(), uid);
   },
   mapUncaughtErrors: (mapError) => {
-    // The first call installs Crashlytics' global handler, which sends `error.message`. Ours must run before it.
+    // The first call installs Crashlytics' global handler, which sends `error.message`. `mapError` runs first.
     getCrashlytics();
     const handleError = ErrorUtils.getGlobalHandler();
     ErrorUtils.setGlobalHandler((error, isFatal) => handleError(mapError(error), isFatal));
