@@ -1,9 +1,9 @@
 import { formatRecordKey } from '@dosseh/domain';
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
+import { EmptySection } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -37,7 +37,7 @@ export function SyncScreen(): ReactElement {
             <RejectionCard rejection={item.rejection} />
           )
         }
-        emptyState={<AppText color="textMuted">{t('sync.noRejections')}</AppText>}
+        emptyState={<EmptySection message={t('sync.noRejections')} />}
       >
         {damagedSaveCount > 0 && (
           <Banner tone="error" message={t('sync.damagedSaves', { total: damagedSaveCount })} />

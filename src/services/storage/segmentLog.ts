@@ -28,12 +28,10 @@ type Segment = z.infer<typeof segmentSchema>;
 /** The confirmed records on disk, as append-only pages that are replayed in order. */
 export class SegmentLog {
   private firstSequence = 1;
-  private lastSequence: number;
+  private lastSequence = 0;
   private readonly rowCountsBySequence = new Map<number, number>();
 
-  constructor(private readonly directory: EncryptedDirectory) {
-    this.lastSequence = Number(directory.listNames().at(-1) ?? 0);
-  }
+  constructor(private readonly directory: EncryptedDirectory) {}
 
   get nextSequence(): number {
     return this.lastSequence + 1;
@@ -49,6 +47,7 @@ export class SegmentLog {
 
   /** Reads one file at a time, oldest first, until `signal` aborts. Throws a `DamagedFileError` at a damaged one. */
   async replaySegments(applySegment: (segment: Segment) => void, signal: AbortSignal): Promise<void> {
+    this.lastSequence = Number(this.directory.listNames().at(-1) ?? 0);
     if (this.lastSequence === 0) return;
     const { firstSequence } = await this.readSegment(this.lastSequence);
     this.deleteSegmentsBefore(firstSequence);

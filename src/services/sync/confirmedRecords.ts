@@ -48,14 +48,11 @@ export class ConfirmedRecords {
     directory: EncryptedDirectory,
     private readonly uid: string,
     private readonly lostRecords: LostRecordList,
+    /** Runs before each write that changes the stored records or their checkpoint. */
+    private readonly onBeforeChange: () => void,
   ) {
     this.overlay = new QueueOverlay(uid);
     this.log = new SegmentLog(directory.openSubdirectory('segments'));
-  }
-
-  /** Changes with every write to the disk. It is known before the segments are loaded. */
-  get revision(): number {
-    return this.log.nextSequence;
   }
 
   get cursor(): string {
@@ -76,6 +73,7 @@ export class ConfirmedRecords {
     } catch (error) {
       await new Replacement(this.overlay, this.log.nextSequence, null).dropMissingRecords();
       if (!(error instanceof DamagedFileError)) throw error;
+      this.onBeforeChange();
       this.log.deleteAllSegments();
       checkpoint = EMPTY_CHECKPOINT;
     }
@@ -145,6 +143,7 @@ export class ConfirmedRecords {
   }
 
   private async storePage(page: RecordPage, checkpoint: Checkpoint): Promise<void> {
+    this.onBeforeChange();
     await this.log.appendPage(page, checkpoint);
     this.overlay.applyPage(page);
     this.checkpoint = checkpoint;

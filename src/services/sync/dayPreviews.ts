@@ -23,7 +23,7 @@ import { checkpointSchema, type Checkpoint } from '../storage/segmentLog';
 const DAY_COUNT = 4;
 const MANIFEST_NAME = 'manifest';
 
-/** `revision` identifies the segments and the queued changes that the day files were made from. */
+/** `revision` identifies the queued changes that the day files were made from. */
 const manifestSchema = z.object({ revision: z.string(), checkpoint: checkpointSchema });
 
 export interface StoredPreview {
@@ -91,8 +91,7 @@ export class DayPreviews {
     // Read before the first await, so that a concurrent save cannot make the files differ from `revision`.
     const days = dates.map((date) => ({ date, groups: listDayRecords(records, date) }));
 
-    // This deletes the manifest too, so an interruption leaves no preview rather than a stale one.
-    this.written = null;
+    this.deleteManifest();
     for (const name of this.directory.listNames().filter((fileName) => !dates.includes(fileName))) {
       this.writtenRecordsByDate.delete(name);
       this.directory.deleteFile(name);
@@ -107,12 +106,18 @@ export class DayPreviews {
       await this.directory.writeJson(date, { removals: [], tables });
       this.writtenRecordsByDate.set(date, dayRecords);
     }
-    await this.directory.writeJson(MANIFEST_NAME, { revision, checkpoint });
+    await this.directory.createJson(MANIFEST_NAME, { revision, checkpoint });
     this.written = { revision, today };
   }
 
-  deletePreviews(): void {
+  /** Call before the confirmed records change, so that an interruption leaves no preview rather than a stale one. */
+  deleteManifest(): void {
     this.written = null;
+    this.directory.deleteFile(MANIFEST_NAME);
+  }
+
+  deletePreviews(): void {
+    this.deleteManifest();
     this.writtenRecordsByDate.clear();
     this.directory.deleteAllFiles();
   }

@@ -30,10 +30,6 @@ export interface Replica {
   preview: Preview | null;
 }
 
-function getRevision({ confirmed, queue }: Pick<Replica, 'confirmed' | 'queue'>): string {
-  return `${confirmed.revision}/${queue.revision}`;
-}
-
 /** Reads the queue and today's preview, at a cost that does not grow with the office. */
 export async function openReplica(
   services: Pick<AppServices, 'clock' | 'createId'>,
@@ -43,11 +39,11 @@ export async function openReplica(
   const clock = new ChangeClock(services.clock);
   const queue = await ChangeQueue.load(directory, clock, services.createId);
   const lostRecords = await LostRecordList.load(directory);
-  const confirmed = new ConfirmedRecords(directory, uid, lostRecords);
   const dayPreviews = new DayPreviews(directory, services.clock);
+  const confirmed = new ConfirmedRecords(directory, uid, lostRecords, () => dayPreviews.deleteManifest());
   const replica = { records: confirmed.overlay.cache, confirmed, queue, clock, lostRecords, dayPreviews };
 
-  const storedPreview = await dayPreviews.readPreview(getRevision(replica));
+  const storedPreview = await dayPreviews.readPreview(queue.revision);
   if (storedPreview === null) return { ...replica, preview: null };
   const { date, checkpoint, page } = storedPreview;
   const overlay = new QueueOverlay(uid);
@@ -70,7 +66,7 @@ export async function loadReplica({ confirmed, queue, clock }: Replica, signal: 
 export async function savePreviews(replica: Replica): Promise<void> {
   const { checkpoint } = replica.confirmed;
   if (checkpoint.isComplete)
-    await replica.dayPreviews.writePreviews(replica.records, checkpoint, getRevision(replica));
+    await replica.dayPreviews.writePreviews(replica.records, checkpoint, replica.queue.revision);
   else replica.dayPreviews.deletePreviews();
 }
 
