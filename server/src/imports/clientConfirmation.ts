@@ -8,7 +8,8 @@ function hasNumber({ mobile, nationalId }: Pick<ClientValues, 'mobile' | 'nation
 
 /**
  * Returns the rows of `group` that match `storedClient` by name alone, although a mobile or a national ID could
- * confirm it. Such a row may describe a namesake, whose case the stored client would see in the portal.
+ * confirm it. Such a row may describe another person with the same name, whose case the stored client would see
+ * in the portal.
  */
 export function listUnconfirmedRows(
   group: RowGroup<ClientValues>,
