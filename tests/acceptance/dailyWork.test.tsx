@@ -2,7 +2,6 @@ import { addCalendarDays, fromCairoTime, toCairoDate } from '@dosseh/domain';
 import { waitFor } from '@testing-library/react-native';
 import { setUpServer, TestPhone } from '../support/TestPhone';
 
-const CASE_TITLE = '١٢٤٥ لسنة ٢٠٢٦ مدني كلي';
 const server = setUpServer('mysql');
 
 beforeEach(() => server.clock.setTime(fromCairoTime('2027-01-14', '08:00')));

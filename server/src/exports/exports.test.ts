@@ -186,9 +186,10 @@ describe('a streamed workbook', () => {
   it.each(['/exports/workbook', '/exports/archive'])(
     '%s responds before the hearings are read',
     async (path) => {
-      let response;
       interceptHearingQueries(() => vi.waitUntil(() => response, 10_000));
-      response = await fetch(server.url + path, { headers: { Authorization: `Bearer ${owner.token}` } });
+      const response = await fetch(server.url + path, {
+        headers: { Authorization: `Bearer ${owner.token}` },
+      });
       await response.arrayBuffer();
       expect(response.status).toBe(200);
     },
