@@ -46,7 +46,7 @@ function collectErrors(page: Page): string[] {
 
 /**
  * Returns a PNG of `scene`, rendered against an in-memory server of its own. Rejects when the page shows the crash
- * screen, throws an uncaught error or logs one.
+ * screen, throws an uncaught error or logs one, unless `scene.isCrashExpected` is set.
  */
 export async function captureScene(
   browser: Browser,
@@ -63,7 +63,7 @@ export async function captureScene(
     viewport: { width, height: scene.height ?? PHONE_HEIGHT },
     colorScheme,
   });
-  const errors = collectErrors(page);
+  const errors = scene.isCrashExpected ? [] : collectErrors(page);
   try {
     const seed = await seedSampleOffice(server.context);
     const member = await findMember(seed, scene.login);
@@ -84,7 +84,7 @@ export async function captureScene(
     await scene.navigate?.(new SceneDriver(page, server, seed));
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     const image = await page.screenshot();
-    if (await page.getByText(settings.crashTitle).isVisible())
+    if (!scene.isCrashExpected && (await page.getByText(settings.crashTitle).isVisible()))
       throw new Error('The page shows the crash screen');
     if (errors.length > 0) throw new Error(`The page logged an error: ${errors[0]}`);
     return image;

@@ -9,6 +9,8 @@ export interface Scene {
   login?: keyof SeedContext['members'] | 'newOwner' | 'nobody';
   /** A viewport height that shows more of a long screen. */
   height?: number;
+  /** Accepts the crash screen and logged errors, which otherwise fail the scene. */
+  isCrashExpected?: boolean;
   /** Leads from the app's first screen to the scene. Each run has a sample office of its own. */
   navigate?: (driver: SceneDriver) => Promise<void>;
 }

@@ -22,7 +22,11 @@ export const SCENES: Scene[] = [
     },
   },
   { name: 'client-list-empty', login: 'newOwner', navigate: (driver) => driver.tapControls('الموكلون') },
-  { name: 'client-detail', navigate: (driver) => driver.tapControls('الموكلون', 'أحمد عبد الله منصور') },
+  {
+    name: 'client-detail',
+    height: 1700,
+    navigate: (driver) => driver.tapControls('الموكلون', 'أحمد عبد الله منصور'),
+  },
   {
     name: 'client-form',
     navigate: async (driver) => {
@@ -41,6 +45,10 @@ export const SCENES: Scene[] = [
     navigate: (driver) => driver.tapControls(CASE_TITLE, 'خيارات', 'تعديل القضية'),
   },
   { name: 'case-court-picker', navigate: (driver) => driver.tapControls('القضايا', 'إضافة قضية', 'المحكمة') },
-  { name: 'more', navigate: (driver) => driver.tapControls('المزيد') },
+  {
+    name: 'case-new-client',
+    navigate: (driver) => driver.tapControls('القضايا', 'إضافة قضية', 'الموكل', 'إضافة موكل'),
+  },
+  { name: 'more', height: 1400, navigate: (driver) => driver.tapControls('المزيد') },
   { name: 'sync', navigate: (driver) => driver.tapControls('المزيد', 'المزامنة') },
 ];

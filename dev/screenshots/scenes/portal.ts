@@ -3,7 +3,7 @@ import { SAMPLE_CLIENTS } from '../../seed/sampleData';
 import { PORTAL_LOGIN } from '../../seed/seedPortal';
 import type { Scene, SceneDriver } from '../scene';
 
-async function openPortal(driver: SceneDriver, ...controlNames: (string | RegExp)[]): Promise<void> {
+export async function openPortal(driver: SceneDriver, ...controlNames: (string | RegExp)[]): Promise<void> {
   await driver.typeText('رقم الموبايل', PORTAL_LOGIN.mobile);
   await driver.tapControls('أنا موكل');
   await driver.typeText('كود الدخول', PORTAL_LOGIN.accessCode);
