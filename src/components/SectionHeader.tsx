@@ -13,12 +13,13 @@ export function SectionHeader({ title, action }: { title: string; action?: Label
       <AppText role="heading" size="md" weight="bold" style={styles.title}>
         {title}
       </AppText>
-      {action && <Button variant="text" {...action} />}
+      {action && <Button variant="text" {...action} style={styles.action} />}
     </SpreadRow>
   );
 }
 
 const styles = StyleSheet.create({
   header: { minHeight: TOUCH_TARGET_SIZE, alignContent: 'center', marginVertical: -SPACING.sm },
+  action: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ import { createThemedStyles } from '../../hooks/useTheme';
 import { FilePreview } from './FilePreview';
 
 // The header does not scroll, so a long title would leave no room for the document.
-const MAX_HEADER_TITLE_LENGTH = 50;
+const MAX_HEADER_TITLE_LENGTH = 90;
 
 type ViewedDocument = Pick<OfficeDocument, 'id' | 'title' | 'mime' | 'byteCount'>;
 

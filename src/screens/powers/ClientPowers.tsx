@@ -17,7 +17,7 @@ export function ClientPowers({ clientId }: { clientId: string }): ReactElement {
   const addPower = useEditAction(t('powers.add'), () => setSheet({}));
 
   return (
-    <Column gap="xs">
+    <Column>
       <SectionHeader title={t('powers.title')} action={addPower} />
       {powers.length === 0 ? (
         <EmptySection message={t('powers.empty')} />
