@@ -186,10 +186,12 @@ describe('a streamed workbook', () => {
   it.each(['/exports/workbook', '/exports/archive'])(
     '%s responds before the hearings are read',
     async (path) => {
-      interceptHearingQueries(() => vi.waitUntil(() => response, 10_000));
+      let hasHeaders = false;
+      interceptHearingQueries(() => vi.waitUntil(() => hasHeaders, 10_000));
       const response = await fetch(server.url + path, {
         headers: { Authorization: `Bearer ${owner.token}` },
       });
+      hasHeaders = true;
       await response.arrayBuffer();
       expect(response.status).toBe(200);
     },
