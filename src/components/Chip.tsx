@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) =>
   StyleSheet.create({
     target: { maxWidth: '100%', paddingVertical: SPACING.xs },
     chip: {
-      paddingHorizontal: SPACING.md - 1,
+      paddingHorizontal: 10,
       paddingVertical: 5,
       borderWidth: 1,
       borderColor: colors.border,
@@ -73,7 +73,7 @@ const useStyles = createThemedStyles((colors) =>
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
     onHeader: { borderColor: 'transparent', backgroundColor: colors.onPrimaryTint },
     selectedOnHeader: { backgroundColor: colors.onPrimary },
-    wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+    wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
     scroller: { marginHorizontal: -SPACING.lg },
     scrollingRow: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   }),

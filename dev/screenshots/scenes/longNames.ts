@@ -31,7 +31,7 @@ async function writeLongNames({ seed: { context, members } }: SceneDriver): Prom
       id: randomUUID(),
       fields: { caseId, name: OPPONENT_NAME, capacity: 'defendant' },
     },
-    { resource: 'documents', id: deriveId('claim.pdf', 'sample'), fields: { title: DOCUMENT_TITLE } },
+    { resource: 'documents', id: deriveId('receipt.jpeg', 'sample'), fields: { title: DOCUMENT_TITLE } },
   ]);
 }
 

@@ -30,7 +30,13 @@ function TotalRow({ name, amount, legendColor, editAction }: TotalRowProps): Rea
   const formatter = useFormatter();
   const label = formatter.t(`fees.totals.${name}`);
   return (
-    <SpreadRow accessible aria-label={`${label} ${formatAmount(formatter, amount)}`} gap="sm">
+    <SpreadRow
+      // A screen reader cannot reach a button inside an `accessible` view.
+      accessible={editAction === undefined}
+      style={editAction && styles.editableRow}
+      aria-label={`${label} ${formatAmount(formatter, amount)}`}
+      gap="sm"
+    >
       <Row gap="sm">
         <View style={[styles.legendMarker, { backgroundColor: legendColor }]} />
         <AppText color="textSecondary">{label}</AppText>
@@ -68,5 +74,6 @@ const styles = StyleSheet.create({
   amount: { flexGrow: 1, alignItems: 'flex-end' },
   // The touch target overflows the row, which keeps the height of its text.
   editButton: { margin: -SPACING.md },
+  editableRow: { zIndex: 1 },
   legendMarker: { width: SPACING.sm, height: SPACING.sm, borderRadius: RADIUS.full },
 });
