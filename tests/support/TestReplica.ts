@@ -6,7 +6,7 @@ import { loadReplica, openReplica, queueEdits } from '../../src/services/sync/re
 import { syncReplica } from '../../src/services/sync/syncReplica';
 import { NODE_TRANSPORTS } from './nodeTransports';
 
-/** A member's device without screens: the app's real storage and sync code, which syncs only when told to. */
+/** A member's device without screens: the app's real storage and sync code, which syncs only in `runSync`. */
 export class TestReplica {
   replica;
   readonly services;

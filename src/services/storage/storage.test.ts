@@ -46,7 +46,7 @@ describe('the local copy', () => {
     expect(device.replica.queue.damagedSaveCount).toBe(0);
   });
 
-  it('pulls afresh after a damaged segment and keeps the queue', async () => {
+  it('runs a full pull after a damaged segment and keeps the queue', async () => {
     await device.saveRecord('clients', { name: 'queued' });
     damageFile(listPaths('segments')[0]);
     await device.restartApp();
@@ -62,7 +62,7 @@ describe('the local copy', () => {
     expect([device.replica.queue.damagedSaveCount, listClientNames()]).toEqual([1, ['confirmed', 'queued']]);
   });
 
-  it('pulls afresh a copy that an earlier release stored', async () => {
+  it('runs a full pull to replace a copy that an earlier release stored', async () => {
     const { confirmed } = device.replica;
     const [{ id }] = device.records.listRecords('clients');
     confirmed.checkpoint = { ...confirmed.checkpoint, schemaKey: 'earlier' };
