@@ -18,7 +18,7 @@ CREATE TABLE `appointments` (
   CONSTRAINT `appointments_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE,
   CONSTRAINT `appointments_ibfk_2` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `appointments` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','5784dd27-a53e-44bd-947c-798770880bb6','س',1799107200000,NULL,'410ff061-322c-4c8e-b96e-365cebd0b1fd',1440,1799128800579,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"title\":1799128800572,\"dateTime\":1799128800572,\"ownerUid\":1799128800579}',11);
+INSERT INTO `appointments` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','f691caaa-dd99-4daf-a3ae-fd9e1f173286','س',1799107200000,NULL,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',1440,1799128800332,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"title\":1799128800319,\"dateTime\":1799128800319,\"ownerUid\":1799128800332}',11);
 CREATE TABLE `assistantRuns` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -35,8 +35,8 @@ CREATE TABLE `attemptCounters` (
   `expiresAt` bigint(20) NOT NULL,
   PRIMARY KEY (`counterKey`)
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `attemptCounters` VALUES ('ipAddress:5d35e9983f5901748dde76b03f4222115ec48f79c3021ea5aa262cad08d118b2',1,1799132400202);
-INSERT INTO `attemptCounters` VALUES ('portal:6c7b660dc2b9f81ce79287c3c7a63b6d4ffcdeeaae6c4f6b3ca374efc01aa88d',0,1799129700208);
+INSERT INTO `attemptCounters` VALUES ('ipAddress:5d35e9983f5901748dde76b03f4222115ec48f79c3021ea5aa262cad08d118b2',1,1799132400171);
+INSERT INTO `attemptCounters` VALUES ('portal:dc46cf05891b442f267fe437b8252c136bda9bf623821593788d81bafaa7e7fb',0,1799129700180);
 CREATE TABLE `cases` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -63,12 +63,12 @@ CREATE TABLE `cases` (
   KEY `officeId` (`officeId`,`clientId`),
   CONSTRAINT `cases_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `cases` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','01199e63-25b3-4000-b87c-d4151fbe5f81','45911650-f5ff-48a7-8755-da21ee22022c','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"]',0,1799128801014,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128801002,\"assignedUids\":1799128801002,\"court\":1799128801002,\"level\":1799128801002}',23);
-INSERT INTO `cases` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','28ed78c8-a67d-4cae-9617-b3e5460be037','45911650-f5ff-48a7-8755-da21ee22022c','plaintiff','محكمة جنوب القاهرة الابتدائية','ordinary','primary','','1245',2026,'calendar','مدني كلي','open','[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"]',0,1799128800260,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128800235,\"court\":1799128800235,\"level\":1799128800235,\"caseNumber\":1799128800235,\"caseYear\":1799128800235,\"classification\":1799128800235,\"assignedUids\":1799128800235}',5);
-INSERT INTO `cases` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','7e0ad451-2dae-414f-ae62-70a8035da12b','45911650-f5ff-48a7-8755-da21ee22022c','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"]',0,1799128801383,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128801378,\"assignedUids\":1799128801378,\"court\":1799128801378,\"level\":1799128801378}',32);
-INSERT INTO `cases` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','962b7857-161a-4cc1-bfd2-2b899ef46211','45911650-f5ff-48a7-8755-da21ee22022c','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"]',0,1799128800376,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128800346,\"assignedUids\":1799128800346,\"court\":1799128800346,\"level\":1799128800346}',7);
-INSERT INTO `cases` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','aa81c927-3c9b-4647-a2df-60d0913bdde4','45911650-f5ff-48a7-8755-da21ee22022c','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"]',0,1799128800856,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128800847,\"assignedUids\":1799128800847,\"court\":1799128800847,\"level\":1799128800847}',18);
-INSERT INTO `cases` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','b10bd50c-1e3b-41e9-b609-9d809b4bde78','45911650-f5ff-48a7-8755-da21ee22022c','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"]',0,1799128801397,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128801392,\"assignedUids\":1799128801392,\"court\":1799128801392,\"level\":1799128801392}',33);
+INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','171ada75-359e-4274-bf3b-c0ff67869b74','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800455,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800449,\"assignedUids\":1799128800449,\"court\":1799128800449,\"level\":1799128800449}',18);
+INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','571dde5f-ce16-4c2b-93d9-5a695cd1fe6b','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800791,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800787,\"assignedUids\":1799128800787,\"court\":1799128800787,\"level\":1799128800787}',32);
+INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','69c1e3d4-1e0d-4e74-bb88-1fc1e560c619','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800806,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800799,\"assignedUids\":1799128800799,\"court\":1799128800799,\"level\":1799128800799}',33);
+INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a32ed1e9-e4bd-406c-be7d-b30391688799','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800561,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800554,\"assignedUids\":1799128800554,\"court\":1799128800554,\"level\":1799128800554}',23);
+INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','afa25b60-047a-4140-9ff4-efe2f32dfada','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','محكمة جنوب القاهرة الابتدائية','ordinary','primary','','1245',2026,'calendar','مدني كلي','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800205,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800195,\"court\":1799128800195,\"level\":1799128800195,\"caseNumber\":1799128800195,\"caseYear\":1799128800195,\"classification\":1799128800195,\"assignedUids\":1799128800195}',5);
+INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','b2a5cb68-5781-4ef1-a17f-635c56cebd1a','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800249,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800235,\"assignedUids\":1799128800235,\"court\":1799128800235,\"level\":1799128800235}',7);
 CREATE TABLE `changeLog` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `changeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -85,38 +85,38 @@ CREATE TABLE `changeLog` (
   KEY `changeLogByRecord` (`officeId`,`recordId`),
   CONSTRAINT `changeLog_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','d6f2c192-3d59-46e9-8f25-34e4c5259d05',3,'clients','45911650-f5ff-48a7-8755-da21ee22022c','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800124,'{\"name\":\"أحمد عبد الله منصور\",\"mobile\":\"+201267970572\"}','{\"name\":1799128800060,\"mobile\":1799128800060}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','ac35b857-7278-4373-88e3-39959dbf438c',4,'clients','45911650-f5ff-48a7-8755-da21ee22022c','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800176,'{\"portalEnabled\":true}','{\"portalEnabled\":1799128800176}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','51d5a517-f992-4b67-a620-c4f2a135d56c',5,'cases','28ed78c8-a67d-4cae-9617-b3e5460be037','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800260,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"court\":\"محكمة جنوب القاهرة الابتدائية\",\"level\":\"primary\",\"caseNumber\":\"1245\",\"caseYear\":2026,\"classification\":\"مدني كلي\",\"assignedUids\":[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"]}','{\"clientId\":1799128800235,\"court\":1799128800235,\"level\":1799128800235,\"caseNumber\":1799128800235,\"caseYear\":1799128800235,\"classification\":1799128800235,\"assignedUids\":1799128800235}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','9aab5149-8dc1-440c-abf4-46873fb6eedd',6,'clients','2b49d865-e207-4d68-9862-6186dfff6c97','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800326,'{\"name\":\"س\"}','{\"name\":1799128800297}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','5653bb20-698f-4a48-bd34-e4cc2038e99d',7,'cases','962b7857-161a-4cc1-bfd2-2b899ef46211','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800376,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"assignedUids\":[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800346,\"assignedUids\":1799128800346,\"court\":1799128800346,\"level\":1799128800346}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','4f24df58-1da2-4dd6-8f3f-a75625738153',8,'litigants','e430b604-6660-46c3-a8ec-30d1afe95d48','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800443,'{\"caseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\",\"name\":\"س\",\"capacity\":\"other\"}','{\"caseId\":1799128800433,\"name\":1799128800433,\"capacity\":1799128800433}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','2f0fe54e-b3b2-46d2-a6ab-e187e3f2093a',9,'notes','f5c6cf28-6beb-4276-bad0-0d00df3207af','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800494,'{\"caseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\",\"text\":\"س\"}','{\"caseId\":1799128800459,\"text\":1799128800459}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','dccdb751-a5a1-4b25-958a-c386ba424313',10,'hearings','83c4af2c-c52f-486a-ad0a-bdab855edc5b','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800550,'{\"caseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\",\"dateTime\":1799107200000}','{\"caseId\":1799128800529,\"dateTime\":1799128800529}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','3e6b923b-01ea-46da-95bd-aaed9d3f9a1c',11,'appointments','5784dd27-a53e-44bd-947c-798770880bb6','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800579,'{\"title\":\"س\",\"dateTime\":1799107200000,\"ownerUid\":\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"}','{\"title\":1799128800572,\"dateTime\":1799128800572}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','2df99bc5-85f2-4eec-a5a3-588b8eb74260',12,'messages','c823461e-b78e-44d7-b989-4bd05ec2cc23','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800625,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"text\":\"س\",\"senderRole\":\"office\",\"sentAt\":1799128800625,\"readAt\":null}','{\"clientId\":1799128800598,\"text\":1799128800598}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','faaaddef-2e3d-4668-bab2-12b8da8c45bc',13,'deadlines','eb5a98f4-a689-4f29-ab19-45ec61c9ee99','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800657,'{\"caseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\",\"ruleId\":\"civil_appeal\",\"triggerDate\":\"2027-01-05\"}','{\"caseId\":1799128800648,\"ruleId\":1799128800648,\"triggerDate\":1799128800648}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','4bb57816-8d55-4be5-b428-51c9aa653856',14,'holidays','80436ecf-dbc1-4f75-913a-7cd9872c776f','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800695,'{\"name\":\"س\",\"date\":\"2027-01-05\"}','{\"name\":1799128800677,\"date\":1799128800677}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','cfb6d5ee-cf9a-4475-a823-abeff9ee4384',15,'powers','bd5682b8-58d1-46c1-af57-46989498864f','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800741,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800727,\"powerNumber\":1799128800727,\"powerYear\":1799128800727}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','01ca0e2c-6f9e-4c47-a1e9-29abd613b34f',16,'powers','0fa8bf5c-1b15-4c7c-9c2d-184756f6a342','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800787,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800776,\"powerNumber\":1799128800776,\"powerYear\":1799128800776}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','3d6056d6-9773-46e3-a396-f5637f382da4',17,'powerLinks','a93461db-b567-40c2-96f2-42ec741aa8cf','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800830,'{\"caseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\",\"powerId\":\"0fa8bf5c-1b15-4c7c-9c2d-184756f6a342\"}','{\"caseId\":1799128800804,\"powerId\":1799128800804}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','f60beebc-0518-43cf-ab2a-e0484097b281',18,'cases','aa81c927-3c9b-4647-a2df-60d0913bdde4','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800856,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"assignedUids\":[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800847,\"assignedUids\":1799128800847,\"court\":1799128800847,\"level\":1799128800847}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','94a48792-a8cb-4689-bbcf-9cfd1d6c0cfb',19,'stageLinks','5c950cf6-50f7-4aef-9938-5d1b23649614','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800880,'{\"caseId\":\"aa81c927-3c9b-4647-a2df-60d0913bdde4\",\"previousCaseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\"}','{\"caseId\":1799128800870,\"previousCaseId\":1799128800870}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','997acf2d-c363-47d8-9aad-f407058aef6b',20,'tasks','592750f8-8bbd-4bf6-bd4b-b279d4c77e3a','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800924,'{\"caseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\",\"title\":\"س\",\"dueDate\":\"2027-01-05\"}','{\"caseId\":1799128800902,\"title\":1799128800902,\"dueDate\":1799128800902}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','e8020fa1-ada5-4ee7-aabf-9258c059799c',21,'letterheads','3f317d46-ca9b-4394-ba02-410a38f444bf','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800960,'{\"address\":\"س\"}','{\"address\":1799128800946}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','5b0c75c5-503a-4260-a342-ff8f46c1bd62',22,'templates','72441661-9d21-4cbe-98fd-8d985072a092','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128800984,'{\"title\":\"س\",\"kind\":\"other\",\"body\":\"س\"}','{\"title\":1799128800970,\"kind\":1799128800970,\"body\":1799128800970}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','8e47a328-21ce-470e-9bde-475dc2eccd51',23,'cases','01199e63-25b3-4000-b87c-d4151fbe5f81','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801014,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"assignedUids\":[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128801002,\"assignedUids\":1799128801002,\"court\":1799128801002,\"level\":1799128801002}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','bff3b9e9-74ab-4b0c-b36f-be8af31a0c38',24,'fees','01199e63-25b3-4000-b87c-d4151fbe5f81','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801039,'{\"caseId\":\"01199e63-25b3-4000-b87c-d4151fbe5f81\",\"agreed\":1}','{\"caseId\":1799128801027,\"agreed\":1799128801027}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','5db8f8c6-9e81-4a06-acfd-19a990fbd8f9',25,'payments','ea4a6629-124e-4e0b-894f-482d95c4e9e8','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801067,'{\"caseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\",\"date\":\"2027-01-05\",\"amount\":1}','{\"caseId\":1799128801056,\"date\":1799128801056,\"amount\":1799128801056}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','5879f820-58f1-459f-b38e-80a5796b1b03',26,'expenses','7d071dac-c1d1-45c0-bc97-6fa6deac8b47','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801114,'{\"caseId\":\"28ed78c8-a67d-4cae-9617-b3e5460be037\",\"date\":\"2027-01-05\",\"amount\":1}','{\"caseId\":1799128801103,\"date\":1799128801103,\"amount\":1799128801103}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','0c45cf1a-8ecf-46df-8c9d-b9078a47b69d',27,'matters','55fa5312-68ff-4585-b203-bfa95e0c6338','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801142,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"title\":\"س\"}','{\"clientId\":1799128801130,\"title\":1799128801130}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','7990a971-ca15-424c-b05b-a0cb7f0dd265',28,'matters','befa374a-877a-4c77-be8b-a4d0c43cfd5c','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801167,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"title\":\"س\"}','{\"clientId\":1799128801153,\"title\":1799128801153}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','a203a657-bf17-4054-96d7-b9e4a6d12dbe',29,'steps','14cbce8f-3fb4-4173-b429-8c41998df142','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801198,'{\"matterId\":\"befa374a-877a-4c77-be8b-a4d0c43cfd5c\",\"title\":\"س\"}','{\"matterId\":1799128801182,\"title\":1799128801182}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','81f6e98e-1bde-4e91-bde7-b73d1756e387',30,'documents','e5e6b7ca-bf48-42af-916e-c446d0fad8fa','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801315,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"caseId\":null,\"title\":\"صحيفة الدعوى\",\"pages\":null,\"sharedWithClient\":false,\"containsFees\":false,\"containsNotes\":false,\"mime\":\"application/pdf\",\"byteCount\":66000,\"storagePath\":\"offices/428b5437-bd11-4467-970c-a93ae34a6563/documents/437856bf-e906-484b-afe7-43bf2a9f408c\"}','{\"clientId\":1799128801315,\"caseId\":1799128801315,\"title\":1799128801315,\"pages\":1799128801315,\"sharedWithClient\":1799128801315,\"containsFees\":1799128801315,\"containsNotes\":1799128801315,\"mime\":1799128801315,\"byteCount\":1799128801315,\"storagePath\":1799128801315}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','a3f4f003-c36c-4a8b-9c03-f2cacc6a25f4',31,'powers','da6b0a7b-e1d9-4723-b121-09d3a41987f0','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801358,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128801348,\"powerNumber\":1799128801348,\"powerYear\":1799128801348}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','4d0d78dd-0df9-477d-aaae-eeedc6d90c89',32,'cases','7e0ad451-2dae-414f-ae62-70a8035da12b','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801383,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"assignedUids\":[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128801378,\"assignedUids\":1799128801378,\"court\":1799128801378,\"level\":1799128801378}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','e60ec8e6-d9a7-4098-8d75-b3153cfa7b0b',33,'cases','b10bd50c-1e3b-41e9-b609-9d809b4bde78','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801397,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"assignedUids\":[\"410ff061-322c-4c8e-b96e-365cebd0b1fd\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128801392,\"assignedUids\":1799128801392,\"court\":1799128801392,\"level\":1799128801392}','[]');
-INSERT INTO `changeLog` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','35119447-e3ee-458a-aa32-0a9bf4b36cff',34,'matters','de8e3b2c-9110-4e1e-a48c-c03e6810873c','410ff061-322c-4c8e-b96e-365cebd0b1fd',1799128801435,'{\"clientId\":\"45911650-f5ff-48a7-8755-da21ee22022c\",\"title\":\"س\"}','{\"clientId\":1799128801418,\"title\":1799128801418}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','8e30f8c8-c26f-4df1-ad23-eee6bddd25b9',3,'clients','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800119,'{\"name\":\"أحمد عبد الله منصور\",\"mobile\":\"+201253198787\"}','{\"name\":1799128800057,\"mobile\":1799128800057}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','ace11706-997a-4b55-974c-7fe1d34019bc',4,'clients','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800155,'{\"portalEnabled\":true}','{\"portalEnabled\":1799128800155}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a4c6d288-f767-45f7-a53d-ac56b4e2a47a',5,'cases','afa25b60-047a-4140-9ff4-efe2f32dfada','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800205,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"court\":\"محكمة جنوب القاهرة الابتدائية\",\"level\":\"primary\",\"caseNumber\":\"1245\",\"caseYear\":2026,\"classification\":\"مدني كلي\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]}','{\"clientId\":1799128800195,\"court\":1799128800195,\"level\":1799128800195,\"caseNumber\":1799128800195,\"caseYear\":1799128800195,\"classification\":1799128800195,\"assignedUids\":1799128800195}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','3ce60764-30c8-478e-bd58-5e5ddc4917b2',6,'clients','6a66941f-9856-4213-a960-81407474d979','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800227,'{\"name\":\"س\"}','{\"name\":1799128800216}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','201aa0bd-6886-4dc0-ad2e-134b506ab3ed',7,'cases','b2a5cb68-5781-4ef1-a17f-635c56cebd1a','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800249,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800235,\"assignedUids\":1799128800235,\"court\":1799128800235,\"level\":1799128800235}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','c6a4ee1d-e808-4388-829c-e7dd39a444e8',8,'litigants','b31339e0-a6d1-4def-a275-3c5bcd5988ea','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800268,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"name\":\"س\",\"capacity\":\"other\"}','{\"caseId\":1799128800260,\"name\":1799128800260,\"capacity\":1799128800260}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','423889db-2533-4a26-aa09-cee9a39b6bab',9,'notes','97e184ff-d0ad-4afa-a14c-d8fbcbb6cfbc','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800291,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"text\":\"س\"}','{\"caseId\":1799128800282,\"text\":1799128800282}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','d3904e70-58b8-4487-a08c-e3ada8113aad',10,'hearings','a05a5ad9-9826-4164-af88-9a88f7e0af05','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800307,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"dateTime\":1799107200000}','{\"caseId\":1799128800301,\"dateTime\":1799128800301}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','918a105f-5aa7-4adb-8f0e-51859917ba3f',11,'appointments','f691caaa-dd99-4daf-a3ae-fd9e1f173286','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800332,'{\"title\":\"س\",\"dateTime\":1799107200000,\"ownerUid\":\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"}','{\"title\":1799128800319,\"dateTime\":1799128800319}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','fa5cbc30-1189-40a4-b1af-fc68a1122485',12,'messages','bfc50603-88df-4174-91e3-06f5350be3c2','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800352,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"text\":\"س\",\"senderRole\":\"office\",\"sentAt\":1799128800352,\"readAt\":null}','{\"clientId\":1799128800341,\"text\":1799128800341}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','88e3a4dc-05df-4602-aa34-b320b8b3b595',13,'deadlines','5451f0e6-e919-4794-a819-e3a369ea5aa4','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800368,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"ruleId\":\"civil_appeal\",\"triggerDate\":\"2027-01-05\"}','{\"caseId\":1799128800362,\"ruleId\":1799128800362,\"triggerDate\":1799128800362}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','0f5928bb-7d96-4fcb-a5dc-bc160967662a',14,'holidays','a37362e6-59ba-4cc6-b7f3-14993fb82119','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800391,'{\"name\":\"س\",\"date\":\"2027-01-05\"}','{\"name\":1799128800381,\"date\":1799128800381}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','d1c42365-1292-40bc-9899-e1a7285abc02',15,'powers','7674cf7c-a3fa-4f87-8030-69957d0f227d','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800410,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800401,\"powerNumber\":1799128800401,\"powerYear\":1799128800401}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','4513c574-9ca7-4c21-b27e-2fb99756582f',16,'powers','6d30a0d3-75a5-4b1c-9a5a-04ec41cddfcb','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800421,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800417,\"powerNumber\":1799128800417,\"powerYear\":1799128800417}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5fe4e29c-16b7-4a61-a468-6714af52d609',17,'powerLinks','b2259bfc-60ca-4890-9bf3-4a2137b3bcc9','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800438,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"powerId\":\"6d30a0d3-75a5-4b1c-9a5a-04ec41cddfcb\"}','{\"caseId\":1799128800431,\"powerId\":1799128800431}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','599e2b7a-3b63-475a-bf3c-188955938dfc',18,'cases','171ada75-359e-4274-bf3b-c0ff67869b74','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800455,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800449,\"assignedUids\":1799128800449,\"court\":1799128800449,\"level\":1799128800449}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','3248d5db-218b-4e56-88ef-eda1bebfd067',19,'stageLinks','99afb943-6456-40e8-9a84-d0e3cbc5f462','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800472,'{\"caseId\":\"171ada75-359e-4274-bf3b-c0ff67869b74\",\"previousCaseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\"}','{\"caseId\":1799128800467,\"previousCaseId\":1799128800467}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','978a085d-7ef3-4d1e-b047-fd50bd5a8e51',20,'tasks','0fb0e641-eaf7-4104-99ec-b7712fa2c85a','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800500,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"title\":\"س\",\"dueDate\":\"2027-01-05\"}','{\"caseId\":1799128800485,\"title\":1799128800485,\"dueDate\":1799128800485}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','4cd86c20-1dd0-4a30-9cd0-73b7cab9c543',21,'letterheads','64678b70-f9cf-4185-9ae7-422f7e0917f6','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800524,'{\"address\":\"س\"}','{\"address\":1799128800510}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5e3e67d7-41fd-46d4-b432-c473ac9bc67c',22,'templates','dffcdf42-36a5-49fe-93bb-6ab139e5581f','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800543,'{\"title\":\"س\",\"kind\":\"other\",\"body\":\"س\"}','{\"title\":1799128800535,\"kind\":1799128800535,\"body\":1799128800535}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','90d142fb-2c11-421f-8ba2-f6a4b4cc7a5b',23,'cases','a32ed1e9-e4bd-406c-be7d-b30391688799','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800561,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800554,\"assignedUids\":1799128800554,\"court\":1799128800554,\"level\":1799128800554}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','8cbfe7d5-df91-4e53-98b1-5b32008e733b',24,'fees','a32ed1e9-e4bd-406c-be7d-b30391688799','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800591,'{\"caseId\":\"a32ed1e9-e4bd-406c-be7d-b30391688799\",\"agreed\":1}','{\"caseId\":1799128800575,\"agreed\":1799128800575}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','ffa6ffbb-c032-44e9-8fe4-88a62f1a3c6f',25,'payments','f72abbd7-1b93-47cb-9fe9-1e4a9b5e8358','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800615,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"date\":\"2027-01-05\",\"amount\":1}','{\"caseId\":1799128800606,\"date\":1799128800606,\"amount\":1799128800606}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','209ea5d3-21e4-4ccd-8c23-17c25f0bce20',26,'expenses','64412d15-bbdd-4bb1-aef6-3f57d47b9416','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800636,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"date\":\"2027-01-05\",\"amount\":1}','{\"caseId\":1799128800629,\"date\":1799128800629,\"amount\":1799128800629}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','b3a322f3-00b1-41b2-aaa7-4bf662cb4efc',27,'matters','59c3507d-7c0e-405b-bc89-cb5198d412d9','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800661,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"title\":\"س\"}','{\"clientId\":1799128800652,\"title\":1799128800652}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','c6fc7321-a694-4039-bc4b-5ef309f86647',28,'matters','6f6dd4c5-bce1-497b-a218-d6fc2a11572e','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800680,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"title\":\"س\"}','{\"clientId\":1799128800672,\"title\":1799128800672}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','477b0751-c341-45b7-a5b5-723f581d5a9c',29,'steps','1cb87c55-5cfc-4fc1-802b-ca0e79944ca9','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800701,'{\"matterId\":\"6f6dd4c5-bce1-497b-a218-d6fc2a11572e\",\"title\":\"س\"}','{\"matterId\":1799128800690,\"title\":1799128800690}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','fc7acf61-366e-4a4b-bff8-956464e3e0bd',30,'documents','901c2272-9fdf-4697-8c56-ed95107e70f5','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800763,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"caseId\":null,\"title\":\"صحيفة الدعوى\",\"pages\":null,\"sharedWithClient\":false,\"containsFees\":false,\"containsNotes\":false,\"mime\":\"application/pdf\",\"byteCount\":66000,\"storagePath\":\"offices/a1da132a-b93d-485b-98d4-cdf5bb11f060/documents/6db62294-7c6b-4da2-8238-9a2e558c5cef\"}','{\"clientId\":1799128800763,\"caseId\":1799128800763,\"title\":1799128800763,\"pages\":1799128800763,\"sharedWithClient\":1799128800763,\"containsFees\":1799128800763,\"containsNotes\":1799128800763,\"mime\":1799128800763,\"byteCount\":1799128800763,\"storagePath\":1799128800763}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','ce89c4d3-9f09-4f70-8cda-775aa24890b7',31,'powers','1b89c248-bbe3-4792-8b5f-b47dff2b2d08','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800782,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800778,\"powerNumber\":1799128800778,\"powerYear\":1799128800778}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','8ca68226-45b5-4961-bb3d-5ad81affd44d',32,'cases','571dde5f-ce16-4c2b-93d9-5a695cd1fe6b','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800791,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800787,\"assignedUids\":1799128800787,\"court\":1799128800787,\"level\":1799128800787}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','def106e3-9504-4f76-acdf-7f5a1664188b',33,'cases','69c1e3d4-1e0d-4e74-bb88-1fc1e560c619','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800806,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800799,\"assignedUids\":1799128800799,\"court\":1799128800799,\"level\":1799128800799}','[]');
+INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','53f541b6-f8f7-4fce-a716-8691ef83a158',34,'matters','fd2ac253-fdff-4c85-8985-5402552ce35f','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800820,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"title\":\"س\"}','{\"clientId\":1799128800814,\"title\":1799128800814}','[]');
 CREATE TABLE `clients` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -134,8 +134,8 @@ CREATE TABLE `clients` (
   KEY `clientsByVersion` (`officeId`,`version`),
   CONSTRAINT `clients_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `clients` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','2b49d865-e207-4d68-9862-6186dfff6c97','س','','','',0,1799128800326,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"name\":1799128800297}',6);
-INSERT INTO `clients` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','45911650-f5ff-48a7-8755-da21ee22022c','أحمد عبد الله منصور','+201267970572','','',1,1799128800124,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"name\":1799128800060,\"mobile\":1799128800060,\"portalEnabled\":1799128800176}',4);
+INSERT INTO `clients` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','أحمد عبد الله منصور','+201253198787','','',1,1799128800119,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"name\":1799128800057,\"mobile\":1799128800057,\"portalEnabled\":1799128800155}',4);
+INSERT INTO `clients` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','6a66941f-9856-4213-a960-81407474d979','س','','','',0,1799128800227,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"name\":1799128800216}',6);
 CREATE TABLE `contactRequests` (
   `uid` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -167,7 +167,7 @@ CREATE TABLE `deadlines` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `deadlines_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `deadlines` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','eb5a98f4-a689-4f29-ab19-45ec61c9ee99','28ed78c8-a67d-4cae-9617-b3e5460be037','civil_appeal','2027-01-05',0,NULL,NULL,0,1799128800657,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128800648,\"ruleId\":1799128800648,\"triggerDate\":1799128800648}',13);
+INSERT INTO `deadlines` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5451f0e6-e919-4794-a819-e3a369ea5aa4','afa25b60-047a-4140-9ff4-efe2f32dfada','civil_appeal','2027-01-05',0,NULL,NULL,0,1799128800368,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800362,\"ruleId\":1799128800362,\"triggerDate\":1799128800362}',13);
 CREATE TABLE `deletions` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `resource` varchar(32) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -202,7 +202,7 @@ CREATE TABLE `documents` (
   CONSTRAINT `documents_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE,
   CONSTRAINT `documents_ibfk_2` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `documents` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','e5e6b7ca-bf48-42af-916e-c446d0fad8fa','45911650-f5ff-48a7-8755-da21ee22022c',NULL,'صحيفة الدعوى',NULL,0,0,0,'application/pdf',66000,'offices/428b5437-bd11-4467-970c-a93ae34a6563/documents/437856bf-e906-484b-afe7-43bf2a9f408c',1799128801315,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128801315,\"caseId\":1799128801315,\"title\":1799128801315,\"pages\":1799128801315,\"sharedWithClient\":1799128801315,\"containsFees\":1799128801315,\"containsNotes\":1799128801315,\"mime\":1799128801315,\"byteCount\":1799128801315,\"storagePath\":1799128801315}',30);
+INSERT INTO `documents` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','901c2272-9fdf-4697-8c56-ed95107e70f5','5bda42c6-9cf5-4708-9cdf-2d6f75817e96',NULL,'صحيفة الدعوى',NULL,0,0,0,'application/pdf',66000,'offices/a1da132a-b93d-485b-98d4-cdf5bb11f060/documents/6db62294-7c6b-4da2-8238-9a2e558c5cef',1799128800763,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800763,\"caseId\":1799128800763,\"title\":1799128800763,\"pages\":1799128800763,\"sharedWithClient\":1799128800763,\"containsFees\":1799128800763,\"containsNotes\":1799128800763,\"mime\":1799128800763,\"byteCount\":1799128800763,\"storagePath\":1799128800763}',30);
 CREATE TABLE `expenses` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -220,7 +220,7 @@ CREATE TABLE `expenses` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `expenses_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `expenses` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','7d071dac-c1d1-45c0-bc97-6fa6deac8b47','28ed78c8-a67d-4cae-9617-b3e5460be037','2027-01-05',1.00,'',1799128801114,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128801103,\"date\":1799128801103,\"amount\":1799128801103}',26);
+INSERT INTO `expenses` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','64412d15-bbdd-4bb1-aef6-3f57d47b9416','afa25b60-047a-4140-9ff4-efe2f32dfada','2027-01-05',1.00,'',1799128800636,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800629,\"date\":1799128800629,\"amount\":1799128800629}',26);
 CREATE TABLE `fees` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -236,7 +236,7 @@ CREATE TABLE `fees` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `fees_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `fees` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','01199e63-25b3-4000-b87c-d4151fbe5f81','01199e63-25b3-4000-b87c-d4151fbe5f81',1.00,1799128801039,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128801027,\"agreed\":1799128801027}',24);
+INSERT INTO `fees` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a32ed1e9-e4bd-406c-be7d-b30391688799','a32ed1e9-e4bd-406c-be7d-b30391688799',1.00,1799128800591,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800575,\"agreed\":1799128800575}',24);
 CREATE TABLE `fileDeletions` (
   `storageKey` varchar(200) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `dueAt` bigint(20) NOT NULL,
@@ -263,7 +263,7 @@ CREATE TABLE `hearings` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `hearings_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `hearings` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','83c4af2c-c52f-486a-ad0a-bdab855edc5b','28ed78c8-a67d-4cae-9617-b3e5460be037',1799107200000,'',NULL,NULL,'',NULL,1440,1799128800550,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128800529,\"dateTime\":1799128800529}',10);
+INSERT INTO `hearings` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a05a5ad9-9826-4164-af88-9a88f7e0af05','afa25b60-047a-4140-9ff4-efe2f32dfada',1799107200000,'',NULL,NULL,'',NULL,1440,1799128800307,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800301,\"dateTime\":1799128800301}',10);
 CREATE TABLE `holidays` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -279,7 +279,7 @@ CREATE TABLE `holidays` (
   KEY `holidaysByVersion` (`officeId`,`version`),
   CONSTRAINT `holidays_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `holidays` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','80436ecf-dbc1-4f75-913a-7cd9872c776f','س','2027-01-05',1,1799128800695,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"name\":1799128800677,\"date\":1799128800677}',14);
+INSERT INTO `holidays` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a37362e6-59ba-4cc6-b7f3-14993fb82119','س','2027-01-05',1,1799128800391,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"name\":1799128800381,\"date\":1799128800381}',14);
 CREATE TABLE `imports` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -307,7 +307,7 @@ CREATE TABLE `letterheads` (
   KEY `letterheadsByVersion` (`officeId`,`version`),
   CONSTRAINT `letterheads_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `letterheads` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','3f317d46-ca9b-4394-ba02-410a38f444bf','س','',1799128800960,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"address\":1799128800946}',21);
+INSERT INTO `letterheads` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','64678b70-f9cf-4185-9ae7-422f7e0917f6','س','',1799128800524,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"address\":1799128800510}',21);
 CREATE TABLE `litigants` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -324,7 +324,7 @@ CREATE TABLE `litigants` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `litigants_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `litigants` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','e430b604-6660-46c3-a8ec-30d1afe95d48','28ed78c8-a67d-4cae-9617-b3e5460be037','س','other',1799128800443,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128800433,\"name\":1799128800433,\"capacity\":1799128800433}',8);
+INSERT INTO `litigants` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','b31339e0-a6d1-4def-a275-3c5bcd5988ea','afa25b60-047a-4140-9ff4-efe2f32dfada','س','other',1799128800268,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800260,\"name\":1799128800260,\"capacity\":1799128800260}',8);
 CREATE TABLE `matters` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -341,9 +341,9 @@ CREATE TABLE `matters` (
   KEY `officeId` (`officeId`,`clientId`),
   CONSTRAINT `matters_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `matters` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','55fa5312-68ff-4585-b203-bfa95e0c6338','45911650-f5ff-48a7-8755-da21ee22022c','س','',1799128801142,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128801130,\"title\":1799128801130}',27);
-INSERT INTO `matters` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','befa374a-877a-4c77-be8b-a4d0c43cfd5c','45911650-f5ff-48a7-8755-da21ee22022c','س','',1799128801167,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128801153,\"title\":1799128801153}',28);
-INSERT INTO `matters` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','de8e3b2c-9110-4e1e-a48c-c03e6810873c','45911650-f5ff-48a7-8755-da21ee22022c','س','',1799128801435,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128801418,\"title\":1799128801418}',34);
+INSERT INTO `matters` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','59c3507d-7c0e-405b-bc89-cb5198d412d9','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','س','',1799128800661,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800652,\"title\":1799128800652}',27);
+INSERT INTO `matters` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','6f6dd4c5-bce1-497b-a218-d6fc2a11572e','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','س','',1799128800680,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800672,\"title\":1799128800672}',28);
+INSERT INTO `matters` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','fd2ac253-fdff-4c85-8985-5402552ce35f','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','س','',1799128800820,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800814,\"title\":1799128800814}',34);
 CREATE TABLE `members` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `uid` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -359,7 +359,7 @@ CREATE TABLE `members` (
   KEY `membersByMobile` (`mobile`),
   CONSTRAINT `members_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `members` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','410ff061-322c-4c8e-b96e-365cebd0b1fd','منى الشريف','+201170352499','owner',1,1,'active',1799128800033,0);
+INSERT INTO `members` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','9cdf52de-fb0b-482b-9c6d-3089382c49cf','منى الشريف','+201148560440','owner',1,1,'active',1799128800031,0);
 CREATE TABLE `messages` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -379,7 +379,7 @@ CREATE TABLE `messages` (
   KEY `officeId` (`officeId`,`clientId`),
   CONSTRAINT `messages_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `messages` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','c823461e-b78e-44d7-b989-4bd05ec2cc23','45911650-f5ff-48a7-8755-da21ee22022c','س',NULL,'office',1799128800625,NULL,1799128800625,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128800598,\"text\":1799128800598,\"senderRole\":1799128800625,\"sentAt\":1799128800625,\"readAt\":1799128800625}',12);
+INSERT INTO `messages` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','bfc50603-88df-4174-91e3-06f5350be3c2','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','س',NULL,'office',1799128800352,NULL,1799128800352,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800341,\"text\":1799128800341,\"senderRole\":1799128800352,\"sentAt\":1799128800352,\"readAt\":1799128800352}',12);
 CREATE TABLE `notes` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -395,7 +395,7 @@ CREATE TABLE `notes` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `notes_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `notes` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','f5c6cf28-6beb-4276-bad0-0d00df3207af','28ed78c8-a67d-4cae-9617-b3e5460be037','س',1799128800494,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128800459,\"text\":1799128800459}',9);
+INSERT INTO `notes` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','97e184ff-d0ad-4afa-a14c-d8fbcbb6cfbc','afa25b60-047a-4140-9ff4-efe2f32dfada','س',1799128800291,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800282,\"text\":1799128800282}',9);
 CREATE TABLE `notifications` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `uid` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -417,7 +417,7 @@ CREATE TABLE `offices` (
   `detailsVersion` bigint(20) NOT NULL,
   PRIMARY KEY (`officeId`)
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `offices` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','مكتب الميزان للمحاماة','2028-01-05',1799128800000,'153fc48e-696e-441c-957b-cc99f99bf6b4',34,2);
+INSERT INTO `offices` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','مكتب الميزان للمحاماة','2028-01-05',1799128800001,'9f636568-11b2-446c-bf6d-57eac81821a6',34,2);
 CREATE TABLE `payments` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -435,7 +435,7 @@ CREATE TABLE `payments` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `payments_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `payments` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','ea4a6629-124e-4e0b-894f-482d95c4e9e8','28ed78c8-a67d-4cae-9617-b3e5460be037','2027-01-05',1.00,'',1799128801067,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128801056,\"date\":1799128801056,\"amount\":1799128801056}',25);
+INSERT INTO `payments` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','f72abbd7-1b93-47cb-9fe9-1e4a9b5e8358','afa25b60-047a-4140-9ff4-efe2f32dfada','2027-01-05',1.00,'',1799128800615,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800606,\"date\":1799128800606,\"amount\":1799128800606}',25);
 CREATE TABLE `portalCodes` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `clientId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -444,7 +444,7 @@ CREATE TABLE `portalCodes` (
   UNIQUE KEY `portalCodesByHash` (`codeHash`),
   CONSTRAINT `portalCodes_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `portalCodes` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','45911650-f5ff-48a7-8755-da21ee22022c','9ccec2d5bf24cf04a5ef5304e9a7fafee41c1750f3512160cfe551b9aee12f04');
+INSERT INTO `portalCodes` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','e9bed8cab3d5a6afe3a12ee73de31bad33558eb45c146e71f2decbfd9b7664ff');
 CREATE TABLE `portalSessions` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `clientId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -454,7 +454,7 @@ CREATE TABLE `portalSessions` (
   UNIQUE KEY `portalSessionsById` (`id`),
   CONSTRAINT `portalSessions_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `portalCodes` (`officeId`, `clientId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `portalSessions` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','45911650-f5ff-48a7-8755-da21ee22022c','39fdf4aa-db65-491c-a717-c61c5f415a40',1799128800209);
+INSERT INTO `portalSessions` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','0acfe7aa-27c5-41d3-9e05-9379d8a031bb',1799128800182);
 CREATE TABLE `powerLinks` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -472,7 +472,7 @@ CREATE TABLE `powerLinks` (
   CONSTRAINT `powerLinks_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE,
   CONSTRAINT `powerLinks_ibfk_2` FOREIGN KEY (`officeId`, `powerId`) REFERENCES `powers` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `powerLinks` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','a93461db-b567-40c2-96f2-42ec741aa8cf','28ed78c8-a67d-4cae-9617-b3e5460be037','0fa8bf5c-1b15-4c7c-9c2d-184756f6a342',1799128800830,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128800804,\"powerId\":1799128800804}',17);
+INSERT INTO `powerLinks` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','b2259bfc-60ca-4890-9bf3-4a2137b3bcc9','afa25b60-047a-4140-9ff4-efe2f32dfada','6d30a0d3-75a5-4b1c-9a5a-04ec41cddfcb',1799128800438,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800431,\"powerId\":1799128800431}',17);
 CREATE TABLE `powers` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -492,9 +492,9 @@ CREATE TABLE `powers` (
   KEY `officeId` (`officeId`,`clientId`),
   CONSTRAINT `powers_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `powers` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','0fa8bf5c-1b15-4c7c-9c2d-184756f6a342','45911650-f5ff-48a7-8755-da21ee22022c','1','',2026,'','litigation',1799128800787,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128800776,\"powerNumber\":1799128800776,\"powerYear\":1799128800776}',16);
-INSERT INTO `powers` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','bd5682b8-58d1-46c1-af57-46989498864f','45911650-f5ff-48a7-8755-da21ee22022c','1','',2026,'','litigation',1799128800741,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128800727,\"powerNumber\":1799128800727,\"powerYear\":1799128800727}',15);
-INSERT INTO `powers` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','da6b0a7b-e1d9-4723-b121-09d3a41987f0','45911650-f5ff-48a7-8755-da21ee22022c','1','',2026,'','litigation',1799128801358,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"clientId\":1799128801348,\"powerNumber\":1799128801348,\"powerYear\":1799128801348}',31);
+INSERT INTO `powers` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','1b89c248-bbe3-4792-8b5f-b47dff2b2d08','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','1','',2026,'','litigation',1799128800782,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800778,\"powerNumber\":1799128800778,\"powerYear\":1799128800778}',31);
+INSERT INTO `powers` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','6d30a0d3-75a5-4b1c-9a5a-04ec41cddfcb','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','1','',2026,'','litigation',1799128800421,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800417,\"powerNumber\":1799128800417,\"powerYear\":1799128800417}',16);
+INSERT INTO `powers` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','7674cf7c-a3fa-4f87-8030-69957d0f227d','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','1','',2026,'','litigation',1799128800410,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800401,\"powerNumber\":1799128800401,\"powerYear\":1799128800401}',15);
 CREATE TABLE `profiles` (
   `uid` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `enabled` tinyint(1) NOT NULL,
@@ -512,7 +512,7 @@ CREATE TABLE `pushDevices` (
   PRIMARY KEY (`deviceId`),
   CONSTRAINT `pushDevices_ibfk_1` FOREIGN KEY (`deviceId`) REFERENCES `sessions` (`id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `pushDevices` VALUES ('811fc789-8796-4cc4-8ee2-a7baf22a67d4',1799128801922);
+INSERT INTO `pushDevices` VALUES ('a394ae50-d61f-424b-8687-c2528167d958',1799128800971);
 CREATE TABLE `removals` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `version` bigint(20) NOT NULL,
@@ -531,24 +531,24 @@ CREATE TABLE `schemaversion` (
   PRIMARY KEY (`version`)
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_general_ci;
 INSERT INTO `schemaversion` VALUES (0,NULL,NULL,NULL);
-INSERT INTO `schemaversion` VALUES (1,'accounts','9cd5e9ab8a353d604a56c2c291bd0788','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (2,'sync','55745fafbd4496420e0570f42075516d','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (3,'cases','12dfb1cb7e189d6b14304fa6724fdb3b','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (4,'appointments','06eadf02449bbfcc55df0f739204ce43','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (5,'notifications','8da570313e8e561813495e2a7fa1aea7','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (6,'fees','6638741be17500a56eee53eef3d457c5','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (7,'matters','1e66ece2f17207e58218c8efd144a28b','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (9,'documents','e34dcfc785f28e472aa7202ab684ac83','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (10,'templates','96fc31b2216e5fb5cc792943e075afa7','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (11,'assistant-runs','5c031d0d105130a5bbd5e2818e9000a0','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (12,'messages','72d5d9f477edd5c0defd4077862a0b29','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (13,'portal','dcec8bf9707483c77f38101164f1e7a1','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (14,'profiles','1e17d3bff6834d2942085d0805af0956','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (15,'deadlines','9677461896a9d073b355d49964f7b443','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (16,'litigation','57640edcc6e3e29625a2921830b7cbf8','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (17,'imports','7b58f8c3af6fe2332f00a67e9261c599','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (18,'trash','80f07fce3bcef12407348a64feeb665c','2027-01-07 23:26:41');
-INSERT INTO `schemaversion` VALUES (19,'file-deletions','16c7d2af6a55d25c5050ee604c0fd140','2027-01-07 23:26:41');
+INSERT INTO `schemaversion` VALUES (1,'accounts','9cd5e9ab8a353d604a56c2c291bd0788','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (2,'sync','55745fafbd4496420e0570f42075516d','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (3,'cases','12dfb1cb7e189d6b14304fa6724fdb3b','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (4,'appointments','06eadf02449bbfcc55df0f739204ce43','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (5,'notifications','8da570313e8e561813495e2a7fa1aea7','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (6,'fees','6638741be17500a56eee53eef3d457c5','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (7,'matters','1e66ece2f17207e58218c8efd144a28b','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (8,'documents','e34dcfc785f28e472aa7202ab684ac83','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (9,'templates','96fc31b2216e5fb5cc792943e075afa7','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (10,'assistant-runs','5c031d0d105130a5bbd5e2818e9000a0','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (11,'messages','72d5d9f477edd5c0defd4077862a0b29','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (12,'portal','dcec8bf9707483c77f38101164f1e7a1','2027-01-08 00:02:26');
+INSERT INTO `schemaversion` VALUES (13,'profiles','1e17d3bff6834d2942085d0805af0956','2027-01-08 00:02:27');
+INSERT INTO `schemaversion` VALUES (14,'deadlines','9677461896a9d073b355d49964f7b443','2027-01-08 00:02:27');
+INSERT INTO `schemaversion` VALUES (15,'litigation','57640edcc6e3e29625a2921830b7cbf8','2027-01-08 00:02:27');
+INSERT INTO `schemaversion` VALUES (16,'imports','7b58f8c3af6fe2332f00a67e9261c599','2027-01-08 00:02:27');
+INSERT INTO `schemaversion` VALUES (17,'trash','80f07fce3bcef12407348a64feeb665c','2027-01-08 00:02:27');
+INSERT INTO `schemaversion` VALUES (18,'file-deletions','16c7d2af6a55d25c5050ee604c0fd140','2027-01-08 00:02:27');
 CREATE TABLE `sessions` (
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `mobile` varchar(13) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -563,7 +563,7 @@ CREATE TABLE `sessions` (
   KEY `uid` (`uid`),
   CONSTRAINT `sessions_ibfk_1` FOREIGN KEY (`uid`) REFERENCES `users` (`uid`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `sessions` VALUES ('811fc789-8796-4cc4-8ee2-a7baf22a67d4','+201170352499','410ff061-322c-4c8e-b96e-365cebd0b1fd','password','Galaxy A15',1799128800048,1799128800048,NULL);
+INSERT INTO `sessions` VALUES ('a394ae50-d61f-424b-8687-c2528167d958','+201148560440','9cdf52de-fb0b-482b-9c6d-3089382c49cf','password','Galaxy A15',1799128800046,1799128800046,NULL);
 CREATE TABLE `stageLinks` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -581,7 +581,7 @@ CREATE TABLE `stageLinks` (
   CONSTRAINT `stageLinks_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE,
   CONSTRAINT `stageLinks_ibfk_2` FOREIGN KEY (`officeId`, `previousCaseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `stageLinks` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','5c950cf6-50f7-4aef-9938-5d1b23649614','aa81c927-3c9b-4647-a2df-60d0913bdde4','28ed78c8-a67d-4cae-9617-b3e5460be037',1799128800880,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128800870,\"previousCaseId\":1799128800870}',19);
+INSERT INTO `stageLinks` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','99afb943-6456-40e8-9a84-d0e3cbc5f462','171ada75-359e-4274-bf3b-c0ff67869b74','afa25b60-047a-4140-9ff4-efe2f32dfada',1799128800472,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800467,\"previousCaseId\":1799128800467}',19);
 CREATE TABLE `steps` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -601,7 +601,7 @@ CREATE TABLE `steps` (
   KEY `officeId` (`officeId`,`matterId`),
   CONSTRAINT `steps_ibfk_1` FOREIGN KEY (`officeId`, `matterId`) REFERENCES `matters` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `steps` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','14cbce8f-3fb4-4173-b429-8c41998df142','befa374a-877a-4c77-be8b-a4d0c43cfd5c','س',NULL,0,NULL,0,1799128801198,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"matterId\":1799128801182,\"title\":1799128801182}',29);
+INSERT INTO `steps` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','1cb87c55-5cfc-4fc1-802b-ca0e79944ca9','6f6dd4c5-bce1-497b-a218-d6fc2a11572e','س',NULL,0,NULL,0,1799128800701,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"matterId\":1799128800690,\"title\":1799128800690}',29);
 CREATE TABLE `tasks` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -630,7 +630,7 @@ CREATE TABLE `tasks` (
   CONSTRAINT `tasks_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE,
   CONSTRAINT `tasks_ibfk_2` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `tasks` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','592750f8-8bbd-4bf6-bd4b-b279d4c77e3a','28ed78c8-a67d-4cae-9617-b3e5460be037','administrative','س',NULL,'2027-01-05',0,'','',NULL,NULL,NULL,NULL,'',NULL,1799128800924,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"caseId\":1799128800902,\"title\":1799128800902,\"dueDate\":1799128800902}',20);
+INSERT INTO `tasks` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','0fb0e641-eaf7-4104-99ec-b7712fa2c85a','afa25b60-047a-4140-9ff4-efe2f32dfada','administrative','س',NULL,'2027-01-05',0,'','',NULL,NULL,NULL,NULL,'',NULL,1799128800500,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800485,\"title\":1799128800485,\"dueDate\":1799128800485}',20);
 CREATE TABLE `templates` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -651,7 +651,7 @@ CREATE TABLE `templates` (
   CONSTRAINT `templates_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE,
   CONSTRAINT `templates_ibfk_2` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `templates` VALUES ('428b5437-bd11-4467-970c-a93ae34a6563','72441661-9d21-4cbe-98fd-8d985072a092','س','other','س',NULL,0,0,1799128800984,'410ff061-322c-4c8e-b96e-365cebd0b1fd',NULL,'{\"title\":1799128800970,\"kind\":1799128800970,\"body\":1799128800970}',22);
+INSERT INTO `templates` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','dffcdf42-36a5-49fe-93bb-6ab139e5581f','س','other','س',NULL,0,0,1799128800543,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"title\":1799128800535,\"kind\":1799128800535,\"body\":1799128800535}',22);
 CREATE TABLE `tombstones` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -673,7 +673,7 @@ CREATE TABLE `users` (
   KEY `officeId` (`officeId`),
   CONSTRAINT `users_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE SET NULL
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `users` VALUES ('410ff061-322c-4c8e-b96e-365cebd0b1fd','+201170352499','منى الشريف','$argon2id$v=19$m=19456,t=2,p=1$Xv1fL9HEjZNACCIMaSJPew$JEsy4adLaL3rRzGvJgstPeAY+/e/WE5nXGBTxU4FvFU',1799128800033,'428b5437-bd11-4467-970c-a93ae34a6563');
+INSERT INTO `users` VALUES ('9cdf52de-fb0b-482b-9c6d-3089382c49cf','+201148560440','منى الشريف','$argon2id$v=19$m=19456,t=2,p=1$XZzMN7FlZDR+qxTanhdz3g$Eq1wzzUfzTlZ7BNHMBsqOwYHzPKKfgW2H8Ehn/cWKp8',1799128800031,'a1da132a-b93d-485b-98d4-cdf5bb11f060');
 CREATE TABLE `verificationCodes` (
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `mobile` varchar(13) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
