@@ -1,11 +1,8 @@
 import { toCairoDayNumber, type Hearing } from '@dosseh/domain';
-import { compareText, memoizeByIdentity } from '../../utils/collections';
+import { memoizeByIdentity } from '../../utils/collections';
+import { compareDateTimes } from '../../utils/comparators';
 import { findSortedIndex } from '../../utils/SortedList';
 import type { RecordCache } from './recordCache';
-
-export function compareHearings(first: Hearing, second: Hearing): number {
-  return first.dateTime - second.dateTime || compareText(first.id, second.id);
-}
 
 const getHearingsByDay = memoizeByIdentity((records: RecordCache) => {
   const hearingsByDay = new Map<number, Hearing[]>();
@@ -14,7 +11,7 @@ const getHearingsByDay = memoizeByIdentity((records: RecordCache) => {
     const dayNumber = toCairoDayNumber(hearing.dateTime);
     const hearings = hearingsByDay.get(dayNumber);
     if (hearings === undefined) hearingsByDay.set(dayNumber, [hearing]);
-    else hearings.splice(findSortedIndex(hearings, hearing, compareHearings), 0, hearing);
+    else hearings.splice(findSortedIndex(hearings, hearing, compareDateTimes), 0, hearing);
   }
 
   function replaceHearing(hearing: Hearing, replacements: Hearing[]): void {

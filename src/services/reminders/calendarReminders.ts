@@ -7,7 +7,7 @@ import {
   type Hearing,
 } from '@dosseh/domain';
 import { describeEventTime, describeHearing } from '../../i18n/notificationDescriptions';
-import { compareText } from '../../utils/collections';
+import { compareDateTimes } from '../../utils/comparators';
 import { getCaseLawyerReader } from '../records/caseLawyers';
 import type { RecordIndex } from '../records/recordCache';
 import { createSortedList } from '../records/sortedRecords';
@@ -21,10 +21,7 @@ const OPEN_HEARINGS: RecordIndex<'hearings'> = {
   getKey: (hearing) => (hasResult(hearing) ? null : OPEN_KEY),
 };
 
-const listAppointments = createSortedList(
-  'appointments',
-  (first, second) => first.dateTime - second.dateTime || compareText(first.id, second.id),
-);
+const listAppointments = createSortedList('appointments', compareDateTimes);
 
 export function createHearingReminder(
   hearing: Pick<Hearing, 'id' | 'dateTime' | 'reminderMinutes'>,

@@ -10,6 +10,7 @@ import {
 import type { RecordCache } from '../../services/records/recordCache';
 import { createSortedList } from '../../services/records/sortedRecords';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
+import { compareDueDates } from '../../utils/comparators';
 
 export type ScheduledDeadline = Deadline & DeadlineDates;
 
@@ -30,11 +31,7 @@ const createScheduler = memoizeByIdentity((holidays: readonly Holiday[]) => {
     ...resolveDeadline(deadline, holidayDates),
   }));
   const scheduleList = memoizeByIdentity((deadlines: readonly Deadline[]) =>
-    deadlines
-      .map(scheduleRecord)
-      .sort(
-        (first, second) => compareText(first.dueDate, second.dueDate) || compareText(first.id, second.id),
-      ),
+    deadlines.map(scheduleRecord).sort(compareDueDates),
   );
   return { scheduleRecord, scheduleList };
 });

@@ -1,6 +1,7 @@
 import { hasResult, toCairoDate, toDayNumber, type CalendarDate, type Hearing } from '@dosseh/domain';
-import { compareHearings, getDayHearings } from '../../services/records/hearingsByDay';
+import { getDayHearings } from '../../services/records/hearingsByDay';
 import type { RecordCache } from '../../services/records/recordCache';
+import { compareDateTimes } from '../../utils/comparators';
 
 /** Returns the hearings of `dayCount` days from `firstDate` on, earliest first. */
 export function listHearingsInDays(
@@ -22,7 +23,7 @@ export function listHearingsOnDate(records: RecordCache, date: CalendarDate): He
 
 /** Earliest first. */
 export function listCaseHearings(records: RecordCache, caseId: string): Hearing[] {
-  return records.listChildren('hearings', 'caseId', caseId).sort(compareHearings);
+  return records.listChildren('hearings', 'caseId', caseId).sort(compareDateTimes);
 }
 
 export function findNextHearing(

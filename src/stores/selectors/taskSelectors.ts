@@ -1,24 +1,19 @@
 import type { CalendarDate, Task } from '@dosseh/domain';
 import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
 import { createSortedList } from '../../services/records/sortedRecords';
-import { compareText } from '../../utils/collections';
+import { compareDueDates } from '../../utils/comparators';
 
 const OPEN_TASKS_BY_DATE: RecordIndex<'tasks'> = {
   resource: 'tasks',
   getKey: ({ done, dueDate }) => (done ? null : dueDate),
 };
 
-/** Earliest due date first. */
-function compareTasks(first: Task, second: Task): number {
-  return compareText(first.dueDate, second.dueDate) || compareText(first.id, second.id);
-}
-
-export const listOpenTasks = createSortedList('tasks', compareTasks, ({ done }) => !done);
+export const listOpenTasks = createSortedList('tasks', compareDueDates, ({ done }) => !done);
 
 /** Latest due date first. */
 export const listDoneTasks = createSortedList(
   'tasks',
-  (first, second) => compareTasks(second, first),
+  (first, second) => compareDueDates(second, first),
   ({ done }) => done,
 );
 
@@ -27,5 +22,5 @@ export function listOpenTasksOnDate(records: RecordCache, date: CalendarDate): T
 }
 
 export function listCaseTasks(records: RecordCache, caseId: string): readonly Task[] {
-  return records.listChildren('tasks', 'caseId', caseId).sort(compareTasks);
+  return records.listChildren('tasks', 'caseId', caseId).sort(compareDueDates);
 }
