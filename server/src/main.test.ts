@@ -3,11 +3,11 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import https from 'node:https';
-import net from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import { findFreePort } from '../../dev/freePort';
 import { spawnEntryPoint, waitForExit } from '../../tests/support/serverProcess';
 import { openTestDatabase } from '../../tests/support/testDatabase';
 import { readEnvironment, serverEnvironmentSchema } from './environment';
@@ -39,14 +39,6 @@ const REQUIRED_SETTINGS = {
 
 function spawnServer(settings) {
   return spawnEntryPoint('server/src/main.ts', [], { ...REQUIRED_SETTINGS, ...settings });
-}
-
-async function findFreePort() {
-  const listener = net.createServer().listen(0);
-  await once(listener, 'listening');
-  const { port } = listener.address();
-  await once(listener.close(), 'close');
-  return port;
 }
 
 /** Runs the production server during the enclosing `describe`, and returns an object that holds its `host`. */

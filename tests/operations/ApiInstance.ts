@@ -6,10 +6,11 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { json } from 'node:stream/consumers';
 import { afterAll, beforeAll, onTestFailed, onTestFinished } from 'vitest';
+import { findFreePort } from '../../dev/freePort';
 import { getAccount, signUpUser } from '../support/accountFixtures';
 import { ApiCaller } from '../support/ApiCaller';
 import { waitForExit } from '../support/serverProcess';
-import { findFreePort, ServiceProcess } from './ServiceProcess';
+import { ServiceProcess } from './ServiceProcess';
 
 const FAILURE_OUTPUT_LENGTH = 4000;
 

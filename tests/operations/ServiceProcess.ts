@@ -1,30 +1,11 @@
 import { spawn } from 'node:child_process';
-import { randomInt } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import net from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 50;
 const WAIT_TIMEOUT_MS = 180_000;
-
-// Below the ephemeral range, so that no outgoing connection takes the port of a service while it restarts.
-let nextPort = randomInt(20_000, 30_000);
-
-export async function findFreePort() {
-  const port = nextPort++;
-  const listener = net.createServer().listen(port, '127.0.0.1');
-  try {
-    await once(listener, 'listening');
-  } catch (error) {
-    if (error.code === 'EADDRINUSE') return findFreePort();
-    throw error;
-  }
-  await once(listener.close(), 'close');
-  return port;
-}
 
 /** A child process with a temporary directory of its own. */
 export class ServiceProcess {

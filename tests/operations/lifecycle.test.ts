@@ -2,10 +2,10 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import http from 'node:http';
 import { describe, expect, it } from 'vitest';
+import { findFreePort } from '../../dev/freePort';
 import { connectSocket } from '../support/accountFixtures';
 import { uploadDocument } from '../support/documents';
 import { ApiInstance, PROXY_HEADERS, setUpService } from './ApiInstance';
-import { findFreePort } from './ServiceProcess';
 import { DatabaseService, runSql } from './services';
 
 const mysql = setUpService(new DatabaseService());

@@ -5,9 +5,10 @@ import { writeFileSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
+import { findFreePort } from '../../dev/freePort';
 import { runWithConnection } from '../../server/src/database/mysqlDatabase';
 import { createS3Client, S3BlobStore } from '../../server/src/gateways/s3BlobStore';
-import { findFreePort, ServiceProcess } from './ServiceProcess';
+import { ServiceProcess } from './ServiceProcess';
 
 const DATABASE_PROGRAMS = {
   MySQL: { server: 'mysqld', initializer: 'mysqld', initializerOption: '--initialize-insecure' },
