@@ -9,7 +9,7 @@ export async function runExpoServers(apiPort: number): Promise<void> {
   console.log(
     `Expo dev server  http://localhost:${PHONE_PORT}\nPreview          http://localhost:${PREVIEW_PORT}\n`,
   );
-  const env = { EXPO_PUBLIC_API_PORT: String(apiPort), EXPO_OFFLINE: '1' };
+  const env = { EXPO_PUBLIC_API_PORT: String(apiPort), EXPO_OFFLINE: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
   const { result } = concurrently(
     [
       {
