@@ -31,6 +31,10 @@ interface HeaderTitleProps extends Pick<HeaderProps, 'title' | 'subtitle'> {
   isFixed?: boolean;
 }
 
+function usePaddingTop(): number {
+  return Math.max(useSafeAreaInsets().top, SPACING.md) + SPACING.xs;
+}
+
 function BackButton(): ReactElement {
   const navigation = useNavigation();
   const { t } = useFormatter();
@@ -83,7 +87,7 @@ export function Header({
 }: HeaderProps & { isRoot?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.solid, { paddingTop: useSafeAreaInsets().top + SPACING.xs }]}>
+    <View style={[styles.solid, { paddingTop: usePaddingTop() }]}>
       <Row gap="xs" style={styles.titleRow}>
         {!isRoot && <BackButton />}
         <Expanded>
@@ -109,7 +113,7 @@ export function GradientHeader({
       colors={[colors.header, colors.headerGradientEnd]}
       start={{ x: 1, y: 0 }}
       end={{ x: 0, y: 1 }}
-      style={[useStyles().gradient, { paddingTop: useSafeAreaInsets().top + SPACING.xs }, style]}
+      style={[useStyles().gradient, { paddingTop: usePaddingTop() }, style]}
     >
       {children}
     </LinearGradient>
