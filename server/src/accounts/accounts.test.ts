@@ -100,6 +100,12 @@ describe('changing the password', () => {
 });
 
 describe('a session', () => {
+  it('is not opened by a token for another audience', async () => {
+    const claims = { ...jwt.decode((await server.createOwner()).token), aud: 'another-service' };
+    const caller = server.createCaller(jwt.sign(claims, server.context.settings.tokenSecret));
+    expect((await caller.sendRequest('GET', '/account')).status).toBe(401);
+  });
+
   it('ends at logout', async () => {
     const owner = await server.createOwner();
     await owner.sendRequest('POST', '/auth/logout');

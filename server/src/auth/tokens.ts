@@ -4,6 +4,8 @@ import jwt from 'jsonwebtoken';
 import type { KeyObject } from 'node:crypto';
 import { z } from 'zod';
 
+const AUDIENCE = 'dosseh-api';
+
 const claimsSchema = z.object({ sessionId: z.string() });
 
 export function signToken(
@@ -11,13 +13,14 @@ export function signToken(
   sessionId: string,
   claims: Record<string, string | null>,
 ): string {
-  return jwt.sign({ ...claims, sessionId }, secret, { algorithm: 'HS256' });
+  return jwt.sign({ ...claims, sessionId }, secret, { algorithm: 'HS256', audience: AUDIENCE });
 }
 
 /** Throws a 401 problem when `token` is malformed or was not signed with `secret`. */
 export function readSessionId(secret: KeyObject, token: string): string {
   try {
-    return claimsSchema.parse(jwt.verify(token, secret, { algorithms: ['HS256'] })).sessionId;
+    return claimsSchema.parse(jwt.verify(token, secret, { algorithms: ['HS256'], audience: AUDIENCE }))
+      .sessionId;
   } catch {
     throw new ProblemError(401, 'session_invalid');
   }

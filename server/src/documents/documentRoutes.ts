@@ -10,6 +10,7 @@ import { z } from 'zod';
 import { ANY_MEMBER } from '../auth/guards';
 import { receiveMultipart } from '../http/multipart';
 import { defineRoute, type Route } from '../http/route';
+import { limitHeavyRequests, UPLOAD_LIMIT } from '../limits/heavyRequests';
 import { MEMBER_OR_CLIENT } from '../portal/portalGuards';
 import { getSharedDocument } from '../portal/snapshotService';
 import { getVisibleRecord } from '../records/readService';
@@ -34,7 +35,7 @@ export const DOCUMENT_ROUTES: Route[] = [
     method: 'post',
     path: '/documents',
     summary: 'Upload a document',
-    guard: ANY_MEMBER,
+    guard: limitHeavyRequests(ANY_MEMBER, UPLOAD_LIMIT),
     multipartBody: uploadFieldsSchema.extend({ file: z.file() }),
     successStatus: 201,
     response: documentSchema.extend({ id: idField }),

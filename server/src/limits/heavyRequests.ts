@@ -11,13 +11,18 @@ const HEAVY_REQUEST_LIMIT: AttemptLimit = {
   code: 'rate_limited',
 };
 
-/** Wraps the guard of a route that parses or builds a whole file, on workers that all offices share. */
-export function limitHeavyRequests(guard: Guard<MemberCaller>): Guard<MemberCaller> {
+export const UPLOAD_LIMIT: AttemptLimit = { ...HEAVY_REQUEST_LIMIT, name: 'upload', maxAttemptCount: 3000 };
+
+/** Wraps the guard of a route that stores, parses or builds a whole file, with resources that all offices share. */
+export function limitHeavyRequests(
+  guard: Guard<MemberCaller>,
+  limit = HEAVY_REQUEST_LIMIT,
+): Guard<MemberCaller> {
   return {
     name: guard.name,
     authorize: async (context, request) => {
       const caller = await guard.authorize(context, request);
-      await consumeAttempt(context, HEAVY_REQUEST_LIMIT, caller.member.uid);
+      await consumeAttempt(context, limit, caller.member.uid);
       return caller;
     },
   };

@@ -137,6 +137,7 @@ describe('a rate limit', () => {
     ['POST /auth/password', 3000, 'ipAddress'],
     ['POST /auth/portal', 3000, 'ipAddress'],
     ['POST /profiles/:uid/contact-requests', 100, 'contactLawyer'],
+    ['POST /documents', 3000, 'upload'],
     ['POST /imports', 300, 'heavyRequest'],
     ['POST /imports/preview', 300, 'heavyRequest'],
     ['GET /exports/workbook', 300, 'heavyRequest'],

@@ -5,6 +5,15 @@ import { startTestServer } from '../../../tests/support/testServer';
 const server = await startTestServer();
 afterAll(server.close);
 
+it('logs the codes of refused changes without their text', async () => {
+  const owner = await server.createOwner();
+  const secretary = await server.addMember(owner, 'secretary');
+  const fields = { caseId: (await owner.createCase()).id, text: 'MARKER' };
+  await secretary.pushChanges([secretary.createChange('notes', crypto.randomUUID(), fields)]);
+  expect(server.logLines.join('')).toContain(`"uid":"${secretary.uid}","codes":["forbidden"]`);
+  expect(server.logLines.join('')).not.toContain('MARKER');
+});
+
 describe('a replayed change', () => {
   let owner;
   let clientId;

@@ -24,8 +24,12 @@ export const SYNC_ROUTES: Route[] = [
     body: pushRequestSchema,
     successStatus: 200,
     response: pushResponseSchema,
-    handle: async (context, { caller, body }) => ({
-      results: await pushChangesIsolatingDataErrors(context, caller, body.changes),
-    }),
+    handle: async (context, { caller, body }) => {
+      const results = await pushChangesIsolatingDataErrors(context, caller, body.changes);
+      // The request's own log line shows status 200, whatever became of its changes.
+      const codes = [...new Set(results.flatMap(({ code }) => code ?? []))];
+      if (codes.length > 0) context.logger.info({ uid: caller.member.uid, codes }, 'Changes refused');
+      return { results };
+    },
   }),
 ];

@@ -18,7 +18,7 @@ CREATE TABLE `appointments` (
   CONSTRAINT `appointments_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE,
   CONSTRAINT `appointments_ibfk_2` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `appointments` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','f691caaa-dd99-4daf-a3ae-fd9e1f173286','س',1799107200000,NULL,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',1440,1799128800332,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"title\":1799128800319,\"dateTime\":1799128800319,\"ownerUid\":1799128800332}',11);
+INSERT INTO `appointments` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','2293d75b-d991-44fa-b14e-2c2ba07241e7','س',1799107200000,NULL,'a0d77e7f-2740-4493-9c97-a2b145b79da3',1440,1799128800296,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"title\":1799128800290,\"dateTime\":1799128800290,\"ownerUid\":1799128800296}',11);
 CREATE TABLE `assistantRuns` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -35,8 +35,9 @@ CREATE TABLE `attemptCounters` (
   `expiresAt` bigint(20) NOT NULL,
   PRIMARY KEY (`counterKey`)
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `attemptCounters` VALUES ('ipAddress:5d35e9983f5901748dde76b03f4222115ec48f79c3021ea5aa262cad08d118b2',1,1799132400171);
-INSERT INTO `attemptCounters` VALUES ('portal:dc46cf05891b442f267fe437b8252c136bda9bf623821593788d81bafaa7e7fb',0,1799129700180);
+INSERT INTO `attemptCounters` VALUES ('ipAddress:5d35e9983f5901748dde76b03f4222115ec48f79c3021ea5aa262cad08d118b2',1,1799132400169);
+INSERT INTO `attemptCounters` VALUES ('portal:948d875043d2b5718c362bbfbac6c9a191900bff1c79de20be125b1976543af7',0,1799129700177);
+INSERT INTO `attemptCounters` VALUES ('upload:7b0ee482579295e487faff43972efda12cf8bfadededa18fd5d8700125780e98',1,1799132400606);
 CREATE TABLE `cases` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -63,12 +64,12 @@ CREATE TABLE `cases` (
   KEY `officeId` (`officeId`,`clientId`),
   CONSTRAINT `cases_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','171ada75-359e-4274-bf3b-c0ff67869b74','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800455,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800449,\"assignedUids\":1799128800449,\"court\":1799128800449,\"level\":1799128800449}',18);
-INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','571dde5f-ce16-4c2b-93d9-5a695cd1fe6b','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800791,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800787,\"assignedUids\":1799128800787,\"court\":1799128800787,\"level\":1799128800787}',32);
-INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','69c1e3d4-1e0d-4e74-bb88-1fc1e560c619','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800806,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800799,\"assignedUids\":1799128800799,\"court\":1799128800799,\"level\":1799128800799}',33);
-INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a32ed1e9-e4bd-406c-be7d-b30391688799','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800561,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800554,\"assignedUids\":1799128800554,\"court\":1799128800554,\"level\":1799128800554}',23);
-INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','afa25b60-047a-4140-9ff4-efe2f32dfada','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','محكمة جنوب القاهرة الابتدائية','ordinary','primary','','1245',2026,'calendar','مدني كلي','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800205,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800195,\"court\":1799128800195,\"level\":1799128800195,\"caseNumber\":1799128800195,\"caseYear\":1799128800195,\"classification\":1799128800195,\"assignedUids\":1799128800195}',5);
-INSERT INTO `cases` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','b2a5cb68-5781-4ef1-a17f-635c56cebd1a','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]',0,1799128800249,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800235,\"assignedUids\":1799128800235,\"court\":1799128800235,\"level\":1799128800235}',7);
+INSERT INTO `cases` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','24c46e8c-d8d2-45e0-a397-7d5bccddf167','e99e4198-d143-4ec8-9aed-ecef1fcca383','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"]',0,1799128800525,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800519,\"assignedUids\":1799128800519,\"court\":1799128800519,\"level\":1799128800519}',23);
+INSERT INTO `cases` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','3690592f-d7a8-4041-b929-297d9a57bbef','e99e4198-d143-4ec8-9aed-ecef1fcca383','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"]',0,1799128800679,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800675,\"assignedUids\":1799128800675,\"court\":1799128800675,\"level\":1799128800675}',33);
+INSERT INTO `cases` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','690d97c1-b4a9-4d02-a5af-0a46e2e53ae6','e99e4198-d143-4ec8-9aed-ecef1fcca383','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"]',0,1799128800429,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800420,\"assignedUids\":1799128800420,\"court\":1799128800420,\"level\":1799128800420}',18);
+INSERT INTO `cases` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','9bccc87a-c8a3-4fd1-9a74-63ed2d0faa62','e99e4198-d143-4ec8-9aed-ecef1fcca383','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"]',0,1799128800237,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800232,\"assignedUids\":1799128800232,\"court\":1799128800232,\"level\":1799128800232}',7);
+INSERT INTO `cases` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','d5d36c35-0290-431b-8071-39939b60051b','e99e4198-d143-4ec8-9aed-ecef1fcca383','plaintiff','محكمة جنوب القاهرة الابتدائية','ordinary','primary','','1245',2026,'calendar','مدني كلي','open','[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"]',0,1799128800204,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800189,\"court\":1799128800189,\"level\":1799128800189,\"caseNumber\":1799128800189,\"caseYear\":1799128800189,\"classification\":1799128800189,\"assignedUids\":1799128800189}',5);
+INSERT INTO `cases` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','f890f7b7-90c9-4862-8029-ad9692195b80','e99e4198-d143-4ec8-9aed-ecef1fcca383','plaintiff','س','ordinary','other','','',NULL,'calendar','','open','[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"]',0,1799128800667,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800663,\"assignedUids\":1799128800663,\"court\":1799128800663,\"level\":1799128800663}',32);
 CREATE TABLE `changeLog` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `changeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -85,38 +86,38 @@ CREATE TABLE `changeLog` (
   KEY `changeLogByRecord` (`officeId`,`recordId`),
   CONSTRAINT `changeLog_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','8e30f8c8-c26f-4df1-ad23-eee6bddd25b9',3,'clients','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800119,'{\"name\":\"أحمد عبد الله منصور\",\"mobile\":\"+201253198787\"}','{\"name\":1799128800057,\"mobile\":1799128800057}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','ace11706-997a-4b55-974c-7fe1d34019bc',4,'clients','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800155,'{\"portalEnabled\":true}','{\"portalEnabled\":1799128800155}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a4c6d288-f767-45f7-a53d-ac56b4e2a47a',5,'cases','afa25b60-047a-4140-9ff4-efe2f32dfada','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800205,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"court\":\"محكمة جنوب القاهرة الابتدائية\",\"level\":\"primary\",\"caseNumber\":\"1245\",\"caseYear\":2026,\"classification\":\"مدني كلي\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"]}','{\"clientId\":1799128800195,\"court\":1799128800195,\"level\":1799128800195,\"caseNumber\":1799128800195,\"caseYear\":1799128800195,\"classification\":1799128800195,\"assignedUids\":1799128800195}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','3ce60764-30c8-478e-bd58-5e5ddc4917b2',6,'clients','6a66941f-9856-4213-a960-81407474d979','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800227,'{\"name\":\"س\"}','{\"name\":1799128800216}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','201aa0bd-6886-4dc0-ad2e-134b506ab3ed',7,'cases','b2a5cb68-5781-4ef1-a17f-635c56cebd1a','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800249,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800235,\"assignedUids\":1799128800235,\"court\":1799128800235,\"level\":1799128800235}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','c6a4ee1d-e808-4388-829c-e7dd39a444e8',8,'litigants','b31339e0-a6d1-4def-a275-3c5bcd5988ea','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800268,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"name\":\"س\",\"capacity\":\"other\"}','{\"caseId\":1799128800260,\"name\":1799128800260,\"capacity\":1799128800260}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','423889db-2533-4a26-aa09-cee9a39b6bab',9,'notes','97e184ff-d0ad-4afa-a14c-d8fbcbb6cfbc','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800291,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"text\":\"س\"}','{\"caseId\":1799128800282,\"text\":1799128800282}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','d3904e70-58b8-4487-a08c-e3ada8113aad',10,'hearings','a05a5ad9-9826-4164-af88-9a88f7e0af05','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800307,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"dateTime\":1799107200000}','{\"caseId\":1799128800301,\"dateTime\":1799128800301}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','918a105f-5aa7-4adb-8f0e-51859917ba3f',11,'appointments','f691caaa-dd99-4daf-a3ae-fd9e1f173286','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800332,'{\"title\":\"س\",\"dateTime\":1799107200000,\"ownerUid\":\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"}','{\"title\":1799128800319,\"dateTime\":1799128800319}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','fa5cbc30-1189-40a4-b1af-fc68a1122485',12,'messages','bfc50603-88df-4174-91e3-06f5350be3c2','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800352,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"text\":\"س\",\"senderRole\":\"office\",\"sentAt\":1799128800352,\"readAt\":null}','{\"clientId\":1799128800341,\"text\":1799128800341}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','88e3a4dc-05df-4602-aa34-b320b8b3b595',13,'deadlines','5451f0e6-e919-4794-a819-e3a369ea5aa4','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800368,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"ruleId\":\"civil_appeal\",\"triggerDate\":\"2027-01-05\"}','{\"caseId\":1799128800362,\"ruleId\":1799128800362,\"triggerDate\":1799128800362}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','0f5928bb-7d96-4fcb-a5dc-bc160967662a',14,'holidays','a37362e6-59ba-4cc6-b7f3-14993fb82119','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800391,'{\"name\":\"س\",\"date\":\"2027-01-05\"}','{\"name\":1799128800381,\"date\":1799128800381}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','d1c42365-1292-40bc-9899-e1a7285abc02',15,'powers','7674cf7c-a3fa-4f87-8030-69957d0f227d','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800410,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800401,\"powerNumber\":1799128800401,\"powerYear\":1799128800401}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','4513c574-9ca7-4c21-b27e-2fb99756582f',16,'powers','6d30a0d3-75a5-4b1c-9a5a-04ec41cddfcb','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800421,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800417,\"powerNumber\":1799128800417,\"powerYear\":1799128800417}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5fe4e29c-16b7-4a61-a468-6714af52d609',17,'powerLinks','b2259bfc-60ca-4890-9bf3-4a2137b3bcc9','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800438,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"powerId\":\"6d30a0d3-75a5-4b1c-9a5a-04ec41cddfcb\"}','{\"caseId\":1799128800431,\"powerId\":1799128800431}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','599e2b7a-3b63-475a-bf3c-188955938dfc',18,'cases','171ada75-359e-4274-bf3b-c0ff67869b74','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800455,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800449,\"assignedUids\":1799128800449,\"court\":1799128800449,\"level\":1799128800449}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','3248d5db-218b-4e56-88ef-eda1bebfd067',19,'stageLinks','99afb943-6456-40e8-9a84-d0e3cbc5f462','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800472,'{\"caseId\":\"171ada75-359e-4274-bf3b-c0ff67869b74\",\"previousCaseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\"}','{\"caseId\":1799128800467,\"previousCaseId\":1799128800467}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','978a085d-7ef3-4d1e-b047-fd50bd5a8e51',20,'tasks','0fb0e641-eaf7-4104-99ec-b7712fa2c85a','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800500,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"title\":\"س\",\"dueDate\":\"2027-01-05\"}','{\"caseId\":1799128800485,\"title\":1799128800485,\"dueDate\":1799128800485}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','4cd86c20-1dd0-4a30-9cd0-73b7cab9c543',21,'letterheads','64678b70-f9cf-4185-9ae7-422f7e0917f6','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800524,'{\"address\":\"س\"}','{\"address\":1799128800510}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5e3e67d7-41fd-46d4-b432-c473ac9bc67c',22,'templates','dffcdf42-36a5-49fe-93bb-6ab139e5581f','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800543,'{\"title\":\"س\",\"kind\":\"other\",\"body\":\"س\"}','{\"title\":1799128800535,\"kind\":1799128800535,\"body\":1799128800535}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','90d142fb-2c11-421f-8ba2-f6a4b4cc7a5b',23,'cases','a32ed1e9-e4bd-406c-be7d-b30391688799','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800561,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800554,\"assignedUids\":1799128800554,\"court\":1799128800554,\"level\":1799128800554}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','8cbfe7d5-df91-4e53-98b1-5b32008e733b',24,'fees','a32ed1e9-e4bd-406c-be7d-b30391688799','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800591,'{\"caseId\":\"a32ed1e9-e4bd-406c-be7d-b30391688799\",\"agreed\":1}','{\"caseId\":1799128800575,\"agreed\":1799128800575}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','ffa6ffbb-c032-44e9-8fe4-88a62f1a3c6f',25,'payments','f72abbd7-1b93-47cb-9fe9-1e4a9b5e8358','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800615,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"date\":\"2027-01-05\",\"amount\":1}','{\"caseId\":1799128800606,\"date\":1799128800606,\"amount\":1799128800606}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','209ea5d3-21e4-4ccd-8c23-17c25f0bce20',26,'expenses','64412d15-bbdd-4bb1-aef6-3f57d47b9416','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800636,'{\"caseId\":\"afa25b60-047a-4140-9ff4-efe2f32dfada\",\"date\":\"2027-01-05\",\"amount\":1}','{\"caseId\":1799128800629,\"date\":1799128800629,\"amount\":1799128800629}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','b3a322f3-00b1-41b2-aaa7-4bf662cb4efc',27,'matters','59c3507d-7c0e-405b-bc89-cb5198d412d9','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800661,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"title\":\"س\"}','{\"clientId\":1799128800652,\"title\":1799128800652}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','c6fc7321-a694-4039-bc4b-5ef309f86647',28,'matters','6f6dd4c5-bce1-497b-a218-d6fc2a11572e','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800680,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"title\":\"س\"}','{\"clientId\":1799128800672,\"title\":1799128800672}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','477b0751-c341-45b7-a5b5-723f581d5a9c',29,'steps','1cb87c55-5cfc-4fc1-802b-ca0e79944ca9','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800701,'{\"matterId\":\"6f6dd4c5-bce1-497b-a218-d6fc2a11572e\",\"title\":\"س\"}','{\"matterId\":1799128800690,\"title\":1799128800690}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','fc7acf61-366e-4a4b-bff8-956464e3e0bd',30,'documents','901c2272-9fdf-4697-8c56-ed95107e70f5','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800763,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"caseId\":null,\"title\":\"صحيفة الدعوى\",\"pages\":null,\"sharedWithClient\":false,\"containsFees\":false,\"containsNotes\":false,\"mime\":\"application/pdf\",\"byteCount\":66000,\"storagePath\":\"offices/a1da132a-b93d-485b-98d4-cdf5bb11f060/documents/6db62294-7c6b-4da2-8238-9a2e558c5cef\"}','{\"clientId\":1799128800763,\"caseId\":1799128800763,\"title\":1799128800763,\"pages\":1799128800763,\"sharedWithClient\":1799128800763,\"containsFees\":1799128800763,\"containsNotes\":1799128800763,\"mime\":1799128800763,\"byteCount\":1799128800763,\"storagePath\":1799128800763}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','ce89c4d3-9f09-4f70-8cda-775aa24890b7',31,'powers','1b89c248-bbe3-4792-8b5f-b47dff2b2d08','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800782,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800778,\"powerNumber\":1799128800778,\"powerYear\":1799128800778}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','8ca68226-45b5-4961-bb3d-5ad81affd44d',32,'cases','571dde5f-ce16-4c2b-93d9-5a695cd1fe6b','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800791,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800787,\"assignedUids\":1799128800787,\"court\":1799128800787,\"level\":1799128800787}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','def106e3-9504-4f76-acdf-7f5a1664188b',33,'cases','69c1e3d4-1e0d-4e74-bb88-1fc1e560c619','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800806,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"assignedUids\":[\"9cdf52de-fb0b-482b-9c6d-3089382c49cf\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800799,\"assignedUids\":1799128800799,\"court\":1799128800799,\"level\":1799128800799}','[]');
-INSERT INTO `changeLog` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','53f541b6-f8f7-4fce-a716-8691ef83a158',34,'matters','fd2ac253-fdff-4c85-8985-5402552ce35f','9cdf52de-fb0b-482b-9c6d-3089382c49cf',1799128800820,'{\"clientId\":\"5bda42c6-9cf5-4708-9cdf-2d6f75817e96\",\"title\":\"س\"}','{\"clientId\":1799128800814,\"title\":1799128800814}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','08d65ba1-cc10-4e59-b4cd-b579a673d83a',3,'clients','e99e4198-d143-4ec8-9aed-ecef1fcca383','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800101,'{\"name\":\"أحمد عبد الله منصور\",\"mobile\":\"+201236832401\"}','{\"name\":1799128800066,\"mobile\":1799128800066}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','285847bc-0d69-421c-84f8-8a5bb0996d63',4,'clients','e99e4198-d143-4ec8-9aed-ecef1fcca383','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800127,'{\"portalEnabled\":true}','{\"portalEnabled\":1799128800127}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','dbd9063c-32b6-4c2e-b98a-bea641af0129',5,'cases','d5d36c35-0290-431b-8071-39939b60051b','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800204,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"court\":\"محكمة جنوب القاهرة الابتدائية\",\"level\":\"primary\",\"caseNumber\":\"1245\",\"caseYear\":2026,\"classification\":\"مدني كلي\",\"assignedUids\":[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"]}','{\"clientId\":1799128800189,\"court\":1799128800189,\"level\":1799128800189,\"caseNumber\":1799128800189,\"caseYear\":1799128800189,\"classification\":1799128800189,\"assignedUids\":1799128800189}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','540f8908-9381-49b5-93b1-8e7da3952fe5',6,'clients','624eb772-8751-4672-bea2-0da22f48eeb8','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800225,'{\"name\":\"س\"}','{\"name\":1799128800216}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','737dc608-14d9-447f-b4c6-b447119c81a6',7,'cases','9bccc87a-c8a3-4fd1-9a74-63ed2d0faa62','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800237,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"assignedUids\":[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800232,\"assignedUids\":1799128800232,\"court\":1799128800232,\"level\":1799128800232}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','15979b92-e327-4ae8-a5b6-3e0d6f2aa110',8,'litigants','b9e8e328-beac-490d-b60c-088da0da4d56','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800251,'{\"caseId\":\"d5d36c35-0290-431b-8071-39939b60051b\",\"name\":\"س\",\"capacity\":\"other\"}','{\"caseId\":1799128800245,\"name\":1799128800245,\"capacity\":1799128800245}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','8f985c31-b1b3-456d-a7ef-e1697a49bf94',9,'notes','bbd7e89b-630a-411b-85d9-b05298b7e439','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800265,'{\"caseId\":\"d5d36c35-0290-431b-8071-39939b60051b\",\"text\":\"س\"}','{\"caseId\":1799128800259,\"text\":1799128800259}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','fd15c30e-b5bb-4702-8f67-21410088ca42',10,'hearings','2d563324-95aa-48be-b94a-0cda7ee2e396','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800279,'{\"caseId\":\"d5d36c35-0290-431b-8071-39939b60051b\",\"dateTime\":1799107200000}','{\"caseId\":1799128800273,\"dateTime\":1799128800273}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','2dbdf882-9580-4259-8867-a57eb610f019',11,'appointments','2293d75b-d991-44fa-b14e-2c2ba07241e7','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800296,'{\"title\":\"س\",\"dateTime\":1799107200000,\"ownerUid\":\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"}','{\"title\":1799128800290,\"dateTime\":1799128800290}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','52a26869-a337-4706-be0c-fdc6cfde8e46',12,'messages','9e01a902-b601-4b72-8e74-53a9cb3f0855','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800311,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"text\":\"س\",\"senderRole\":\"office\",\"sentAt\":1799128800311,\"readAt\":null}','{\"clientId\":1799128800306,\"text\":1799128800306}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','ac6c1145-ea10-41dd-9c14-b9b7fa2dbcfa',13,'deadlines','fe5163bb-51e4-4abc-ac52-92652e4630f1','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800329,'{\"caseId\":\"d5d36c35-0290-431b-8071-39939b60051b\",\"ruleId\":\"civil_appeal\",\"triggerDate\":\"2027-01-05\"}','{\"caseId\":1799128800321,\"ruleId\":1799128800321,\"triggerDate\":1799128800321}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','941ecbd0-f52c-4767-93c4-4b37d4250d4d',14,'holidays','5965584a-2bc3-44f6-a0bf-b7a8f58533dd','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800352,'{\"name\":\"س\",\"date\":\"2027-01-05\"}','{\"name\":1799128800344,\"date\":1799128800344}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','b72f36f6-0cea-4471-8fd3-a9b96b23a0c3',15,'powers','b509095e-f42f-46ff-ac0c-4acc86ff4d83','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800373,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800361,\"powerNumber\":1799128800361,\"powerYear\":1799128800361}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','57634d46-d746-4d55-91cb-5d5b6d88f31a',16,'powers','717e5093-b3fa-43ec-8ce6-0375a7885626','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800392,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800387,\"powerNumber\":1799128800387,\"powerYear\":1799128800387}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','4861d759-9299-4a00-aa29-d65ff66086fe',17,'powerLinks','706d04cb-2d7a-4cc3-89d7-5a704e24e958','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800406,'{\"caseId\":\"d5d36c35-0290-431b-8071-39939b60051b\",\"powerId\":\"717e5093-b3fa-43ec-8ce6-0375a7885626\"}','{\"caseId\":1799128800400,\"powerId\":1799128800400}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','a1f9c36e-185a-48a0-b9de-ce386c209d28',18,'cases','690d97c1-b4a9-4d02-a5af-0a46e2e53ae6','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800429,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"assignedUids\":[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800420,\"assignedUids\":1799128800420,\"court\":1799128800420,\"level\":1799128800420}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','b982918d-0376-4a64-b3e6-5ab5eb9bbc2f',19,'stageLinks','c495378d-f61e-4d48-9754-8f6f4d713878','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800448,'{\"caseId\":\"690d97c1-b4a9-4d02-a5af-0a46e2e53ae6\",\"previousCaseId\":\"d5d36c35-0290-431b-8071-39939b60051b\"}','{\"caseId\":1799128800438,\"previousCaseId\":1799128800438}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','9fc31898-3735-4cff-9c51-f92db56dda31',20,'tasks','a4ba1919-4cfe-40fa-8364-6addbca80e1f','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800482,'{\"caseId\":\"d5d36c35-0290-431b-8071-39939b60051b\",\"title\":\"س\",\"dueDate\":\"2027-01-05\"}','{\"caseId\":1799128800474,\"title\":1799128800474,\"dueDate\":1799128800474}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','ab6aa1ae-ea8e-4e61-a204-5b21c3d3dba7',21,'letterheads','b5dd0922-d627-4b44-a577-db76aef8dd75','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800500,'{\"address\":\"س\"}','{\"address\":1799128800494}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','04e40a82-a352-4510-992b-670c8b0a71a5',22,'templates','165014bb-91d0-41c5-a46e-a3596883d876','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800510,'{\"title\":\"س\",\"kind\":\"other\",\"body\":\"س\"}','{\"title\":1799128800505,\"kind\":1799128800505,\"body\":1799128800505}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','93af1bad-a114-423a-941e-97502a9d5435',23,'cases','24c46e8c-d8d2-45e0-a397-7d5bccddf167','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800525,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"assignedUids\":[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800519,\"assignedUids\":1799128800519,\"court\":1799128800519,\"level\":1799128800519}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','f6b91d2a-f43c-487f-a30c-1bf5f450d7e5',24,'fees','24c46e8c-d8d2-45e0-a397-7d5bccddf167','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800539,'{\"caseId\":\"24c46e8c-d8d2-45e0-a397-7d5bccddf167\",\"agreed\":1}','{\"caseId\":1799128800536,\"agreed\":1799128800536}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','468f84ac-b0eb-4e70-ae6b-61f3d1b994ca',25,'payments','8638c350-3a20-4a8c-849a-c9c839db5442','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800548,'{\"caseId\":\"d5d36c35-0290-431b-8071-39939b60051b\",\"date\":\"2027-01-05\",\"amount\":1}','{\"caseId\":1799128800545,\"date\":1799128800545,\"amount\":1799128800545}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','76c40604-d35b-489a-9329-f2998f7b9c36',26,'expenses','77d939bd-a0b2-4a98-b467-17510c0ad151','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800560,'{\"caseId\":\"d5d36c35-0290-431b-8071-39939b60051b\",\"date\":\"2027-01-05\",\"amount\":1}','{\"caseId\":1799128800557,\"date\":1799128800557,\"amount\":1799128800557}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','dd5c8ec2-8dc2-4a1b-86a1-52fcecb75eba',27,'matters','6c3a3f41-cfc9-46f9-8e34-9a10f2303767','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800570,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"title\":\"س\"}','{\"clientId\":1799128800566,\"title\":1799128800566}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','4cd1ccad-8252-4ab6-ae30-adb76461de3f',28,'matters','55637acd-9dbe-47be-a438-88a435ce7546','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800581,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"title\":\"س\"}','{\"clientId\":1799128800576,\"title\":1799128800576}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','e0ee7a2a-5527-4374-8118-cfa8fc498947',29,'steps','d6f06305-46c6-4a61-a0f8-6f0cfd136785','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800591,'{\"matterId\":\"55637acd-9dbe-47be-a438-88a435ce7546\",\"title\":\"س\"}','{\"matterId\":1799128800587,\"title\":1799128800587}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','e9e5b803-2fe5-41b4-a6cc-bdb8dddcf5ac',30,'documents','e89d71f2-cb65-4468-9f86-b9ff5836340a','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800637,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"caseId\":null,\"title\":\"صحيفة الدعوى\",\"pages\":null,\"sharedWithClient\":false,\"containsFees\":false,\"containsNotes\":false,\"mime\":\"application/pdf\",\"byteCount\":66000,\"storagePath\":\"offices/c64b87a1-a98e-4f84-8bae-404430f672a3/documents/01fd23f7-3d41-47b6-abe5-c9a33635d0f9\"}','{\"clientId\":1799128800637,\"caseId\":1799128800637,\"title\":1799128800637,\"pages\":1799128800637,\"sharedWithClient\":1799128800637,\"containsFees\":1799128800637,\"containsNotes\":1799128800637,\"mime\":1799128800637,\"byteCount\":1799128800637,\"storagePath\":1799128800637}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','3010f86a-e94d-452a-977e-efd4bf8a4f04',31,'powers','f899d5ec-e476-4668-be78-b00a0f1fc6e6','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800656,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"powerNumber\":\"1\",\"powerYear\":2026}','{\"clientId\":1799128800651,\"powerNumber\":1799128800651,\"powerYear\":1799128800651}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','08316310-b847-413b-8c05-c3c38f8b0fe5',32,'cases','f890f7b7-90c9-4862-8029-ad9692195b80','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800667,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"assignedUids\":[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800663,\"assignedUids\":1799128800663,\"court\":1799128800663,\"level\":1799128800663}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','32cc8e24-bf46-4f44-b189-25d512a7424f',33,'cases','3690592f-d7a8-4041-b929-297d9a57bbef','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800679,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"assignedUids\":[\"a0d77e7f-2740-4493-9c97-a2b145b79da3\"],\"court\":\"س\",\"level\":\"other\"}','{\"clientId\":1799128800675,\"assignedUids\":1799128800675,\"court\":1799128800675,\"level\":1799128800675}','[]');
+INSERT INTO `changeLog` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','5c1e2a79-dfce-49d0-b770-dd73e4295f80',34,'matters','94e800cb-9e2c-41ad-8809-0ccecd4f9166','a0d77e7f-2740-4493-9c97-a2b145b79da3',1799128800693,'{\"clientId\":\"e99e4198-d143-4ec8-9aed-ecef1fcca383\",\"title\":\"س\"}','{\"clientId\":1799128800688,\"title\":1799128800688}','[]');
 CREATE TABLE `clients` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -134,8 +135,8 @@ CREATE TABLE `clients` (
   KEY `clientsByVersion` (`officeId`,`version`),
   CONSTRAINT `clients_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `clients` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','أحمد عبد الله منصور','+201253198787','','',1,1799128800119,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"name\":1799128800057,\"mobile\":1799128800057,\"portalEnabled\":1799128800155}',4);
-INSERT INTO `clients` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','6a66941f-9856-4213-a960-81407474d979','س','','','',0,1799128800227,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"name\":1799128800216}',6);
+INSERT INTO `clients` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','624eb772-8751-4672-bea2-0da22f48eeb8','س','','','',0,1799128800225,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"name\":1799128800216}',6);
+INSERT INTO `clients` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','e99e4198-d143-4ec8-9aed-ecef1fcca383','أحمد عبد الله منصور','+201236832401','','',1,1799128800101,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"name\":1799128800066,\"mobile\":1799128800066,\"portalEnabled\":1799128800127}',4);
 CREATE TABLE `contactRequests` (
   `uid` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -167,7 +168,7 @@ CREATE TABLE `deadlines` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `deadlines_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `deadlines` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5451f0e6-e919-4794-a819-e3a369ea5aa4','afa25b60-047a-4140-9ff4-efe2f32dfada','civil_appeal','2027-01-05',0,NULL,NULL,0,1799128800368,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800362,\"ruleId\":1799128800362,\"triggerDate\":1799128800362}',13);
+INSERT INTO `deadlines` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','fe5163bb-51e4-4abc-ac52-92652e4630f1','d5d36c35-0290-431b-8071-39939b60051b','civil_appeal','2027-01-05',0,NULL,NULL,0,1799128800329,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800321,\"ruleId\":1799128800321,\"triggerDate\":1799128800321}',13);
 CREATE TABLE `deletions` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `resource` varchar(32) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -202,7 +203,7 @@ CREATE TABLE `documents` (
   CONSTRAINT `documents_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE,
   CONSTRAINT `documents_ibfk_2` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `documents` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','901c2272-9fdf-4697-8c56-ed95107e70f5','5bda42c6-9cf5-4708-9cdf-2d6f75817e96',NULL,'صحيفة الدعوى',NULL,0,0,0,'application/pdf',66000,'offices/a1da132a-b93d-485b-98d4-cdf5bb11f060/documents/6db62294-7c6b-4da2-8238-9a2e558c5cef',1799128800763,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800763,\"caseId\":1799128800763,\"title\":1799128800763,\"pages\":1799128800763,\"sharedWithClient\":1799128800763,\"containsFees\":1799128800763,\"containsNotes\":1799128800763,\"mime\":1799128800763,\"byteCount\":1799128800763,\"storagePath\":1799128800763}',30);
+INSERT INTO `documents` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','e89d71f2-cb65-4468-9f86-b9ff5836340a','e99e4198-d143-4ec8-9aed-ecef1fcca383',NULL,'صحيفة الدعوى',NULL,0,0,0,'application/pdf',66000,'offices/c64b87a1-a98e-4f84-8bae-404430f672a3/documents/01fd23f7-3d41-47b6-abe5-c9a33635d0f9',1799128800637,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800637,\"caseId\":1799128800637,\"title\":1799128800637,\"pages\":1799128800637,\"sharedWithClient\":1799128800637,\"containsFees\":1799128800637,\"containsNotes\":1799128800637,\"mime\":1799128800637,\"byteCount\":1799128800637,\"storagePath\":1799128800637}',30);
 CREATE TABLE `expenses` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -220,7 +221,7 @@ CREATE TABLE `expenses` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `expenses_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `expenses` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','64412d15-bbdd-4bb1-aef6-3f57d47b9416','afa25b60-047a-4140-9ff4-efe2f32dfada','2027-01-05',1.00,'',1799128800636,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800629,\"date\":1799128800629,\"amount\":1799128800629}',26);
+INSERT INTO `expenses` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','77d939bd-a0b2-4a98-b467-17510c0ad151','d5d36c35-0290-431b-8071-39939b60051b','2027-01-05',1.00,'',1799128800560,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800557,\"date\":1799128800557,\"amount\":1799128800557}',26);
 CREATE TABLE `fees` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -236,7 +237,7 @@ CREATE TABLE `fees` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `fees_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `fees` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a32ed1e9-e4bd-406c-be7d-b30391688799','a32ed1e9-e4bd-406c-be7d-b30391688799',1.00,1799128800591,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800575,\"agreed\":1799128800575}',24);
+INSERT INTO `fees` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','24c46e8c-d8d2-45e0-a397-7d5bccddf167','24c46e8c-d8d2-45e0-a397-7d5bccddf167',1.00,1799128800539,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800536,\"agreed\":1799128800536}',24);
 CREATE TABLE `fileDeletions` (
   `storageKey` varchar(200) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `dueAt` bigint(20) NOT NULL,
@@ -263,7 +264,7 @@ CREATE TABLE `hearings` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `hearings_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `hearings` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a05a5ad9-9826-4164-af88-9a88f7e0af05','afa25b60-047a-4140-9ff4-efe2f32dfada',1799107200000,'',NULL,NULL,'',NULL,1440,1799128800307,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800301,\"dateTime\":1799128800301}',10);
+INSERT INTO `hearings` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','2d563324-95aa-48be-b94a-0cda7ee2e396','d5d36c35-0290-431b-8071-39939b60051b',1799107200000,'',NULL,NULL,'',NULL,1440,1799128800279,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800273,\"dateTime\":1799128800273}',10);
 CREATE TABLE `holidays` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -279,7 +280,7 @@ CREATE TABLE `holidays` (
   KEY `holidaysByVersion` (`officeId`,`version`),
   CONSTRAINT `holidays_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `holidays` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','a37362e6-59ba-4cc6-b7f3-14993fb82119','س','2027-01-05',1,1799128800391,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"name\":1799128800381,\"date\":1799128800381}',14);
+INSERT INTO `holidays` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','5965584a-2bc3-44f6-a0bf-b7a8f58533dd','س','2027-01-05',1,1799128800352,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"name\":1799128800344,\"date\":1799128800344}',14);
 CREATE TABLE `imports` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -307,7 +308,7 @@ CREATE TABLE `letterheads` (
   KEY `letterheadsByVersion` (`officeId`,`version`),
   CONSTRAINT `letterheads_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `letterheads` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','64678b70-f9cf-4185-9ae7-422f7e0917f6','س','',1799128800524,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"address\":1799128800510}',21);
+INSERT INTO `letterheads` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','b5dd0922-d627-4b44-a577-db76aef8dd75','س','',1799128800500,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"address\":1799128800494}',21);
 CREATE TABLE `litigants` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -324,7 +325,7 @@ CREATE TABLE `litigants` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `litigants_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `litigants` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','b31339e0-a6d1-4def-a275-3c5bcd5988ea','afa25b60-047a-4140-9ff4-efe2f32dfada','س','other',1799128800268,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800260,\"name\":1799128800260,\"capacity\":1799128800260}',8);
+INSERT INTO `litigants` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','b9e8e328-beac-490d-b60c-088da0da4d56','d5d36c35-0290-431b-8071-39939b60051b','س','other',1799128800251,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800245,\"name\":1799128800245,\"capacity\":1799128800245}',8);
 CREATE TABLE `matters` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -341,9 +342,9 @@ CREATE TABLE `matters` (
   KEY `officeId` (`officeId`,`clientId`),
   CONSTRAINT `matters_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `matters` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','59c3507d-7c0e-405b-bc89-cb5198d412d9','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','س','',1799128800661,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800652,\"title\":1799128800652}',27);
-INSERT INTO `matters` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','6f6dd4c5-bce1-497b-a218-d6fc2a11572e','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','س','',1799128800680,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800672,\"title\":1799128800672}',28);
-INSERT INTO `matters` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','fd2ac253-fdff-4c85-8985-5402552ce35f','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','س','',1799128800820,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800814,\"title\":1799128800814}',34);
+INSERT INTO `matters` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','55637acd-9dbe-47be-a438-88a435ce7546','e99e4198-d143-4ec8-9aed-ecef1fcca383','س','',1799128800581,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800576,\"title\":1799128800576}',28);
+INSERT INTO `matters` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','6c3a3f41-cfc9-46f9-8e34-9a10f2303767','e99e4198-d143-4ec8-9aed-ecef1fcca383','س','',1799128800570,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800566,\"title\":1799128800566}',27);
+INSERT INTO `matters` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','94e800cb-9e2c-41ad-8809-0ccecd4f9166','e99e4198-d143-4ec8-9aed-ecef1fcca383','س','',1799128800693,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800688,\"title\":1799128800688}',34);
 CREATE TABLE `members` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `uid` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -359,7 +360,7 @@ CREATE TABLE `members` (
   KEY `membersByMobile` (`mobile`),
   CONSTRAINT `members_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `members` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','9cdf52de-fb0b-482b-9c6d-3089382c49cf','منى الشريف','+201148560440','owner',1,1,'active',1799128800031,0);
+INSERT INTO `members` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','a0d77e7f-2740-4493-9c97-a2b145b79da3','منى الشريف','+201142815140','owner',1,1,'active',1799128800045,0);
 CREATE TABLE `messages` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -379,7 +380,7 @@ CREATE TABLE `messages` (
   KEY `officeId` (`officeId`,`clientId`),
   CONSTRAINT `messages_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `messages` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','bfc50603-88df-4174-91e3-06f5350be3c2','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','س',NULL,'office',1799128800352,NULL,1799128800352,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800341,\"text\":1799128800341,\"senderRole\":1799128800352,\"sentAt\":1799128800352,\"readAt\":1799128800352}',12);
+INSERT INTO `messages` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','9e01a902-b601-4b72-8e74-53a9cb3f0855','e99e4198-d143-4ec8-9aed-ecef1fcca383','س',NULL,'office',1799128800311,NULL,1799128800311,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800306,\"text\":1799128800306,\"senderRole\":1799128800311,\"sentAt\":1799128800311,\"readAt\":1799128800311}',12);
 CREATE TABLE `notes` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -395,7 +396,7 @@ CREATE TABLE `notes` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `notes_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `notes` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','97e184ff-d0ad-4afa-a14c-d8fbcbb6cfbc','afa25b60-047a-4140-9ff4-efe2f32dfada','س',1799128800291,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800282,\"text\":1799128800282}',9);
+INSERT INTO `notes` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','bbd7e89b-630a-411b-85d9-b05298b7e439','d5d36c35-0290-431b-8071-39939b60051b','س',1799128800265,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800259,\"text\":1799128800259}',9);
 CREATE TABLE `notifications` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `uid` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -417,7 +418,7 @@ CREATE TABLE `offices` (
   `detailsVersion` bigint(20) NOT NULL,
   PRIMARY KEY (`officeId`)
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `offices` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','مكتب الميزان للمحاماة','2028-01-05',1799128800001,'9f636568-11b2-446c-bf6d-57eac81821a6',34,2);
+INSERT INTO `offices` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','مكتب الميزان للمحاماة','2028-01-05',1799128800001,'2b3a89c8-4197-47ed-924d-7f006cebe96c',34,2);
 CREATE TABLE `payments` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -435,7 +436,7 @@ CREATE TABLE `payments` (
   KEY `officeId` (`officeId`,`caseId`),
   CONSTRAINT `payments_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `payments` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','f72abbd7-1b93-47cb-9fe9-1e4a9b5e8358','afa25b60-047a-4140-9ff4-efe2f32dfada','2027-01-05',1.00,'',1799128800615,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800606,\"date\":1799128800606,\"amount\":1799128800606}',25);
+INSERT INTO `payments` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','8638c350-3a20-4a8c-849a-c9c839db5442','d5d36c35-0290-431b-8071-39939b60051b','2027-01-05',1.00,'',1799128800548,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800545,\"date\":1799128800545,\"amount\":1799128800545}',25);
 CREATE TABLE `portalCodes` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `clientId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -444,7 +445,7 @@ CREATE TABLE `portalCodes` (
   UNIQUE KEY `portalCodesByHash` (`codeHash`),
   CONSTRAINT `portalCodes_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `portalCodes` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','e9bed8cab3d5a6afe3a12ee73de31bad33558eb45c146e71f2decbfd9b7664ff');
+INSERT INTO `portalCodes` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','e99e4198-d143-4ec8-9aed-ecef1fcca383','5bb23dfe20dab4c3fe1c64e5b77cf5505886baa35ddadb6d57c4915e66f990a8');
 CREATE TABLE `portalSessions` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `clientId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -454,7 +455,7 @@ CREATE TABLE `portalSessions` (
   UNIQUE KEY `portalSessionsById` (`id`),
   CONSTRAINT `portalSessions_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `portalCodes` (`officeId`, `clientId`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `portalSessions` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','0acfe7aa-27c5-41d3-9e05-9379d8a031bb',1799128800182);
+INSERT INTO `portalSessions` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','e99e4198-d143-4ec8-9aed-ecef1fcca383','a8be8c05-5233-401e-b12a-9c9c3d5651c8',1799128800179);
 CREATE TABLE `powerLinks` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -472,7 +473,7 @@ CREATE TABLE `powerLinks` (
   CONSTRAINT `powerLinks_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE,
   CONSTRAINT `powerLinks_ibfk_2` FOREIGN KEY (`officeId`, `powerId`) REFERENCES `powers` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `powerLinks` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','b2259bfc-60ca-4890-9bf3-4a2137b3bcc9','afa25b60-047a-4140-9ff4-efe2f32dfada','6d30a0d3-75a5-4b1c-9a5a-04ec41cddfcb',1799128800438,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800431,\"powerId\":1799128800431}',17);
+INSERT INTO `powerLinks` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','706d04cb-2d7a-4cc3-89d7-5a704e24e958','d5d36c35-0290-431b-8071-39939b60051b','717e5093-b3fa-43ec-8ce6-0375a7885626',1799128800406,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800400,\"powerId\":1799128800400}',17);
 CREATE TABLE `powers` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -492,9 +493,9 @@ CREATE TABLE `powers` (
   KEY `officeId` (`officeId`,`clientId`),
   CONSTRAINT `powers_ibfk_1` FOREIGN KEY (`officeId`, `clientId`) REFERENCES `clients` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `powers` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','1b89c248-bbe3-4792-8b5f-b47dff2b2d08','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','1','',2026,'','litigation',1799128800782,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800778,\"powerNumber\":1799128800778,\"powerYear\":1799128800778}',31);
-INSERT INTO `powers` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','6d30a0d3-75a5-4b1c-9a5a-04ec41cddfcb','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','1','',2026,'','litigation',1799128800421,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800417,\"powerNumber\":1799128800417,\"powerYear\":1799128800417}',16);
-INSERT INTO `powers` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','7674cf7c-a3fa-4f87-8030-69957d0f227d','5bda42c6-9cf5-4708-9cdf-2d6f75817e96','1','',2026,'','litigation',1799128800410,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"clientId\":1799128800401,\"powerNumber\":1799128800401,\"powerYear\":1799128800401}',15);
+INSERT INTO `powers` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','717e5093-b3fa-43ec-8ce6-0375a7885626','e99e4198-d143-4ec8-9aed-ecef1fcca383','1','',2026,'','litigation',1799128800392,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800387,\"powerNumber\":1799128800387,\"powerYear\":1799128800387}',16);
+INSERT INTO `powers` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','b509095e-f42f-46ff-ac0c-4acc86ff4d83','e99e4198-d143-4ec8-9aed-ecef1fcca383','1','',2026,'','litigation',1799128800373,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800361,\"powerNumber\":1799128800361,\"powerYear\":1799128800361}',15);
+INSERT INTO `powers` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','f899d5ec-e476-4668-be78-b00a0f1fc6e6','e99e4198-d143-4ec8-9aed-ecef1fcca383','1','',2026,'','litigation',1799128800656,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"clientId\":1799128800651,\"powerNumber\":1799128800651,\"powerYear\":1799128800651}',31);
 CREATE TABLE `profiles` (
   `uid` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `enabled` tinyint(1) NOT NULL,
@@ -512,7 +513,7 @@ CREATE TABLE `pushDevices` (
   PRIMARY KEY (`deviceId`),
   CONSTRAINT `pushDevices_ibfk_1` FOREIGN KEY (`deviceId`) REFERENCES `sessions` (`id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `pushDevices` VALUES ('a394ae50-d61f-424b-8687-c2528167d958',1799128800971);
+INSERT INTO `pushDevices` VALUES ('0021a04e-df9a-4580-9cdc-88928375c98d',1799128800823);
 CREATE TABLE `removals` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `version` bigint(20) NOT NULL,
@@ -531,24 +532,24 @@ CREATE TABLE `schemaversion` (
   PRIMARY KEY (`version`)
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_general_ci;
 INSERT INTO `schemaversion` VALUES (0,NULL,NULL,NULL);
-INSERT INTO `schemaversion` VALUES (1,'accounts','9cd5e9ab8a353d604a56c2c291bd0788','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (2,'sync','55745fafbd4496420e0570f42075516d','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (3,'cases','12dfb1cb7e189d6b14304fa6724fdb3b','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (4,'appointments','06eadf02449bbfcc55df0f739204ce43','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (5,'notifications','8da570313e8e561813495e2a7fa1aea7','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (6,'fees','6638741be17500a56eee53eef3d457c5','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (7,'matters','1e66ece2f17207e58218c8efd144a28b','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (8,'documents','e34dcfc785f28e472aa7202ab684ac83','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (9,'templates','96fc31b2216e5fb5cc792943e075afa7','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (10,'assistant-runs','5c031d0d105130a5bbd5e2818e9000a0','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (11,'messages','72d5d9f477edd5c0defd4077862a0b29','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (12,'portal','dcec8bf9707483c77f38101164f1e7a1','2027-01-08 00:02:26');
-INSERT INTO `schemaversion` VALUES (13,'profiles','1e17d3bff6834d2942085d0805af0956','2027-01-08 00:02:27');
-INSERT INTO `schemaversion` VALUES (14,'deadlines','9677461896a9d073b355d49964f7b443','2027-01-08 00:02:27');
-INSERT INTO `schemaversion` VALUES (15,'litigation','57640edcc6e3e29625a2921830b7cbf8','2027-01-08 00:02:27');
-INSERT INTO `schemaversion` VALUES (16,'imports','7b58f8c3af6fe2332f00a67e9261c599','2027-01-08 00:02:27');
-INSERT INTO `schemaversion` VALUES (17,'trash','80f07fce3bcef12407348a64feeb665c','2027-01-08 00:02:27');
-INSERT INTO `schemaversion` VALUES (18,'file-deletions','16c7d2af6a55d25c5050ee604c0fd140','2027-01-08 00:02:27');
+INSERT INTO `schemaversion` VALUES (1,'accounts','9cd5e9ab8a353d604a56c2c291bd0788','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (2,'sync','55745fafbd4496420e0570f42075516d','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (3,'cases','12dfb1cb7e189d6b14304fa6724fdb3b','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (4,'appointments','06eadf02449bbfcc55df0f739204ce43','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (5,'notifications','8da570313e8e561813495e2a7fa1aea7','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (6,'fees','6638741be17500a56eee53eef3d457c5','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (7,'matters','1e66ece2f17207e58218c8efd144a28b','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (8,'documents','e34dcfc785f28e472aa7202ab684ac83','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (9,'templates','96fc31b2216e5fb5cc792943e075afa7','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (10,'assistant-runs','5c031d0d105130a5bbd5e2818e9000a0','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (11,'messages','72d5d9f477edd5c0defd4077862a0b29','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (12,'portal','dcec8bf9707483c77f38101164f1e7a1','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (13,'profiles','1e17d3bff6834d2942085d0805af0956','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (14,'deadlines','9677461896a9d073b355d49964f7b443','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (15,'litigation','57640edcc6e3e29625a2921830b7cbf8','2027-01-08 00:07:35');
+INSERT INTO `schemaversion` VALUES (16,'imports','7b58f8c3af6fe2332f00a67e9261c599','2027-01-08 00:07:36');
+INSERT INTO `schemaversion` VALUES (17,'trash','80f07fce3bcef12407348a64feeb665c','2027-01-08 00:07:36');
+INSERT INTO `schemaversion` VALUES (18,'file-deletions','16c7d2af6a55d25c5050ee604c0fd140','2027-01-08 00:07:36');
 CREATE TABLE `sessions` (
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `mobile` varchar(13) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -563,7 +564,7 @@ CREATE TABLE `sessions` (
   KEY `uid` (`uid`),
   CONSTRAINT `sessions_ibfk_1` FOREIGN KEY (`uid`) REFERENCES `users` (`uid`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `sessions` VALUES ('a394ae50-d61f-424b-8687-c2528167d958','+201148560440','9cdf52de-fb0b-482b-9c6d-3089382c49cf','password','Galaxy A15',1799128800046,1799128800046,NULL);
+INSERT INTO `sessions` VALUES ('0021a04e-df9a-4580-9cdc-88928375c98d','+201142815140','a0d77e7f-2740-4493-9c97-a2b145b79da3','password','Galaxy A15',1799128800056,1799128800056,NULL);
 CREATE TABLE `stageLinks` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -581,7 +582,7 @@ CREATE TABLE `stageLinks` (
   CONSTRAINT `stageLinks_ibfk_1` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE,
   CONSTRAINT `stageLinks_ibfk_2` FOREIGN KEY (`officeId`, `previousCaseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `stageLinks` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','99afb943-6456-40e8-9a84-d0e3cbc5f462','171ada75-359e-4274-bf3b-c0ff67869b74','afa25b60-047a-4140-9ff4-efe2f32dfada',1799128800472,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800467,\"previousCaseId\":1799128800467}',19);
+INSERT INTO `stageLinks` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','c495378d-f61e-4d48-9754-8f6f4d713878','690d97c1-b4a9-4d02-a5af-0a46e2e53ae6','d5d36c35-0290-431b-8071-39939b60051b',1799128800448,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800438,\"previousCaseId\":1799128800438}',19);
 CREATE TABLE `steps` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -601,7 +602,7 @@ CREATE TABLE `steps` (
   KEY `officeId` (`officeId`,`matterId`),
   CONSTRAINT `steps_ibfk_1` FOREIGN KEY (`officeId`, `matterId`) REFERENCES `matters` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `steps` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','1cb87c55-5cfc-4fc1-802b-ca0e79944ca9','6f6dd4c5-bce1-497b-a218-d6fc2a11572e','س',NULL,0,NULL,0,1799128800701,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"matterId\":1799128800690,\"title\":1799128800690}',29);
+INSERT INTO `steps` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','d6f06305-46c6-4a61-a0f8-6f0cfd136785','55637acd-9dbe-47be-a438-88a435ce7546','س',NULL,0,NULL,0,1799128800591,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"matterId\":1799128800587,\"title\":1799128800587}',29);
 CREATE TABLE `tasks` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -630,7 +631,7 @@ CREATE TABLE `tasks` (
   CONSTRAINT `tasks_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE,
   CONSTRAINT `tasks_ibfk_2` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `tasks` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','0fb0e641-eaf7-4104-99ec-b7712fa2c85a','afa25b60-047a-4140-9ff4-efe2f32dfada','administrative','س',NULL,'2027-01-05',0,'','',NULL,NULL,NULL,NULL,'',NULL,1799128800500,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"caseId\":1799128800485,\"title\":1799128800485,\"dueDate\":1799128800485}',20);
+INSERT INTO `tasks` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','a4ba1919-4cfe-40fa-8364-6addbca80e1f','d5d36c35-0290-431b-8071-39939b60051b','administrative','س',NULL,'2027-01-05',0,'','',NULL,NULL,NULL,NULL,'',NULL,1799128800482,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"caseId\":1799128800474,\"title\":1799128800474,\"dueDate\":1799128800474}',20);
 CREATE TABLE `templates` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -651,7 +652,7 @@ CREATE TABLE `templates` (
   CONSTRAINT `templates_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE CASCADE,
   CONSTRAINT `templates_ibfk_2` FOREIGN KEY (`officeId`, `caseId`) REFERENCES `cases` (`officeId`, `id`) ON DELETE CASCADE
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `templates` VALUES ('a1da132a-b93d-485b-98d4-cdf5bb11f060','dffcdf42-36a5-49fe-93bb-6ab139e5581f','س','other','س',NULL,0,0,1799128800543,'9cdf52de-fb0b-482b-9c6d-3089382c49cf',NULL,'{\"title\":1799128800535,\"kind\":1799128800535,\"body\":1799128800535}',22);
+INSERT INTO `templates` VALUES ('c64b87a1-a98e-4f84-8bae-404430f672a3','165014bb-91d0-41c5-a46e-a3596883d876','س','other','س',NULL,0,0,1799128800510,'a0d77e7f-2740-4493-9c97-a2b145b79da3',NULL,'{\"title\":1799128800505,\"kind\":1799128800505,\"body\":1799128800505}',22);
 CREATE TABLE `tombstones` (
   `officeId` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
@@ -673,7 +674,7 @@ CREATE TABLE `users` (
   KEY `officeId` (`officeId`),
   CONSTRAINT `users_ibfk_1` FOREIGN KEY (`officeId`) REFERENCES `offices` (`officeId`) ON DELETE SET NULL
 ) ENGINE=InnoDB DEFAULT CHARSET=utf8mb4 COLLATE=utf8mb4_unicode_ci;
-INSERT INTO `users` VALUES ('9cdf52de-fb0b-482b-9c6d-3089382c49cf','+201148560440','منى الشريف','$argon2id$v=19$m=19456,t=2,p=1$XZzMN7FlZDR+qxTanhdz3g$Eq1wzzUfzTlZ7BNHMBsqOwYHzPKKfgW2H8Ehn/cWKp8',1799128800031,'a1da132a-b93d-485b-98d4-cdf5bb11f060');
+INSERT INTO `users` VALUES ('a0d77e7f-2740-4493-9c97-a2b145b79da3','+201142815140','منى الشريف','$argon2id$v=19$m=19456,t=2,p=1$93XHscjmoToNg37lNdmeHg$Bm2j+gc0SvoJZ41SOuDTo9ZboVF3P0FN6qGl/L1JitE',1799128800045,'c64b87a1-a98e-4f84-8bae-404430f672a3');
 CREATE TABLE `verificationCodes` (
   `id` char(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
   `mobile` varchar(13) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
