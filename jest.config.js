@@ -18,8 +18,9 @@ function createProject(platform) {
   };
 }
 
+// `npm test` runs each project in band, in a process of its own. Jest allows a worker 500 ms to exit, which one
+// that has loaded React Native many times exceeds.
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
   testTimeout: 120_000,
-  maxWorkers: '100%',
 };

@@ -86,11 +86,12 @@ export async function captureScene(
     const image = await page.screenshot();
     if (!scene.isCrashExpected && (await page.getByText(settings.crashTitle).isVisible()))
       throw new Error('The page shows the crash screen');
-    if (errors.length > 0) throw new Error(`The page logged an error: ${errors[0]}`);
+    if (errors.length > 0) throw new Error('The page logged an error');
     return image;
+  } catch (cause) {
+    // A page error is often the cause of a timeout in `navigate`.
+    throw new Error([String(cause), ...errors].join('\n'), { cause });
   } finally {
-    // An error is often the cause of a timeout in `navigate`.
-    for (const error of errors) console.error(`${scene.name}: ${error}`);
     await page.close();
     await server.close();
   }
