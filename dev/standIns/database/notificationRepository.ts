@@ -1,4 +1,5 @@
 import type { NotificationRepository } from '../../../server/src/notifications/notificationRepository';
+import { selectInboxRows } from './inboxRows';
 import type { MemoryTables, Synchronous } from './memoryTables';
 
 export function createNotificationRepository({
@@ -6,12 +7,10 @@ export function createNotificationRepository({
   pushDevices,
 }: MemoryTables): Synchronous<NotificationRepository> {
   return {
-    listNotifications: (recipient, limit) =>
-      notifications
-        .listRows(recipient)
-        .sort((first, second) => second.createdAt - first.createdAt || (first.id < second.id ? 1 : -1))
-        .slice(0, limit)
-        .map(({ officeId, uid, ...notification }) => notification),
+    listNotifications: (recipient, inboxWindow) =>
+      selectInboxRows(notifications.listRows(recipient), inboxWindow).map(
+        ({ officeId, uid, ...notification }) => notification,
+      ),
     saveNotification: (recipient, notification) => notifications.saveRow({ ...notification, ...recipient }),
     markNotificationsRead: (recipient, readThrough, readAt) => {
       for (const row of notifications.listRows({ ...recipient, readAt: null })) {

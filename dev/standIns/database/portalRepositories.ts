@@ -3,6 +3,7 @@ import type { PortalAccessRepository } from '../../../server/src/portal/portalAc
 import type { PortalRowRepository } from '../../../server/src/portal/portalRowRepository';
 import type { ContactRequestRepository } from '../../../server/src/profiles/contactRequestRepository';
 import type { ProfileRepository } from '../../../server/src/profiles/profileRepository';
+import { selectInboxRows } from './inboxRows';
 import type { MemoryTables, Synchronous } from './memoryTables';
 
 function sortNewestFirst<Row extends { id: string; createdAt: number }>(rows: Row[]): Row[] {
@@ -69,10 +70,8 @@ export function createContactRequestRepository({
       if (isNew) contactRequests.saveRow({ ...request, uid });
       return isNew;
     },
-    listRequests: (uid, limit) =>
-      sortNewestFirst(contactRequests.listRows({ uid }))
-        .slice(0, limit)
-        .map(({ uid, ...request }) => request),
+    listRequests: (uid, inboxWindow) =>
+      selectInboxRows(contactRequests.listRows({ uid }), inboxWindow).map(({ uid, ...request }) => request),
     markRead: (uid, ids, readAt) => ids.forEach((id) => contactRequests.updateRows({ uid, id }, { readAt })),
     deleteRequest: (uid, id) => contactRequests.deleteRows({ uid, id }),
   };

@@ -1,4 +1,5 @@
 import { pushPayloadSchema, type MemberNotification } from '@dosseh/domain';
+import { selectInboxRows, type InboxWindow } from '../database/inboxRows';
 import type { SqlClient } from '../database/sqlClient';
 
 export interface Recipient {
@@ -13,7 +14,7 @@ export interface PushDevice {
 
 export interface NotificationRepository {
   /** Newest first. */
-  listNotifications: (recipient: Recipient, limit: number) => Promise<MemberNotification[]>;
+  listNotifications: (recipient: Recipient, inboxWindow: InboxWindow) => Promise<MemberNotification[]>;
   /** Replaces the recipient's notification with the same id. */
   saveNotification: (recipient: Recipient, notification: MemberNotification) => Promise<void>;
   /** Sets `readAt` on the unread notifications created at or before `readThrough`. */
@@ -28,12 +29,14 @@ type NotificationRow = Omit<MemberNotification, 'payload'> & { payload: string }
 
 export function createNotificationRepository(sql: SqlClient): NotificationRepository {
   return {
-    listNotifications: async ({ officeId, uid }, limit) => {
-      const rows = await sql.selectRows<NotificationRow>(
-        `SELECT id, payload, createdAt, readAt FROM notifications
-         WHERE officeId = ? AND uid = ? ORDER BY createdAt DESC, id DESC LIMIT ?`,
-        [officeId, uid, limit],
-      );
+    listNotifications: async ({ officeId, uid }, inboxWindow) => {
+      const query = {
+        table: 'notifications',
+        columns: 'id, payload, createdAt, readAt',
+        condition: 'officeId = ? AND uid = ?',
+        values: [officeId, uid],
+      };
+      const rows = await selectInboxRows<NotificationRow>(sql, query, inboxWindow);
       return rows.map((row) => ({ ...row, payload: pushPayloadSchema.parse(JSON.parse(row.payload)) }));
     },
     saveNotification: ({ officeId, uid }, notification) =>

@@ -1,21 +1,22 @@
 import type { NotificationList } from '@dosseh/domain';
 import type { MemberCaller } from '../auth/guards';
 import type { ServerContext } from '../context';
+import { createInboxWindow } from '../database/inboxRows';
 import type { Recipient } from './notificationRepository';
 
-const LISTED_NOTIFICATION_COUNT = 50;
+const NEWEST_NOTIFICATION_COUNT = 50;
 
 function toRecipient({ office, member }: MemberCaller): Recipient {
   return { officeId: office.officeId, uid: member.uid };
 }
 
 export async function listNotifications(
-  { database }: ServerContext,
+  { database, clock }: ServerContext,
   caller: MemberCaller,
 ): Promise<NotificationList> {
   const items = await database.notifications.listNotifications(
     toRecipient(caller),
-    LISTED_NOTIFICATION_COUNT,
+    createInboxWindow(NEWEST_NOTIFICATION_COUNT, clock.getTime()),
   );
   const device = await database.notifications.findDevice(caller.session.id);
   return { items, registeredAt: device?.registeredAt ?? null };

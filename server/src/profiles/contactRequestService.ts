@@ -1,10 +1,11 @@
 import { DAY_MS, HOUR_MS, type ContactRequest, type NewContactRequest } from '@dosseh/domain';
 import { createKeyedHash } from '../auth/secrets';
 import type { ServerContext } from '../context';
+import { createInboxWindow } from '../database/inboxRows';
 import { consumeAttempt, type AttemptLimit } from '../limits/attemptService';
 import { getPublishedProfile } from './profileService';
 
-const MAX_LISTED_REQUEST_COUNT = 500;
+const NEWEST_REQUEST_COUNT = 500;
 
 const RATE_LIMIT = { status: 429, code: 'rate_limited' } as const;
 const ADDRESS_LIMIT: AttemptLimit = {
@@ -49,6 +50,9 @@ export async function sendContactRequest(
   if (isNew) await push.send([uid], { kind: 'contact_request', officeId, requestId: request.id });
 }
 
-export function listContactRequests({ database }: ServerContext, uid: string): Promise<ContactRequest[]> {
-  return database.contactRequests.listRequests(uid, MAX_LISTED_REQUEST_COUNT);
+export function listContactRequests(
+  { database, clock }: ServerContext,
+  uid: string,
+): Promise<ContactRequest[]> {
+  return database.contactRequests.listRequests(uid, createInboxWindow(NEWEST_REQUEST_COUNT, clock.getTime()));
 }

@@ -71,7 +71,7 @@ describe.each(DATABASE_KINDS)('the purge on %s', async (kind) => {
     await deleteAndPurge(owner, 'cases', caseId);
     const notifications = await database.notifications.listNotifications(
       { officeId: owner.officeId, uid: owner.uid },
-      9,
+      { newestCount: 9, readAfter: 0 },
     );
     expect(notifications).toMatchObject([{ payload: { caseId: otherCase.id } }]);
   });

@@ -1,6 +1,7 @@
 import {
   contactRequestListSchema,
   createdIdSchema,
+  MAX_READ_MARK_COUNT,
   MIME_TYPES,
   ownProfileSchema,
   ProblemError,
@@ -64,7 +65,10 @@ export async function listContactRequests(api: ApiClient): Promise<ContactReques
 }
 
 export async function markContactRequestsRead(api: ApiClient, ids: string[]): Promise<void> {
-  await api.sendRequest(noContentSchema, { method: 'post', url: '/contact-requests/read', data: { ids } });
+  for (let index = 0; index < ids.length; index += MAX_READ_MARK_COUNT) {
+    const data = { ids: ids.slice(index, index + MAX_READ_MARK_COUNT) };
+    await api.sendRequest(noContentSchema, { method: 'post', url: '/contact-requests/read', data });
+  }
 }
 
 export async function deleteContactRequest(api: ApiClient, id: string): Promise<void> {
