@@ -66,7 +66,8 @@ export function createServer(dependencies: ServerDependencies, transport: Transp
     ...transport.middleware,
     compression(),
   );
-  app.use('/webhooks', express.raw({ type: 'application/json' }));
+  // Meta sends batches of up to 3 MB, and the default limit is 100 KB.
+  app.use('/webhooks', express.raw({ type: 'application/json', limit: MAX_REQUEST_BYTES }));
   app.use(express.json({ limit: MAX_REQUEST_BYTES }));
   app.use(createRouter(ROUTES, context), refuseUnknownRoute, sendProblem);
 
