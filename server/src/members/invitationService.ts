@@ -16,7 +16,7 @@ import { requireSubscription } from '../records/writeService';
 import { getOwner, runOwnerTransaction, saveMember } from './membership';
 
 /** Counts active members and invitations. */
-export const MAX_MEMBER_COUNT = 200;
+const MAX_MEMBER_COUNT = 200;
 
 /** The result is the same whether or not `invitation.mobile` has an account or another office. */
 export function inviteMember(

@@ -3,7 +3,6 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { joinOffice, postInvitation, signUpUser } from '../../../tests/support/accountFixtures';
 import { DATABASE_KINDS } from '../../../tests/support/testDatabase';
 import { startTestServer } from '../../../tests/support/testServer';
-import { MAX_MEMBER_COUNT } from './invitationService';
 
 const listInvitations = async (user) => (await user.sendRequest('GET', '/invitations')).body.items;
 
@@ -89,8 +88,8 @@ describe.each(DATABASE_KINDS)('an invitation, on the %s database,', async (kind)
     expect((await owner.sendRequest('PATCH', `/members/${id}`, { role: 'owner' })).status).toBe(422);
   });
 
-  it('is refused past the member limit', async () => {
-    for (let memberCount = 2; memberCount < MAX_MEMBER_COUNT; memberCount++) {
+  it('is refused past 200 members and invitations', async () => {
+    for (let memberCount = 2; memberCount < 200; memberCount++) {
       expect((await postInvitation(owner, { mobile: `+2012${10_000_000 + memberCount}` })).status).toBe(201);
     }
     expect((await postInvitation(owner)).body.code).toBe('member_limit_reached');
