@@ -28,8 +28,12 @@ export class ProblemError extends Error {
   }
 }
 
+export function createValidationProblem(errors: readonly FieldError[]): ProblemError {
+  return new ProblemError(422, 'validation_failed', { errors: errors.slice(0, MAX_FIELD_ERROR_COUNT) });
+}
+
 export function createFieldProblem(field: string, code: string): ProblemError {
-  return new ProblemError(422, 'validation_failed', { errors: [{ field, code }] });
+  return createValidationProblem([{ field, code }]);
 }
 
 /** A zod error map that makes each issue's message a stable code. A schema's own message takes precedence. */
@@ -40,7 +44,7 @@ export const getIssueCode: z.core.$ZodErrorMap = (issue) => {
   return 'invalid';
 };
 
-function toFieldErrors(issue: z.core.$ZodIssue): FieldError[] {
+export function toFieldErrors(issue: z.core.$ZodIssue): FieldError[] {
   return issue.code === 'unrecognized_keys'
     ? issue.keys.map((field) => ({ field, code: 'unknown_field' }))
     : [{ field: issue.path.join('.'), code: issue.message }];
@@ -50,6 +54,5 @@ function toFieldErrors(issue: z.core.$ZodIssue): FieldError[] {
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input, { error: getIssueCode });
   if (result.success) return result.data;
-  const errors = result.error.issues.flatMap(toFieldErrors).slice(0, MAX_FIELD_ERROR_COUNT);
-  throw new ProblemError(422, 'validation_failed', { errors });
+  throw createValidationProblem(result.error.issues.flatMap(toFieldErrors));
 }

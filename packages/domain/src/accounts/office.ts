@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { toCairoDate, type CalendarDate } from '../time';
+import { toCairoDayNumber, toDayNumber, type CalendarDate } from '../time';
 
 export const ROLES = ['owner', 'lawyer', 'secretary'] as const;
 export type Role = (typeof ROLES)[number];
@@ -34,7 +34,7 @@ export type OfficeDetails = z.infer<typeof officeDetailsSchema>;
 
 /** A subscription includes the whole Cairo day of `subscriptionUntil`. */
 export function isSubscriptionExpired(subscriptionUntil: CalendarDate, now: number): boolean {
-  return toCairoDate(now) > subscriptionUntil;
+  return toCairoDayNumber(now) > toDayNumber(subscriptionUntil);
 }
 
 export function canBeAssignedCases(member: Member): boolean {

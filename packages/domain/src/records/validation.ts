@@ -1,18 +1,16 @@
 import { z } from 'zod';
-import { parseInput } from '../problems';
+import { createValidationProblem, getIssueCode, parseInput, toFieldErrors } from '../problems';
 import type { Fields } from './resourceDefinition';
 import { getDefinition, type ResourceName } from './resources';
 
 // No upper bound: `deletedAt` comes from a device's clock, which may be wrong.
 const deletedAtField = z.int().min(0).nullable();
-const patchSchemas = new Map<ResourceName, z.ZodObject>();
+const unknownField = z.never({ error: 'unknown_field' });
 
-function getPatchSchema(resource: ResourceName): z.ZodObject {
-  const schema =
-    patchSchemas.get(resource) ??
-    z.strictObject({ ...getDefinition(resource).schema.shape, deletedAt: deletedAtField }).partial();
-  patchSchemas.set(resource, schema);
-  return schema;
+function getFieldSchema(resource: ResourceName, field: string): z.ZodType {
+  if (field === 'deletedAt') return deletedAtField;
+  const { shape } = getDefinition(resource).schema;
+  return Object.hasOwn(shape, field) ? (shape[field] as z.ZodType) : unknownField;
 }
 
 /**
@@ -20,11 +18,19 @@ function getPatchSchema(resource: ResourceName): z.ZodObject {
  * would overwrite a colleague's value. Null resets a field to its default. Throws a 422 problem.
  */
 export function parseChangedFields(resource: ResourceName, fields: Fields): Fields {
-  const { shape } = getDefinition(resource).schema;
-  const entries = Object.entries(fields).filter(([, value]) => value !== undefined);
-  const input = entries.filter(([field, value]) => value !== null || !(shape[field] instanceof z.ZodDefault));
-  const parsedFields = parseInput(getPatchSchema(resource), Object.fromEntries(input));
-  return Object.fromEntries(entries.map(([field]) => [field, parsedFields[field]]));
+  const parsedFields: Fields = {};
+  const issues: z.core.$ZodIssue[] = [];
+  for (const field of Object.keys(fields)) {
+    const value = fields[field];
+    if (value === undefined) continue;
+    const schema = getFieldSchema(resource, field);
+    const input = value === null && schema instanceof z.ZodDefault ? undefined : value;
+    const result = schema.safeParse(input, { error: getIssueCode });
+    if (result.success) parsedFields[field] = result.data;
+    else for (const issue of result.error.issues) issues.push({ ...issue, path: [field, ...issue.path] });
+  }
+  if (issues.length > 0) throw createValidationProblem(issues.flatMap(toFieldErrors));
+  return parsedFields;
 }
 
 /** Validates the fields of a new record and fills in the defaults. Throws a 422 problem. */
