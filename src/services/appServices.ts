@@ -27,6 +27,8 @@ export interface AppServices extends FileServices {
   clock: Clock;
   /** Returns a random UUID. */
   createId: () => string;
+  /** Resolves once the pending touches and rendering have run. */
+  waitForIdle: () => Promise<void>;
   backgroundTask: BackgroundTask;
   appLinks: AppLinks;
   cipher: Cipher;

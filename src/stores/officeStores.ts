@@ -94,7 +94,7 @@ export async function openOfficeStores(
       await notificationStore.getState().stopNotifications();
       await conflictStore.getState().stopChecks();
       await reminderStore.getState().stopReminders();
-      await replica.queue.waitForAppends();
+      await replica.queue.close();
     },
   };
 }

@@ -1,8 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../services/api/apiClient';
-import type { AppServices } from '../services/appServices';
 import type { EncryptedDirectory } from '../services/storage/encryptedDirectory';
-import { loadReplica, openReplica, type Replica } from '../services/sync/replica';
+import { loadReplica, openReplica, type Replica, type ReplicaServices } from '../services/sync/replica';
 import { syncReplica } from '../services/sync/syncReplica';
 import type { ScheduledTask } from '../services/sync/taskScheduler';
 import { createRecordStore, type RecordState } from './recordStore';
@@ -21,7 +20,7 @@ export interface ReplicaStores {
 
 /** Resolves as soon as today's hearings can be shown, from `previewStore` or else from `recordStore`. */
 export async function openReplicaStores(
-  services: Pick<AppServices, 'clock' | 'createId'>,
+  services: ReplicaServices,
   api: ApiClient,
   { directory, uid, onSave }: { directory: EncryptedDirectory; uid: string; onSave: () => void },
 ): Promise<ReplicaStores> {

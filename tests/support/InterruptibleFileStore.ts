@@ -8,9 +8,21 @@ export class InterruptibleFileStore extends FakeFileStore {
 
   writeFile(path, bytes) {
     this.beginStep();
-    super.writeFile(path, bytes.slice(0, bytes.length / 2));
-    this.beginStep();
     super.writeFile(path, bytes);
+  }
+
+  createFile(path) {
+    this.beginStep();
+    return super.createFile(path);
+  }
+
+  /** Every write calls this. The cuts fall inside a journal frame's header and inside its entry. */
+  appendBytes(path, bytes) {
+    const middle = Math.floor(bytes.length / 2);
+    for (const part of [bytes.slice(0, 3), bytes.slice(3, middle), bytes.slice(middle)]) {
+      this.beginStep();
+      super.appendBytes(path, part);
+    }
   }
 
   /** expo-file-system deletes an existing target before it renames. */

@@ -21,6 +21,7 @@ export class FakeCoreServices {
   readonly notifications = new FakeNotificationCenter();
   readonly backgroundTask = new FakeBackgroundTask();
   readonly createId = (): string => crypto.randomUUID();
+  readonly waitForIdle = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
   readonly httpAdapter: AxiosAdapter;
   readonly connectLiveUpdates: ConnectLiveUpdates;
   readonly printFonts: FakePrintFonts;

@@ -1,4 +1,4 @@
-import type { FileStore } from '../../../src/services/native/fileStore';
+import type { FileStore, FileWriter } from '../../../src/services/native/fileStore';
 
 export class FakeFileStore implements FileStore {
   /** While true, a write stores half of its bytes and throws. */
@@ -29,8 +29,20 @@ export class FakeFileStore implements FileStore {
   }
 
   writeFile(path: string, bytes: Uint8Array): void {
-    this.setFile(path, bytes.slice(0, this.isDiskFull ? bytes.length / 2 : undefined));
-    if (this.isDiskFull) throw new Error(`ENOSPC: no space left for ${path}`);
+    this.files.set(path, new Uint8Array());
+    this.appendBytes(path, bytes);
+  }
+
+  createFile(path: string): FileWriter {
+    this.setFile(path, new Uint8Array());
+    let isOpen = true;
+    return {
+      writeBytes: (bytes) => {
+        if (!isOpen) throw new Error(`EBADF: ${path} is closed`);
+        this.appendBytes(path, bytes);
+      },
+      close: () => void (isOpen = false),
+    };
   }
 
   moveFile(sourcePath: string, targetPath: string): void {
@@ -46,6 +58,17 @@ export class FakeFileStore implements FileStore {
 
   deleteDirectory(directoryPath: string): void {
     for (const path of this.listPaths(directoryPath)) this.deleteFile(path);
+  }
+
+  protected appendBytes(path: string, bytes: Uint8Array): void {
+    const previousBytes = this.files.get(path);
+    if (previousBytes === undefined) throw new Error(`ENOENT: path ${path} does not exist`);
+    const addedBytes = bytes.subarray(0, this.isDiskFull ? bytes.length / 2 : undefined);
+    const nextBytes = new Uint8Array(previousBytes.length + addedBytes.length);
+    nextBytes.set(previousBytes);
+    nextBytes.set(addedBytes, previousBytes.length);
+    this.setFile(path, nextBytes);
+    if (this.isDiskFull) throw new Error(`ENOSPC: no space left for ${path}`);
   }
 
   private listPaths(directoryPath: string): string[] {

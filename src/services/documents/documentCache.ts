@@ -1,7 +1,8 @@
 import { MAX_DOCUMENT_BYTES, type OfficeDocument } from '@dosseh/domain';
 import { ConnectionError } from '../api/apiClient';
 import { downloadFile, type TransferContext } from '../api/fileApi';
-import { DamagedFileError, formatSequence, type EncryptedDirectory } from '../storage/encryptedDirectory';
+import { formatSequence, type EncryptedDirectory } from '../storage/encryptedDirectory';
+import { DamagedFileError } from '../storage/sealing';
 import { consumeFile } from './plaintextFiles';
 
 const MAX_CACHE_BYTES = 10 * MAX_DOCUMENT_BYTES;

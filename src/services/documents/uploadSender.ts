@@ -10,7 +10,7 @@ import { z } from 'zod';
 import { isRequestError } from '../api/apiClient';
 import { uploadFile, type TransferContext } from '../api/fileApi';
 import type { RecordCache } from '../records/recordCache';
-import { DamagedFileError } from '../storage/encryptedDirectory';
+import { DamagedFileError } from '../storage/sealing';
 import { REJECTION_STATUSES } from '../sync/syncReplica';
 import type { DocumentCache } from './documentCache';
 import { processAndDeleteFile } from './plaintextFiles';

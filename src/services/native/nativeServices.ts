@@ -28,6 +28,8 @@ export const NATIVE_SERVICES: Omit<AppServices, 'apiUrl' | 'crashReporter'> = {
   connectLiveUpdates,
   clock: systemClock,
   createId: randomUUID,
+  // Not a timer, because Android stops timers while the app is in the background.
+  waitForIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
   backgroundTask: nativeBackgroundTask,
   cipher: nativeCipher,
   deviceStatus: nativeDeviceStatus,

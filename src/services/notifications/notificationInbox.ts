@@ -1,6 +1,7 @@
 import { notificationListSchema, type MemberNotification, type NotificationList } from '@dosseh/domain';
 import { z } from 'zod';
-import { DamagedFileError, type EncryptedDirectory } from '../storage/encryptedDirectory';
+import type { EncryptedDirectory } from '../storage/encryptedDirectory';
+import { DamagedFileError } from '../storage/sealing';
 
 const FILE_NAME = 'inbox';
 

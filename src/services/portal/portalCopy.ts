@@ -8,7 +8,8 @@ import {
 import { z } from 'zod';
 import type { AppServices } from '../appServices';
 import { clearNotifications } from '../notifications/clearNotifications';
-import { DamagedFileError, type EncryptedDirectory } from '../storage/encryptedDirectory';
+import type { EncryptedDirectory } from '../storage/encryptedDirectory';
+import { DamagedFileError } from '../storage/sealing';
 import { eraseLocalCopy, openLocalCopy } from '../storage/localCopy';
 import { StoredList } from '../storage/storedList';
 

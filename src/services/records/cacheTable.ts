@@ -1,5 +1,6 @@
 import type { AnyRecord, ResourceName } from '@dosseh/domain';
 import { IdGroups } from './idGroups';
+import { IdMap } from './idMap';
 
 /** An argument is undefined when the record was not, or is no longer, visible. */
 export type RecordObserver<Item> = (previous: Item | undefined, next: Item | undefined) => void;
@@ -14,7 +15,7 @@ interface Relation {
 
 /** One resource's records. A record is visible while it is not deleted and its parents are visible. */
 export class CacheTable {
-  readonly records = new Map<string, AnyRecord>();
+  readonly records = new IdMap<AnyRecord>();
   readonly parentRelations: Relation[] = [];
   readonly childRelations: Relation[] = [];
   private readonly hiddenIds = new Set<string>();
@@ -38,23 +39,19 @@ export class CacheTable {
   }
 
   listVisibleRecords(): readonly AnyRecord[] {
-    return (this.visibleRecords ??= [...this.records.values()].filter(({ id }) => !this.hiddenIds.has(id)));
+    return (this.visibleRecords ??= this.records.listValues().filter(({ id }) => !this.hiddenIds.has(id)));
   }
 
   addObserver(observer: RecordObserver<AnyRecord>): void {
-    this.records.forEach((record, id) => {
-      if (!this.hiddenIds.has(id)) observer(undefined, record);
-    });
+    for (const record of this.listVisibleRecords()) observer(undefined, record);
     this.observers.push(observer);
   }
 
   setRecord(id: string, record: AnyRecord | undefined): void {
-    const previous = this.records.get(id);
+    const previous = this.records.replace(id, record);
     if (record === previous) return;
     for (const { field, childIds } of this.parentRelations)
       childIds.moveId(id, previous?.[field], record?.[field]);
-    if (record === undefined) this.records.delete(id);
-    else this.records.set(id, record);
     this.refreshVisibility(id, previous, record);
   }
 

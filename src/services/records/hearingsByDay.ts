@@ -1,33 +1,47 @@
 import { toCairoDayNumber, type Hearing } from '@dosseh/domain';
 import { memoizeByIdentity } from '../../utils/collections';
 import { compareDateTimes } from '../../utils/comparators';
-import { findSortedIndex } from '../../utils/SortedList';
 import type { RecordCache } from './recordCache';
 
-const getHearingsByDay = memoizeByIdentity((records: RecordCache) => {
-  const hearingsByDay = new Map<number, Hearing[]>();
+/** A day is sorted when it is read, because most of an office's days never are. */
+interface Day {
+  hearings: Hearing[];
+  isSorted: boolean;
+}
+
+const getDaysByNumber = memoizeByIdentity((records: RecordCache) => {
+  const daysByNumber = new Map<number, Day>();
 
   function addHearing(hearing: Hearing): void {
     const dayNumber = toCairoDayNumber(hearing.dateTime);
-    const hearings = hearingsByDay.get(dayNumber);
-    if (hearings === undefined) hearingsByDay.set(dayNumber, [hearing]);
-    else hearings.splice(findSortedIndex(hearings, hearing, compareDateTimes), 0, hearing);
+    const day = daysByNumber.get(dayNumber);
+    if (day === undefined) {
+      daysByNumber.set(dayNumber, { hearings: [hearing], isSorted: true });
+    } else {
+      day.hearings.push(hearing);
+      day.isSorted = false;
+    }
   }
 
-  function replaceHearing(hearing: Hearing, replacements: Hearing[]): void {
-    const hearings = hearingsByDay.get(toCairoDayNumber(hearing.dateTime));
-    hearings?.splice(hearings.indexOf(hearing), 1, ...replacements);
+  function replaceHearing(hearing: Hearing, replacement: Hearing | undefined): void {
+    const hearings = daysByNumber.get(toCairoDayNumber(hearing.dateTime))?.hearings ?? [];
+    if (replacement === undefined) hearings.splice(hearings.indexOf(hearing), 1);
+    else hearings[hearings.indexOf(hearing)] = replacement;
   }
 
   records.observeRecords('hearings', (previous, next) => {
     const keepsPosition = next !== undefined && next.dateTime === previous?.dateTime;
-    if (previous !== undefined) replaceHearing(previous, keepsPosition ? [next] : []);
+    if (previous !== undefined) replaceHearing(previous, keepsPosition ? next : undefined);
     if (next !== undefined && !keepsPosition) addHearing(next);
   });
-  return hearingsByDay;
+  return daysByNumber;
 });
 
 /** Returns the visible hearings of a Cairo day, earliest first. The array changes in place, so copy it to keep it. */
 export function getDayHearings(records: RecordCache, dayNumber: number): readonly Hearing[] {
-  return getHearingsByDay(records).get(dayNumber) ?? [];
+  const day = getDaysByNumber(records).get(dayNumber);
+  if (day === undefined) return [];
+  if (!day.isSorted) day.hearings.sort(compareDateTimes);
+  day.isSorted = true;
+  return day.hearings;
 }

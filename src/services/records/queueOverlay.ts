@@ -8,6 +8,7 @@ import {
   type RecordPage,
   type ResourceName,
 } from '@dosseh/domain';
+import { RECORDS_PER_STEP, type Steps } from '../timeSlices';
 import { RecordCache } from './recordCache';
 import { RecordKeyMap } from './recordKeyMap';
 
@@ -55,14 +56,20 @@ export class QueueOverlay {
       this.refreshRecord({ ...pending, changes: pending.changes.filter((other) => other !== change) });
   }
 
-  applyPage({ removals, tables }: RecordPage): void {
+  *applyPageInSteps({ removals, tables }: RecordPage): Steps {
     for (const { resource, id } of removals) {
       if (isResourceName(resource)) this.dropWithDescendants({ resource, id });
+      yield;
     }
     for (const { resource, columns } of tables) {
       if (!isResourceName(resource)) continue;
-      for (const record of decodeTable(resource, columns))
-        this.setConfirmedRecord(resource, record.id, record);
+      const records = decodeTable(resource, columns);
+      for (let index = 0; index < records.length; index += RECORDS_PER_STEP) {
+        yield;
+        records
+          .slice(index, index + RECORDS_PER_STEP)
+          .forEach((record) => this.setConfirmedRecord(resource, record.id, record));
+      }
     }
   }
 
@@ -80,7 +87,7 @@ export class QueueOverlay {
   /** Yields the confirmed records in batches of at most `batchSize`. Saves may happen between batches. */
   *readConfirmedBatches(resource: ResourceName, batchSize: number): Generator<AnyRecord[]> {
     const batch: AnyRecord[] = [];
-    for (const id of this.cache.getStoredRecords(resource).keys()) {
+    for (const { id } of this.cache.getStoredRecords(resource).values()) {
       const record = this.getConfirmedRecord(resource, id);
       if (record !== undefined && batch.push(record) === batchSize) yield batch.splice(0);
     }

@@ -7,6 +7,7 @@ import {
 } from '@dosseh/domain';
 import { CacheTable, type RecordObserver } from './cacheTable';
 import { IdGroups } from './idGroups';
+import type { ReadonlyIdMap } from './idMap';
 
 /** Groups a resource's visible records by a derived key. Declare it once, as a module constant. */
 export interface RecordIndex<Name extends ResourceName> {
@@ -69,7 +70,7 @@ export class RecordCache {
   }
 
   /** Maps id to record, hidden records included. */
-  getStoredRecords(resource: ResourceName): ReadonlyMap<string, AnyRecord> {
+  getStoredRecords(resource: ResourceName): ReadonlyIdMap<AnyRecord> {
     return this.getTable(resource).records;
   }
 

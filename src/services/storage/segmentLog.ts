@@ -1,5 +1,6 @@
 import { countTableRows, officeDetailsSchema, recordPageSchema, type RecordPage } from '@dosseh/domain';
 import { z } from 'zod';
+import type { RunSteps, Steps } from '../timeSlices';
 import { formatSequence, type EncryptedDirectory } from './encryptedDirectory';
 
 /** How far the copy has synced. The newest segment's checkpoint is the current one. */
@@ -31,7 +32,10 @@ export class SegmentLog {
   private lastSequence = 0;
   private readonly rowCountsBySequence = new Map<number, number>();
 
-  constructor(private readonly directory: EncryptedDirectory) {}
+  constructor(
+    private readonly directory: EncryptedDirectory,
+    private readonly runSteps: RunSteps,
+  ) {}
 
   get nextSequence(): number {
     return this.lastSequence + 1;
@@ -46,14 +50,17 @@ export class SegmentLog {
   }
 
   /** Reads one file at a time, oldest first, until `signal` aborts. Throws a `DamagedFileError` at a damaged one. */
-  async replaySegments(applySegment: (segment: Segment) => void, signal: AbortSignal): Promise<void> {
+  async replaySegments(
+    applySegment: (segment: Segment) => Promise<void>,
+    signal: AbortSignal,
+  ): Promise<void> {
     this.lastSequence = Number(this.directory.listNames().at(-1) ?? 0);
     if (this.lastSequence === 0) return;
     const { firstSequence } = await this.readSegment(this.lastSequence);
-    this.deleteSegmentsBefore(firstSequence);
+    await this.runSteps(this.deleteSegmentsBefore(firstSequence));
     for (let sequence = firstSequence; sequence <= this.lastSequence && !signal.aborted; sequence += 1) {
       const segment = await this.readSegment(sequence);
-      applySegment(segment);
+      await applySegment(segment);
       this.registerSegment(sequence, segment.page);
     }
   }
@@ -67,12 +74,12 @@ export class SegmentLog {
     await this.directory.createJson(formatSequence(this.nextSequence), { firstSequence, checkpoint, page });
     this.lastSequence += 1;
     this.registerSegment(this.lastSequence, page);
-    if (firstSequence > this.firstSequence) this.deleteSegmentsBefore(firstSequence);
+    if (firstSequence > this.firstSequence) await this.runSteps(this.deleteSegmentsBefore(firstSequence));
   }
 
   /** Later segments continue the sequence. */
-  deleteAllSegments(): void {
-    this.deleteSegmentsBefore(this.nextSequence);
+  deleteAllSegments(): Promise<void> {
+    return this.runSteps(this.deleteSegmentsBefore(this.nextSequence));
   }
 
   private readSegment(sequence: number): Promise<Segment> {
@@ -86,11 +93,12 @@ export class SegmentLog {
     );
   }
 
-  private deleteSegmentsBefore(firstSequence: number): void {
+  private *deleteSegmentsBefore(firstSequence: number): Steps {
     this.firstSequence = firstSequence;
     for (const name of this.directory.listNames().filter((fileName) => Number(fileName) < firstSequence)) {
       this.directory.deleteFile(name);
       this.rowCountsBySequence.delete(Number(name));
+      yield;
     }
   }
 }

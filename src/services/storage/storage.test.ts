@@ -54,7 +54,7 @@ describe('the local copy', () => {
     expect(listClientNames()).toEqual(['confirmed', 'queued']);
   });
 
-  it('reports a damaged queue file and keeps the other saves', async () => {
+  it('reports a damaged save and keeps the other saves', async () => {
     await device.saveRecord('clients', { name: 'damaged' });
     await device.saveRecord('clients', { name: 'queued' });
     damageFile(listPaths('queue')[0]);

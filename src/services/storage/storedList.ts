@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { DamagedFileError, formatSequence, type EncryptedDirectory } from './encryptedDirectory';
+import { formatSequence, type EncryptedDirectory } from './encryptedDirectory';
+import { DamagedFileError } from './sealing';
 
 /** An ordered list held in memory, with one file per item. */
 export class StoredList<Item extends object> {

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
-import { DamagedFileError, type EncryptedDirectory } from './encryptedDirectory';
+import type { EncryptedDirectory } from './encryptedDirectory';
+import { DamagedFileError } from './sealing';
 
 /** Receives undefined for a new id, and returns undefined to delete the item. */
 export type ItemUpdate<Item> = (item: Item | undefined) => Item | undefined | Promise<Item | undefined>;

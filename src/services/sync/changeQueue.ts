@@ -2,6 +2,7 @@ import { changeSchema, createChange, problemSchema, type Change, type Problem } 
 import { z } from 'zod';
 import { getChangeTime, type QueueOverlay } from '../records/queueOverlay';
 import type { EncryptedDirectory } from '../storage/encryptedDirectory';
+import { Journal } from '../storage/journal';
 import { StoredList } from '../storage/storedList';
 import type { ChangeClock } from './changeClock';
 
@@ -21,10 +22,10 @@ export class ChangeQueue {
   private readonly rejectedChanges = new WeakSet<Change>();
   private overlay: QueueOverlay | undefined;
   private lastTimestamp = 0;
-  private lastAppend: Promise<unknown> = Promise.resolve();
+  private lastAppend: Promise<void> = Promise.resolve();
 
   private constructor(
-    private readonly saves: StoredList<Save>,
+    private readonly saves: Journal<Save>,
     readonly rejections: StoredList<Rejection>,
     private readonly clock: ChangeClock,
     private readonly createId: () => string,
@@ -35,7 +36,7 @@ export class ChangeQueue {
     clock: ChangeClock,
     createId: () => string,
   ): Promise<ChangeQueue> {
-    const saves = await StoredList.load(directory.openSubdirectory('queue'), saveSchema);
+    const saves = await Journal.load(directory.openSubdirectory('queue'), saveSchema);
     const rejections = await StoredList.load(directory.openSubdirectory('rejections'), rejectionSchema);
     const queue = new ChangeQueue(saves, rejections, clock, createId);
     const rejectedChangeIds = new Set(rejections.listItems().map(({ change }) => change.changeId));
@@ -51,7 +52,7 @@ export class ChangeQueue {
   }
 
   get damagedSaveCount(): number {
-    return this.saves.damagedFileCount;
+    return this.saves.damagedEntryCount;
   }
 
   /** Identifies the visible changes, and is the same after a restart. */
@@ -90,9 +91,11 @@ export class ChangeQueue {
     );
   }
 
-  /** A failed append rejects for its own caller, not here. */
-  async waitForAppends(): Promise<void> {
+  /** Resolves once the saves in progress have ended and their file is closed. */
+  async close(): Promise<void> {
+    // A failed append rejects for its own caller, not here.
     await Promise.allSettled([this.lastAppend]);
+    this.saves.closeFile();
   }
 
   acknowledgeChange(change: Change): void {
@@ -113,23 +116,22 @@ export class ChangeQueue {
 
   /** Call only after a pull that started after the acknowledgements has completed. */
   removeAnsweredSaves(): void {
-    for (const save of this.saves.listItems()) {
-      if (save.changes.some((change) => this.isUnsent(change))) return;
-      this.saves.removeItem(save);
-      for (const change of save.changes) this.hideChange(change);
-    }
+    this.saves.removeItemsWhile(
+      ({ changes }) => !changes.some((change) => this.isUnsent(change)),
+      ({ changes }) => changes.forEach((change) => this.hideChange(change)),
+    );
   }
 
   private appendSave(createChanges: () => Change[]): Promise<void> {
-    const append = this.waitForAppends().then(async () => {
+    const runAppend = async (): Promise<void> => {
       // With an empty queue, a timestamp from a wrong clock must not carry over to later changes.
       if (this.saves.size === 0) this.lastTimestamp = 0;
       const changes = createChanges();
       await this.saves.appendItem({ changes });
       for (const change of changes) this.showChange(change);
-    });
-    this.lastAppend = append;
-    return append;
+    };
+    this.lastAppend = this.lastAppend.then(runAppend, runAppend);
+    return this.lastAppend;
   }
 
   private isUnsent(change: Change): boolean {

@@ -8,10 +8,12 @@ import {
   type RecordPage,
 } from '@dosseh/domain';
 import { QueueOverlay } from '../records/queueOverlay';
-import { DamagedFileError, type EncryptedDirectory } from '../storage/encryptedDirectory';
+import type { EncryptedDirectory } from '../storage/encryptedDirectory';
+import { DamagedFileError } from '../storage/sealing';
 import { SegmentLog, type Checkpoint } from '../storage/segmentLog';
+import type { RunSteps } from '../timeSlices';
 import type { LostRecordList } from './lostRecords';
-import { Replacement } from './replacement';
+import { Replacement, type RestoreContext } from './replacement';
 
 const ROWS_PER_SEGMENT = 5000;
 const MAX_EXTRA_SEGMENT_COUNT = 100;
@@ -48,11 +50,12 @@ export class ConfirmedRecords {
     directory: EncryptedDirectory,
     private readonly uid: string,
     private readonly lostRecords: LostRecordList,
+    private readonly runSteps: RunSteps,
     /** Runs before each write that changes the stored records or their checkpoint. */
     private readonly onBeforeChange: () => void,
   ) {
     this.overlay = new QueueOverlay(uid);
-    this.log = new SegmentLog(directory.openSubdirectory('segments'));
+    this.log = new SegmentLog(directory.openSubdirectory('segments'), runSteps);
   }
 
   get cursor(): string {
@@ -67,14 +70,14 @@ export class ConfirmedRecords {
     let checkpoint = EMPTY_CHECKPOINT;
     try {
       await this.log.replaySegments((segment) => {
-        this.overlay.applyPage(segment.page);
         checkpoint = segment.checkpoint;
+        return this.runSteps(this.overlay.applyPageInSteps(segment.page));
       }, signal);
     } catch (error) {
-      await new Replacement(this.overlay, this.log.nextSequence, null).dropMissingRecords();
+      await this.createReplacement(null).dropMissingRecords();
       if (!(error instanceof DamagedFileError)) throw error;
       this.onBeforeChange();
-      this.log.deleteAllSegments();
+      await this.log.deleteAllSegments();
       checkpoint = EMPTY_CHECKPOINT;
     }
     if (signal.aborted) return;
@@ -145,7 +148,7 @@ export class ConfirmedRecords {
   private async storePage(page: RecordPage, checkpoint: Checkpoint): Promise<void> {
     this.onBeforeChange();
     await this.log.appendPage(page, checkpoint);
-    this.overlay.applyPage(page);
+    await this.runSteps(this.overlay.applyPageInSteps(page));
     this.checkpoint = checkpoint;
   }
 
@@ -154,7 +157,11 @@ export class ConfirmedRecords {
     const member = (office ?? this.checkpoint.office)?.members.find(({ uid }) => uid === this.uid);
     const { lostRecords, checkpoint } = this;
     const restore = isRestore && member ? { member, lostRecords, cursorTime: checkpoint.cursorTime } : null;
-    this.replacement = new Replacement(this.overlay, this.log.nextSequence, restore);
+    this.replacement = this.createReplacement(restore);
+  }
+
+  private createReplacement(restore: RestoreContext | null): Replacement {
+    return new Replacement(this.overlay, this.runSteps, this.log.nextSequence, restore);
   }
 
   private async finishReplacement(replacement: Replacement, checkpoint: Checkpoint): Promise<void> {

@@ -16,7 +16,8 @@ import { z } from 'zod';
 import { shallow } from 'zustand/vanilla/shallow';
 import { getDayHearings } from '../records/hearingsByDay';
 import type { RecordCache } from '../records/recordCache';
-import { DamagedFileError, type EncryptedDirectory } from '../storage/encryptedDirectory';
+import type { EncryptedDirectory } from '../storage/encryptedDirectory';
+import { DamagedFileError } from '../storage/sealing';
 import { checkpointSchema, type Checkpoint } from '../storage/segmentLog';
 
 /** Thursday's files reach Sunday, for a phone that stays closed over the weekend. */

@@ -9,9 +9,10 @@ import {
 } from '@dosseh/domain';
 import type { QueueOverlay } from '../records/queueOverlay';
 import { RecordKeyMap } from '../records/recordKeyMap';
+import { RECORDS_PER_STEP, type RunSteps, type Steps } from '../timeSlices';
 import { canCreateByPush, listLostFields, type LostRecord, type LostRecordList } from './lostRecords';
 
-const RECORDS_PER_STEP = 5000;
+const LOST_RECORDS_PER_FILE = 5000;
 
 /** What a replacement needs to keep the records that a restore from backup has lost. */
 export interface RestoreContext {
@@ -29,6 +30,7 @@ export class Replacement {
 
   constructor(
     private readonly overlay: QueueOverlay,
+    private readonly runSteps: RunSteps,
     /** The segment that holds the first page. */
     readonly firstSequence: number,
     readonly restore: RestoreContext | null,
@@ -62,33 +64,34 @@ export class Replacement {
   async saveMissingRecords(): Promise<void> {
     const { restore } = this;
     if (restore === null) return;
-    await this.visitMissingIds((resource, ids) =>
-      restore.lostRecords.addRecords(ids.flatMap((id) => this.findLostRecord(resource, id) ?? [])),
+    const lostRecords: LostRecord[] = [];
+    await this.runSteps(
+      this.visitMissingRecords((resource, id) => {
+        const lostRecord = this.findLostRecord(resource, id);
+        if (lostRecord !== undefined) lostRecords.push(lostRecord);
+      }),
     );
+    for (let index = 0; index < lostRecords.length; index += LOST_RECORDS_PER_FILE)
+      await restore.lostRecords.addRecords(lostRecords.slice(index, index + LOST_RECORDS_PER_FILE));
   }
 
   dropMissingRecords(): Promise<void> {
-    return this.visitMissingIds((resource, ids) => {
-      for (const id of ids) this.overlay.setConfirmedRecord(resource, id, undefined);
-    });
+    return this.runSteps(
+      this.visitMissingRecords((resource, id) => this.overlay.setConfirmedRecord(resource, id, undefined)),
+    );
   }
 
   private isReceived(resource: string, id: string): boolean {
     return isResourceName(resource) && this.receivedKeys.getValue(resource, id) === true;
   }
 
-  /** Visits the confirmed records that no page has brought, and yields the thread after each full step. */
-  private async visitMissingIds(
-    visitIds: (resource: ResourceName, ids: string[]) => Promise<void> | void,
-  ): Promise<void> {
+  /** Visits the confirmed records that no page has brought. */
+  private *visitMissingRecords(visitRecord: (resource: ResourceName, id: string) => void): Steps {
     // Children go first, so that dropping a parent has no descendants left to hide.
     for (const resource of [...RESOURCE_NAMES].reverse()) {
       for (const batch of this.overlay.readConfirmedBatches(resource, RECORDS_PER_STEP)) {
-        await visitIds(
-          resource,
-          batch.map(({ id }) => id).filter((id) => !this.isReceived(resource, id)),
-        );
-        if (batch.length === RECORDS_PER_STEP) await new Promise((resolve) => setTimeout(resolve, 0));
+        for (const { id } of batch) if (!this.isReceived(resource, id)) visitRecord(resource, id);
+        yield;
       }
     }
   }

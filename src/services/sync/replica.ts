@@ -4,11 +4,14 @@ import { QueueOverlay } from '../records/queueOverlay';
 import type { RecordCache } from '../records/recordCache';
 import type { EncryptedDirectory } from '../storage/encryptedDirectory';
 import type { Checkpoint } from '../storage/segmentLog';
+import { createStepRunner } from '../timeSlices';
 import { ChangeClock } from './changeClock';
 import { ChangeQueue } from './changeQueue';
 import { ConfirmedRecords } from './confirmedRecords';
 import { DayPreviews } from './dayPreviews';
 import { LostRecordList } from './lostRecords';
+
+export type ReplicaServices = Pick<AppServices, 'clock' | 'createId' | 'waitForIdle'>;
 
 /** One day's hearings with what entering their results needs, in a cache of their own. */
 export interface Preview {
@@ -32,7 +35,7 @@ export interface Replica {
 
 /** Reads the queue and today's preview, at a cost that does not grow with the office. */
 export async function openReplica(
-  services: Pick<AppServices, 'clock' | 'createId'>,
+  services: ReplicaServices,
   directory: EncryptedDirectory,
   uid: string,
 ): Promise<Replica> {
@@ -40,14 +43,17 @@ export async function openReplica(
   const queue = await ChangeQueue.load(directory, clock, services.createId);
   const lostRecords = await LostRecordList.load(directory);
   const dayPreviews = new DayPreviews(directory, services.clock);
-  const confirmed = new ConfirmedRecords(directory, uid, lostRecords, () => dayPreviews.deleteManifest());
+  const runSteps = createStepRunner(services.waitForIdle);
+  const confirmed = new ConfirmedRecords(directory, uid, lostRecords, runSteps, () =>
+    dayPreviews.deleteManifest(),
+  );
   const replica = { records: confirmed.overlay.cache, confirmed, queue, clock, lostRecords, dayPreviews };
 
   const storedPreview = await dayPreviews.readPreview(queue.revision);
   if (storedPreview === null) return { ...replica, preview: null };
   const { date, checkpoint, page } = storedPreview;
   const overlay = new QueueOverlay(uid);
-  overlay.applyPage(page);
+  await runSteps(overlay.applyPageInSteps(page));
   queue.attachOverlay(overlay);
   clock.setServerTime(checkpoint.serverTime, checkpoint.clockOffsetMs);
   return { ...replica, preview: { date, checkpoint, overlay } };
