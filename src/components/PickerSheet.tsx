@@ -1,9 +1,10 @@
-import { createSearchMatcher, toSearchKey } from '@dosseh/domain';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../constants/theme';
 import { useFormatter } from '../hooks/useFormatter';
-import { memoizeByIdentity } from '../utils/collections';
+import { useRecords } from '../hooks/useRecords';
+import { useScannedList } from '../hooks/useRecordScan';
+import { toOptionSource, type PickerOption, type PickerOptions } from '../stores/selectors/optionSources';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Divider } from './Card';
@@ -14,12 +15,6 @@ import { ListRow } from './ListRow';
 import { ScreenList } from './ScreenList';
 import { SearchField } from './SearchField';
 
-export interface PickerOption {
-  id: string;
-  label: string;
-  description?: string;
-}
-
 /** Adds an option that the list lacks. `query` is the trimmed text of the search field. */
 export interface CreateAction {
   label: string;
@@ -28,7 +23,7 @@ export interface CreateAction {
 
 interface PickerSheetProps {
   title: string;
-  options: readonly PickerOption[];
+  options: PickerOptions;
   selectedId?: string | null;
   /** Offers the typed text itself as an id. */
   allowsCustomValue?: boolean;
@@ -37,9 +32,33 @@ interface PickerSheetProps {
   onClose: () => void;
 }
 
-const getOptionSearchKey = memoizeByIdentity(({ label, description = '' }: PickerOption) =>
-  toSearchKey(`${label}!${description}`),
-);
+export function usePickerOption(options: PickerOptions, id: string | null): PickerOption | undefined {
+  return useRecords((records) => (id === null ? undefined : toOptionSource(options).getOption(records, id)));
+}
+
+interface OptionRowProps {
+  options: PickerOptions;
+  id: string;
+  isSelected: boolean;
+  onPick: (id: string) => void;
+}
+
+function OptionRow({ options, id, isSelected, onPick }: OptionRowProps): ReactElement | null {
+  const option = usePickerOption(options, id);
+  if (option === undefined) return null;
+  return (
+    <Column gap="xs" style={styles.option}>
+      <ListRow
+        title={option.label}
+        subtitle={option.description}
+        hasChevron={false}
+        trailing={isSelected && <Icon name="checkmark-circle" color="primary" />}
+        onPress={() => onPick(id)}
+      />
+      <Divider />
+    </Column>
+  );
+}
 
 /** Chooses one of many options, with search. */
 export function PickerSheet({
@@ -53,10 +72,12 @@ export function PickerSheet({
 }: PickerSheetProps): ReactElement {
   const { t } = useFormatter();
   const [query, setQuery] = useState('');
-  const isMatch = createSearchMatcher(query);
+  const matches = useScannedList(
+    useCallback((records) => toOptionSource(options).scanMatches(records, query), [options, query]),
+  );
   const customValue = query.trim();
-  const hasCustomValue =
-    allowsCustomValue && customValue !== '' && !options.some(({ id }) => id === customValue);
+  const typedOption = usePickerOption(options, customValue);
+  const hasCustomValue = allowsCustomValue && customValue !== '' && typedOption === undefined;
 
   const pickOption = useCallback(
     (id: string) => {
@@ -66,25 +87,16 @@ export function PickerSheet({
     [onClose, onPick],
   );
   const renderOption = useCallback(
-    ({ id, label, description }: PickerOption) => (
-      <Column gap="xs" style={styles.option}>
-        <ListRow
-          title={label}
-          subtitle={description}
-          hasChevron={false}
-          trailing={id === selectedId && <Icon name="checkmark-circle" color="primary" />}
-          onPress={() => pickOption(id)}
-        />
-        <Divider />
-      </Column>
+    ({ id }: { id: string }) => (
+      <OptionRow options={options} id={id} isSelected={id === selectedId} onPick={pickOption} />
     ),
-    [pickOption, selectedId],
+    [options, pickOption, selectedId],
   );
 
   return (
     <BottomSheet title={title} onClose={onClose} hasOwnList>
       <ScreenList
-        items={query === '' ? options : options.filter((option) => isMatch(getOptionSearchKey(option)))}
+        {...matches}
         renderItem={renderOption}
         emptyState={
           !hasCustomValue && (

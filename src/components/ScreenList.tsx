@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { ADD_BUTTON_SIZE, SPACING } from '../constants/theme';
 import { useBottomClearance } from '../hooks/useBottomClearance';
 import { createThemedStyles } from '../hooks/useTheme';
+import { LoadingState } from './EmptyState';
 
 interface ScrollingProps {
   /** A full-width header that scrolls with the content. */
@@ -20,6 +21,8 @@ interface ScreenListProps<Item> extends ScrollingProps {
   /** Memoize it, or return a memoized component, so that an unchanged row does not render again. */
   renderItem: (item: Item) => ReactNode;
   emptyState?: ReactNode;
+  /** `items` is not the final list. Shows a spinner after the rows, and no `emptyState`. */
+  isLoading?: boolean;
   /** Content after the rows. */
   footer?: ReactNode;
 }
@@ -63,11 +66,13 @@ export function ScreenList<Item extends { id: string }>({
   items,
   renderItem,
   emptyState,
+  isLoading = false,
   footer,
   ...props
 }: ScreenListProps<Item>): ReactElement {
   const styles = useStyles();
   const { scrollProps, statusBarCover } = useScrolling(props);
+  const isEmpty = items.length === 0 && !isLoading;
   return (
     <>
       <FlatList
@@ -82,11 +87,16 @@ export function ScreenList<Item extends { id: string }>({
             {props.header}
             <View style={styles.content}>
               {props.children}
-              <View style={items.length === 0 && styles.emptyState}>{items.length === 0 && emptyState}</View>
+              <View style={isEmpty && styles.emptyState}>{isEmpty && emptyState}</View>
             </View>
           </>
         }
-        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            {isLoading && <LoadingState />}
+            {footer}
+          </View>
+        }
       />
       {statusBarCover}
     </>

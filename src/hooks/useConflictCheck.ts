@@ -1,11 +1,11 @@
 import { conflictQuerySchema, type ConflictQuery, type ConflictReport } from '@dosseh/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { fetchConflictReport } from '../services/api/conflictApi';
-import { findLocalConflicts } from '../stores/selectors/conflictSelectors';
+import { scanLocalConflicts } from '../stores/selectors/conflictSelectors';
 import { useAppStores } from './useAppStores';
 import { useOfficeStores, useSyncStore } from './useOfficeStores';
-import { useRecordCache } from './useRecords';
+import { useRecordScan } from './useRecordScan';
 
 const DEBOUNCE_DELAY_MS = 300;
 
@@ -28,15 +28,19 @@ export function useConflictCheck({
   party,
 }: ConflictQuery): ConflictReport & { isLocalOnly: boolean } {
   const { api } = useAppStores();
-  const records = useRecordCache();
   const isOffline = useSyncStore((state) => state.failure === 'offline');
   const name = useDebouncedText(typedName.trim());
   const isValidQuery = conflictQuerySchema.safeParse({ name, party }).success;
 
-  const localMatches = useMemo(
-    () => (isValidQuery ? findLocalConflicts(records, { name, party }) : []),
-    [records, isValidQuery, name, party],
+  const { result = [], isComplete } = useRecordScan(
+    useCallback(
+      function* (records) {
+        return isValidQuery ? yield* scanLocalConflicts(records, { name, party }) : [];
+      },
+      [isValidQuery, name, party],
+    ),
   );
+  const localMatches = isComplete ? result : [];
   const { data: report, isError } = useQuery({
     queryKey: getQueryKey({ name, party }),
     queryFn: ({ signal }) => fetchConflictReport(api, { name, party }, signal),
@@ -49,7 +53,7 @@ export function useConflictCheck({
   return {
     matches: [...matchesById.values()],
     hasRestrictedMatch: report?.hasRestrictedMatch ?? false,
-    isLocalOnly: isValidQuery && report === undefined && (isOffline || isError),
+    isLocalOnly: isValidQuery && isComplete && report === undefined && (isOffline || isError),
   };
 }
 

@@ -1,22 +1,18 @@
 import { canBeAssignedCases } from '@dosseh/domain';
 import { useMemo } from 'react';
-import { listSortedClients } from '../stores/selectors/clientSelectors';
+import { createCaseOptions, createClientOptions, type OptionSource } from '../stores/selectors/optionSources';
 import { useFormatter } from './useFormatter';
 import { useOffice } from './useOffice';
-import { useRecords } from './useRecords';
 
-export function useClientOptions(): { id: string; label: string; description: string }[] {
-  const { formatMobile } = useFormatter();
-  const clients = useRecords(listSortedClients);
-  return useMemo(
-    () =>
-      clients.map(({ id, name, mobile }) => ({
-        id,
-        label: name,
-        description: mobile && formatMobile(mobile),
-      })),
-    [clients, formatMobile],
-  );
+export function useClientOptions(): OptionSource {
+  const formatter = useFormatter();
+  return useMemo(() => createClientOptions(formatter), [formatter]);
+}
+
+/** Offers the cases of `clientId`, or all cases without one. */
+export function useCaseOptions(clientId?: string | null): OptionSource {
+  const formatter = useFormatter();
+  return useMemo(() => createCaseOptions(formatter, { clientId }), [formatter, clientId]);
 }
 
 /** Returns the members who can take a case, and those of `assignedUids` who no longer can. */

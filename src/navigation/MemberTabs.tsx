@@ -2,13 +2,13 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useFormatter } from '../hooks/useFormatter';
 import { useMemberNotifications } from '../hooks/useMemberNotifications';
-import { useRecords } from '../hooks/useRecords';
+import { useRecordScan } from '../hooks/useRecordScan';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { CaseListScreen } from '../screens/cases/CaseListScreen';
 import { ClientListScreen } from '../screens/clients/ClientListScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { listUnreadMessages } from '../stores/selectors/messageSelectors';
+import { scanUnreadCount } from '../stores/selectors/messageSelectors';
 import { createTabOptions, FloatingTabBar } from './FloatingTabBar';
 import { renderWhenLoaded } from './previewLayout';
 import type { TabRoutes } from './routes';
@@ -18,7 +18,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function MemberTabs(): ReactElement {
   const { t } = useFormatter();
-  const unreadCount = useRecords((records) => listUnreadMessages(records).length);
+  const { result: unreadCount = 0 } = useRecordScan(scanUnreadCount);
   useMemberNotifications();
   return (
     <Tab.Navigator

@@ -36,3 +36,16 @@ it('leaves an array that it returned unchanged', () => {
 
   expect([list.listItems(), items]).toEqual([[], [item]]);
 });
+
+it('takes changes to sorted and pending items after an abandoned scan', () => {
+  const list = new SortedList(compareItems);
+  const items = Array.from({ length: 1800 }, (_, id) => ({ id, rank: id % 7 }));
+  for (const item of items) list.replaceItem(undefined, item);
+  const scan = list.scanItems();
+  expect([scan.next().done, scan.next().done]).toEqual([false, false]);
+
+  const nextItems = items.map(({ id }) => ({ id, rank: id % 14 }));
+  for (const item of items.reverse()) list.replaceItem(item, nextItems[item.id]);
+
+  expect(list.listItems()).toEqual(nextItems.sort(compareItems));
+});

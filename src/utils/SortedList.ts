@@ -1,8 +1,10 @@
+import { completeScan, type Steps } from './scan';
+
 /** Must return 0 only for two versions of the same item. */
 export type Comparator<Item> = (first: Item, second: Item) => number;
 
-/** Each insertion moves the items after it, so beyond this count one sort is cheaper. */
-const MAX_PATCH_COUNT = 64;
+/** The changes that one step applies. Each step copies the array. */
+const BATCH_SIZE = 500;
 
 /** Immutable items in order. A change is O(1), and takes effect at the next read. */
 export class SortedList<Item> {
@@ -21,28 +23,52 @@ export class SortedList<Item> {
     if (next !== undefined) this.addedItems.add(next);
   }
 
-  /** Returns the same array until an item changes. */
-  listItems(): readonly Item[] {
-    const changeCount = this.addedItems.size + this.removedItems.size;
-    if (changeCount === 0) return this.items;
-    this.items = changeCount > MAX_PATCH_COUNT ? this.sortItems() : this.patchItems();
-    this.addedItems.clear();
-    this.removedItems.clear();
+  /** Returns the same array until an item changes. Continues where an abandoned call stopped. */
+  *scanItems(): Steps<readonly Item[]> {
+    while (this.hasChanges) {
+      this.spliceBatch(this.removedItems, 1, () => []);
+      // Two versions of one item are never in `items` together.
+      if (this.removedItems.size === 0) this.spliceBatch(this.addedItems, 0, (item) => [item]);
+      if (this.hasChanges) yield;
+    }
     return this.items;
   }
 
-  private sortItems(): Item[] {
-    const keptItems = this.items.filter((item) => !this.removedItems.has(item));
-    return [...keptItems, ...this.addedItems].sort(this.compareItems);
+  /** Like `scanItems`, in one step. */
+  listItems(): readonly Item[] {
+    return completeScan(this.scanItems());
   }
 
-  private patchItems(): Item[] {
-    const items = this.items.slice();
-    for (const item of this.removedItems) items.splice(findSortedIndex(items, item, this.compareItems), 1);
-    for (const item of this.addedItems)
-      items.splice(findSortedIndex(items, item, this.compareItems), 0, item);
-    return items;
+  private get hasChanges(): boolean {
+    return this.addedItems.size + this.removedItems.size > 0;
   }
+
+  /** Takes a batch from `pendingItems`, and replaces `deleteCount` items at the sorted index of each. */
+  private spliceBatch(
+    pendingItems: Set<Item>,
+    deleteCount: number,
+    listReplacements: (item: Item) => Item[],
+  ): void {
+    if (pendingItems.size === 0) return;
+    const { items, compareItems } = this;
+    const parts: Item[][] = [];
+    let startIndex = 0;
+    for (const item of takeBatch(pendingItems).sort(compareItems)) {
+      const index = findSortedIndex(items, item, compareItems);
+      parts.push(items.slice(startIndex, index), listReplacements(item));
+      startIndex = index + deleteCount;
+    }
+    this.items = new Array<Item>().concat(...parts, items.slice(startIndex));
+  }
+}
+
+function takeBatch<Item>(pendingItems: Set<Item>): Item[] {
+  const batch: Item[] = [];
+  for (const item of pendingItems) {
+    pendingItems.delete(item);
+    if (batch.push(item) === BATCH_SIZE) break;
+  }
+  return batch;
 }
 
 /** Returns the index of the first of the sorted `items` that does not come before `item`. */

@@ -1,19 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { PickerOptions } from '../../stores/selectors/optionSources';
 import type { IconName } from '../Icon';
-import { PickerSheet, type CreateAction, type PickerOption } from '../PickerSheet';
+import { PickerSheet, usePickerOption, type CreateAction } from '../PickerSheet';
 import { FieldFrame, useField, type FieldProps } from './Field';
 import { SelectBox } from './InputBox';
 
-interface PickerOptions {
+interface PickerSettings {
   icon: IconName;
-  options: readonly PickerOption[];
+  options: PickerOptions;
   allowsCustomValue?: boolean;
   isClearable?: boolean;
 }
 
-interface PickerProps extends PickerOptions {
+interface PickerProps extends PickerSettings {
   label: string;
   hint?: string;
   errorCode?: string;
@@ -37,11 +38,12 @@ export function Picker({
 }: PickerProps): ReactElement {
   const { t } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = usePickerOption(options, value);
   return (
     <FieldFrame label={label} hint={hint} errorCode={errorCode}>
       <SelectBox
         label={label}
-        text={options.find(({ id }) => id === value)?.label ?? (allowsCustomValue && value ? value : null)}
+        text={selectedOption?.label ?? (allowsCustomValue && value ? value : null)}
         placeholder={t('common.choose')}
         icon={icon}
         hasError={errorCode !== undefined}
@@ -69,7 +71,7 @@ export function PickerField<Input extends FieldValues, Output>({
   onPicked,
   ...props
 }: FieldProps<Input, Output, string | null> &
-  PickerOptions & { onPicked?: (id: string | null) => void }): ReactElement {
+  PickerSettings & { onPicked?: (id: string | null) => void }): ReactElement {
   const { value, setValue, errorCode } = useField<Input, Output, string | null>({ control, name });
   return (
     <Picker

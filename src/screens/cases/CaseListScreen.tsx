@@ -1,6 +1,6 @@
 import { CASE_STATUSES } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Chip, ScrollingChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,14 +11,20 @@ import { ScreenList } from '../../components/ScreenList';
 import { SearchField } from '../../components/SearchField';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
-import { usePrepareCaseSearch } from '../../hooks/usePrepareCaseSearch';
+import { usePrepareSearch } from '../../hooks/usePrepareSearch';
 import { useRecord, useRecords } from '../../hooks/useRecords';
-import { createCaseListSelector, NO_CASE_FILTER, type CaseFilter } from '../../stores/selectors/caseList';
+import { useScannedList } from '../../hooks/useRecordScan';
+import {
+  buildCaseSearchKeys,
+  createCaseListSelector,
+  NO_CASE_FILTER,
+  type CaseFilter,
+} from '../../stores/selectors/caseList';
 import { CaseCard } from './CaseCard';
 import { CaseFilterSheet } from './CaseFilterSheet';
 import { NoCasesState } from './NoCasesState';
 
-const listMatchingCases = createCaseListSelector();
+const scanMatchingCases = createCaseListSelector();
 
 const ListedCase = memo(function ListedCase({ id }: { id: string }): ReactElement | undefined {
   const courtCase = useRecord('cases', id);
@@ -30,8 +36,8 @@ export function CaseListScreen(): ReactElement {
   const navigation = useNavigation();
   const [filter, setFilter] = useState(NO_CASE_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const prepareSearch = usePrepareCaseSearch();
-  const cases = useRecords((records) => listMatchingCases(records, filter));
+  const prepareSearch = usePrepareSearch(buildCaseSearchKeys);
+  const cases = useScannedList(useCallback((records) => scanMatchingCases(records, filter), [filter]));
   const hasCases = useRecords((records) => records.countRecords('cases') > 0);
   const updateFilter = (changes: Partial<CaseFilter>): void => setFilter({ ...filter, ...changes });
 
@@ -69,7 +75,7 @@ export function CaseListScreen(): ReactElement {
         </ScrollingChipRow>
       </Header>
       <ScreenList
-        items={cases}
+        {...cases}
         renderItem={({ id }) => <ListedCase id={id} />}
         hasAddButton
         emptyState={

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { FieldProps } from '../../components/form/Field';
 import { PickerField } from '../../components/form/PickerField';
-import { useCaseOptions } from '../../hooks/useCaseOptions';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useCaseOptions } from '../../hooks/usePickerOptions';
 
 /** Chooses among all the cases that the member may read. */
 export function CasePickerField<Input extends FieldValues, Output>(

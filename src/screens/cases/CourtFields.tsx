@@ -13,11 +13,11 @@ import { ChipField } from '../../components/form/ChipField';
 import { PickerField } from '../../components/form/PickerField';
 import { TextField } from '../../components/form/TextField';
 import { EqualColumns } from '../../components/Layout';
-import type { PickerOption } from '../../components/PickerSheet';
 import { AS_USER_INPUT } from '../../hooks/useAppForm';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords } from '../../hooks/useRecords';
 import { listUsedCourts } from '../../stores/selectors/courtSelectors';
+import type { PickerOption } from '../../stores/selectors/optionSources';
 import type { CaseForm } from './caseForm';
 
 const CLASSIFICATION_OPTIONS = CLASSIFICATIONS.map((name) => ({ id: name, label: name }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
@@ -10,16 +10,19 @@ import { SearchField } from '../../components/SearchField';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
+import { usePrepareSearch } from '../../hooks/usePrepareSearch';
 import { useRecords } from '../../hooks/useRecords';
-import { listSortedClients, searchClients } from '../../stores/selectors/clientSelectors';
+import { useScannedList } from '../../hooks/useRecordScan';
+import { buildClientSearchIndex, scanMatchingClients } from '../../stores/selectors/clientSelectors';
 import { ClientCard } from './ClientCard';
 
 export function ClientListScreen(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const clients = useRecords(listSortedClients);
-  const matches = useMemo(() => searchClients(clients, query), [clients, query]);
+  const prepareSearch = usePrepareSearch(buildClientSearchIndex);
+  const matches = useScannedList(useCallback((records) => scanMatchingClients(records, query), [query]));
+  const hasNoClients = useRecords((records) => records.countRecords('clients') === 0);
   const openForm = (): void => navigation.navigate('ClientForm', {});
   const addFirstClient = useEditAction(t('clients.addFirst'), openForm);
 
@@ -30,18 +33,23 @@ export function ClientListScreen(): ReactElement {
         isRoot
         actions={
           <AppText size="xs" color="onPrimaryMuted">
-            {t('clients.count', { count: matches.length })}
+            {matches.isLoading ? t('common.loading') : t('clients.count', { count: matches.items.length })}
           </AppText>
         }
       >
-        <SearchField value={query} onChange={setQuery} placeholder={t('clients.searchPlaceholder')} />
+        <SearchField
+          value={query}
+          onChange={setQuery}
+          onFocus={prepareSearch}
+          placeholder={t('clients.searchPlaceholder')}
+        />
       </Header>
       <ScreenList
-        items={matches}
+        {...matches}
         renderItem={(client) => <ClientCard client={client} />}
         hasAddButton
         emptyState={
-          clients.length === 0 ? (
+          hasNoClients ? (
             <EmptyState
               icon="people-outline"
               title={t('clients.emptyTitle')}

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Button } from '../../components/Button';
 import { RowGroup } from '../../components/Card';
@@ -11,12 +11,9 @@ import { ScreenList } from '../../components/ScreenList';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords } from '../../hooks/useRecords';
+import { useScannedList } from '../../hooks/useRecordScan';
 import type { ScreenProps } from '../../navigation/routes';
-import {
-  getScheduledDeadline,
-  listDoneDeadlines,
-  listOpenDeadlines,
-} from '../../stores/selectors/deadlineSelectors';
+import { getScheduledDeadline, scanDeadlines } from '../../stores/selectors/deadlineSelectors';
 import { DeadlineFormSheet } from './DeadlineFormSheet';
 import { DeadlineRow } from './DeadlineRow';
 import { DeadlineSheet } from './DeadlineSheet';
@@ -44,7 +41,7 @@ export function DeadlineListScreen({ navigation }: ScreenProps<'DeadlineList'>):
   const [showsDone, setShowsDone] = useState(false);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  const deadlines = useRecords(showsDone ? listDoneDeadlines : listOpenDeadlines);
+  const deadlines = useScannedList(useCallback((records) => scanDeadlines(records, showsDone), [showsDone]));
 
   return (
     <Screen>
@@ -66,7 +63,7 @@ export function DeadlineListScreen({ navigation }: ScreenProps<'DeadlineList'>):
       </Header>
       <ScreenList
         hasAddButton
-        items={deadlines}
+        {...deadlines}
         renderItem={({ id }) => <ListedDeadline id={id} onSelect={setSelectedId} />}
         emptyState={
           <EmptyState

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { LoadingState } from '../../components/EmptyState';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useFormatter } from '../../hooks/useFormatter';
 import { hasAmounts } from '../../stores/selectors/feeSelectors';
@@ -22,8 +23,8 @@ export function EarningsCard(): ReactElement | null {
         action={{ label: t('fees.earnings.details'), onPress: openReport }}
       />
       <Card onPress={openReport}>
-        <FeeTotals totals={earnings.totals} />
-        {!hasAmounts(earnings.totals) && (
+        {earnings.totals ? <FeeTotals totals={earnings.totals} /> : <LoadingState />}
+        {earnings.totals && !hasAmounts(earnings.totals) && (
           <AppText size="xs" color="textMuted">
             {t('fees.earnings.empty')}
           </AppText>

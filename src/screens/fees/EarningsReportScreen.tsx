@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { SpreadRow } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
@@ -14,11 +14,12 @@ import { ScreenList } from '../../components/ScreenList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/useRecords';
+import { useScannedList } from '../../hooks/useRecordScan';
 import { MONTH_NAMES } from '../../i18n/ar/dates';
 import {
-  getPaymentsByMonth,
-  listClientDebts,
+  scanClientDebts,
+  scanMonthPayments,
   type GroupTotal,
 } from '../../stores/selectors/earningsSelectors';
 import { AmountText } from './AmountText';
@@ -60,19 +61,20 @@ export function EarningsReportScreen(): ReactElement {
   const { t } = useFormatter();
   const earnings = useEarnings();
   const [grouping, setGrouping] = useState<(typeof GROUPINGS)[number]>('months');
-  const paymentsByMonth = useRecords(getPaymentsByMonth);
-  const clientDebts = useRecords(listClientDebts);
+  const isByMonth = grouping === 'months';
+  const { items, isLoading } = useScannedList(isByMonth ? scanMonthPayments : scanClientDebts);
   if (earnings === null) return <MissingRecord />;
 
-  const isByMonth = grouping === 'months';
-  const months = Object.entries(paymentsByMonth).map(([id, amount]) => ({ id, amount }));
-  const maxAmount = Math.max(...Object.values(paymentsByMonth));
+  // While it loads, `items` belongs to the other grouping.
+  const groupTotals = isLoading ? [] : items;
+  const maxAmount = isByMonth ? Math.max(...groupTotals.map(({ amount }) => amount)) : 0;
 
   return (
     <Screen>
       <Header title={earnings.title} />
       <ScreenList
-        items={isByMonth ? months : clientDebts}
+        items={groupTotals}
+        isLoading={isLoading}
         renderItem={(total) =>
           isByMonth ? <MonthCard {...total} maxAmount={maxAmount} /> : <ClientDebtCard {...total} />
         }
@@ -93,9 +95,7 @@ export function EarningsReportScreen(): ReactElement {
         }
       >
         <SyncBanner />
-        <Card>
-          <FeeTotals totals={earnings.totals} />
-        </Card>
+        <Card>{earnings.totals ? <FeeTotals totals={earnings.totals} /> : <LoadingState />}</Card>
         <SegmentedControl
           options={GROUPINGS.map((value) => ({ value, label: t(`fees.earnings.${value}`) }))}
           value={grouping}

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { Chip, ScrollingChipRow } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
@@ -11,9 +11,10 @@ import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction } from '../../hooks/useOffice';
 import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useScannedList } from '../../hooks/useRecordScan';
 import type { ScreenProps } from '../../navigation/routes';
 import {
-  listMatchingMatters,
+  scanMatchingMatters,
   MATTER_STATUSES,
   type MatterStatus,
 } from '../../stores/selectors/matterSelectors';
@@ -29,7 +30,9 @@ export function MatterListScreen({ route, navigation }: ScreenProps<'MatterList'
   const today = useToday();
   const [query, setQuery] = useState('');
   const [status, setStatus] = useState<MatterStatus | null>(route.params?.status ?? null);
-  const matters = useRecords((records) => listMatchingMatters(records, { query, status, today }));
+  const matters = useScannedList(
+    useCallback((records) => scanMatchingMatters(records, { query, status, today }), [query, status, today]),
+  );
   const { hasMatters, hasClients } = useRecords((records) => ({
     hasMatters: records.countRecords('matters') > 0,
     hasClients: records.countRecords('clients') > 0,
@@ -77,7 +80,7 @@ export function MatterListScreen({ route, navigation }: ScreenProps<'MatterList'
         </ScrollingChipRow>
       </Header>
       <ScreenList
-        items={matters}
+        {...matters}
         renderItem={({ id }) => <ListedMatter id={id} />}
         hasAddButton
         emptyState={emptyState}

@@ -16,16 +16,17 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useMemberLabels } from '../../hooks/useMemberLabels';
 import { useOffice } from '../../hooks/useOffice';
 import { useLawyerOptions } from '../../hooks/usePickerOptions';
-import { usePrepareCaseSearch } from '../../hooks/usePrepareCaseSearch';
+import { usePrepareSearch } from '../../hooks/usePrepareSearch';
 import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useScannedList } from '../../hooks/useRecordScan';
 import { joinValues } from '../../i18n/formatter';
 import { describeCase } from '../../i18n/recordDescriptions';
-import { createCaseListSelector, NO_CASE_FILTER } from '../../stores/selectors/caseList';
+import { buildCaseSearchKeys, createCaseListSelector, NO_CASE_FILTER } from '../../stores/selectors/caseList';
 import { toggleItem } from '../../utils/collections';
 import { AssignmentSheet } from './AssignmentSheet';
 import { CheckboxRow } from './CheckboxRow';
 
-const listMatchingCases = createCaseListSelector();
+const scanMatchingCases = createCaseListSelector();
 
 interface SelectableCaseProps {
   id: string;
@@ -71,8 +72,13 @@ export function CaseDistributionScreen(): ReactElement {
     [lawyerUid, members],
   );
   const toggleCase = useCallback((id: string) => setSelectedIds((ids) => toggleItem(ids, id)), []);
-  const prepareSearch = usePrepareCaseSearch();
-  const cases = useRecords((records) => listMatchingCases(records, { ...NO_CASE_FILTER, query, isIncluded }));
+  const prepareSearch = usePrepareSearch(buildCaseSearchKeys);
+  const { items: cases, isLoading } = useScannedList(
+    useCallback(
+      (records) => scanMatchingCases(records, { ...NO_CASE_FILTER, query, isIncluded }),
+      [query, isIncluded],
+    ),
+  );
   const selectedCases = useRecords((records) =>
     selectedIds.flatMap((id) => records.getRecord('cases', id) ?? []),
   );
@@ -105,6 +111,7 @@ export function CaseDistributionScreen(): ReactElement {
       </Header>
       <ScreenList
         items={cases}
+        isLoading={isLoading}
         renderItem={({ id }) => (
           <SelectableCase id={id} isChecked={selectedIds.includes(id)} onToggle={toggleCase} />
         )}
@@ -118,7 +125,10 @@ export function CaseDistributionScreen(): ReactElement {
       >
         <SyncBanner />
         {cases.length > 0 && (
-          <SectionHeader title={t('cases.count', { count: cases.length })} action={selectionAction} />
+          <SectionHeader
+            title={isLoading ? t('common.loading') : t('cases.count', { count: cases.length })}
+            action={isLoading ? undefined : selectionAction}
+          />
         )}
       </ScreenList>
       <BottomBar hasBorder>

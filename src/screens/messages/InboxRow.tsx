@@ -5,12 +5,11 @@ import { ListRow } from '../../components/ListRow';
 import { Pill } from '../../components/Pill';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useRecords } from '../../hooks/useRecords';
-import { listUnreadMessages } from '../../stores/selectors/messageSelectors';
+import { useRecordScan } from '../../hooks/useRecordScan';
+import { listUnreadMessages, scanUnreadCount } from '../../stores/selectors/messageSelectors';
 
-/** Counts the unread messages from `clientId`, or from all clients. */
-export function UnreadPill({ clientId }: { clientId?: string }): ReactElement | null {
+function UnreadCountPill({ count }: { count: number }): ReactElement | null {
   const { t, formatNumber } = useFormatter();
-  const count = useRecords((records) => listUnreadMessages(records, clientId).length);
   if (count === 0) return null;
   return (
     <View role="img" aria-label={t('messages.unreadCount', { count })}>
@@ -19,14 +18,20 @@ export function UnreadPill({ clientId }: { clientId?: string }): ReactElement | 
   );
 }
 
+export function UnreadPill({ clientId }: { clientId: string }): ReactElement {
+  const count = useRecords((records) => listUnreadMessages(records, clientId).length);
+  return <UnreadCountPill count={count} />;
+}
+
 export function InboxRow(): ReactElement {
   const { t } = useFormatter();
   const navigation = useNavigation();
+  const { result: unreadCount = 0 } = useRecordScan(scanUnreadCount);
   return (
     <ListRow
       icon="chatbubbles-outline"
       title={t('messages.inbox')}
-      trailing={<UnreadPill />}
+      trailing={<UnreadCountPill count={unreadCount} />}
       onPress={() => navigation.navigate('Inbox')}
     />
   );

@@ -17,8 +17,9 @@ import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useEditAction, useMember } from '../../hooks/useOffice';
 import { useClientOptions } from '../../hooks/usePickerOptions';
-import { useRecord, useRecords } from '../../hooks/useRecords';
-import { listLastMessages } from '../../stores/selectors/messageSelectors';
+import { useRecord } from '../../hooks/useRecords';
+import { useScannedList } from '../../hooks/useRecordScan';
+import { scanLastMessages } from '../../stores/selectors/messageSelectors';
 import { ContactRequestsCard } from '../profiles/ContactRequestsCard';
 import { UnreadPill } from './InboxRow';
 
@@ -73,7 +74,7 @@ function RecipientPicker({ onClose }: { onClose: () => void }): ReactElement {
 export function InboxScreen(): ReactElement {
   const { t } = useFormatter();
   const { role } = useMember();
-  const lastMessages = useRecords(listLastMessages);
+  const lastMessages = useScannedList(scanLastMessages);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const compose = useEditAction(t('messages.newMessage'), () => setIsPickerOpen(true));
 
@@ -82,7 +83,7 @@ export function InboxScreen(): ReactElement {
       <Header title={t('messages.inbox')} />
       <ScreenList
         hasAddButton
-        items={lastMessages}
+        {...lastMessages}
         renderItem={(message) => <ThreadCard lastMessage={message} />}
         emptyState={
           <EmptyState
@@ -96,7 +97,7 @@ export function InboxScreen(): ReactElement {
         <SyncBanner />
         {canHaveProfile(role) && <ContactRequestsCard />}
       </ScreenList>
-      {compose && lastMessages.length > 0 && <AddButton {...compose} />}
+      {compose && lastMessages.items.length > 0 && <AddButton {...compose} />}
       {isPickerOpen && <RecipientPicker onClose={() => setIsPickerOpen(false)} />}
     </Screen>
   );

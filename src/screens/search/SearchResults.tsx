@@ -10,14 +10,13 @@ import { SyncBanner } from '../../components/SyncBanner';
 import { useDocumentStore } from '../../hooks/useDocuments';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMember } from '../../hooks/useOffice';
-import { useRecordScan, type ScanFactory } from '../../hooks/useRecordScan';
+import { useRecordScan } from '../../hooks/useRecordScan';
 import { useColors } from '../../hooks/useTheme';
 import {
   listPermittedKinds,
   searchOffice,
   type SearchGroup,
   type SearchKind,
-  type SearchResult,
 } from '../../stores/selectors/officeSearch';
 import { SearchResultCard } from './SearchResultCard';
 
@@ -79,7 +78,7 @@ export const SearchResults = memo(function SearchResults({
   const pendingDocuments = useDocumentStore((state) => state.pendingDocuments);
   const [limit, setLimit] = useState(kind === null ? OVERVIEW_GROUP_SIZE : PAGE_SIZE);
   const { result, isComplete } = useRecordScan(
-    useCallback<ScanFactory<SearchResult>>(
+    useCallback(
       (records) => {
         const kinds = listPermittedKinds(member).filter((permitted) => kind === null || permitted === kind);
         return searchOffice(records, { query, kinds, limit, pendingDocuments });

@@ -1,5 +1,5 @@
 import { listTaskAssigneeUids } from '@dosseh/domain';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { AddButton } from '../../components/AddButton';
 import { RowGroup } from '../../components/Card';
 import { Chip, ScrollingChipRow } from '../../components/Chip';
@@ -10,9 +10,10 @@ import { ScreenList } from '../../components/ScreenList';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useMember, useOffice } from '../../hooks/useOffice';
-import { useRecords } from '../../hooks/useRecords';
+import { useScannedList } from '../../hooks/useRecordScan';
 import type { ScreenProps } from '../../navigation/routes';
-import { listDoneTasks, listOpenTasks } from '../../stores/selectors/taskSelectors';
+import { listOpenTasks, scanDoneTasks } from '../../stores/selectors/taskSelectors';
+import { filterInSteps } from '../../utils/scan';
 import { TaskRow } from './TaskRow';
 
 const FILTERS = ['open', 'mine', 'done'] as const;
@@ -22,14 +23,20 @@ export function TaskListScreen({ navigation }: ScreenProps<'TaskList'>): ReactEl
   const { uid } = useMember();
   const { members } = useOffice();
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>('open');
-  const tasks = useRecords((records) => {
-    if (filter === 'done') return listDoneTasks(records);
-    return listOpenTasks(records).filter(
-      (task) =>
-        filter === 'open' ||
-        listTaskAssigneeUids(task, records.getRecord('cases', task.caseId), members).includes(uid),
-    );
-  });
+  const tasks = useScannedList(
+    useCallback(
+      (records) => {
+        if (filter === 'done') return scanDoneTasks(records);
+        return filterInSteps(
+          listOpenTasks(records),
+          (task) =>
+            filter === 'open' ||
+            listTaskAssigneeUids(task, records.getRecord('cases', task.caseId), members).includes(uid),
+        );
+      },
+      [filter, members, uid],
+    ),
+  );
 
   return (
     <Screen>
@@ -48,7 +55,7 @@ export function TaskListScreen({ navigation }: ScreenProps<'TaskList'>): ReactEl
       </Header>
       <ScreenList
         hasAddButton
-        items={tasks}
+        {...tasks}
         renderItem={(task) => (
           <RowGroup>
             <TaskRow task={task} showsCase />

@@ -5,10 +5,10 @@ import { FieldFrame } from '../../components/form/Field';
 import { AppTextInput, InputBox } from '../../components/form/InputBox';
 import { Picker } from '../../components/form/PickerField';
 import { Column } from '../../components/Layout';
-import { useCaseOptions } from '../../hooks/useCaseOptions';
 import type { FilledForm } from '../../hooks/useFilledForm';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useClientOptions } from '../../hooks/usePickerOptions';
+import { useCaseOptions, useClientOptions } from '../../hooks/usePickerOptions';
+import { useRecords } from '../../hooks/useRecords';
 
 export function SubjectPickers({
   filledForm: { subject, changeSubject },
@@ -18,6 +18,11 @@ export function SubjectPickers({
   const { t } = useFormatter();
   const clientOptions = useClientOptions();
   const caseOptions = useCaseOptions(subject.clientId);
+  const caseCount = useRecords((records) =>
+    subject.clientId === null
+      ? records.countRecords('cases')
+      : records.listChildren('cases', 'clientId', subject.clientId).length,
+  );
   return (
     <>
       <Picker
@@ -30,7 +35,7 @@ export function SubjectPickers({
           changeSubject(clientId === subject.clientId ? subject : { clientId, caseId: null })
         }
       />
-      {caseOptions.length > 0 && (
+      {caseCount > 0 && (
         <Picker
           label={t('fieldLabels.caseId')}
           icon="briefcase-outline"

@@ -9,11 +9,10 @@ import { SearchField } from '../../components/SearchField';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useOfficeStores } from '../../hooks/useOfficeStores';
-import { useRecordScan, type ScanFactory } from '../../hooks/useRecordScan';
+import { useRecordScan } from '../../hooks/useRecordScan';
 import { useRecordSummaries } from '../../hooks/useRecordSummaries';
 import { joinValues } from '../../i18n/formatter';
-import { scanTrash, type TrashItem } from '../../stores/selectors/trashSelectors';
-import type { Ranking } from '../../utils/rankedScan';
+import { scanTrash } from '../../stores/selectors/trashSelectors';
 import { TrashCard } from './TrashCard';
 
 const PAGE_SIZE = 50;
@@ -25,7 +24,7 @@ export function TrashScreen(): ReactElement {
   const [query, setQuery] = useState('');
   const [limit, setLimit] = useState(PAGE_SIZE);
   const { result, isComplete } = useRecordScan(
-    useCallback<ScanFactory<Ranking<TrashItem>>>(
+    useCallback(
       (records) => {
         function getText(key: RecordKey): string {
           const { title, location } = getSummary(key);

@@ -1,27 +1,28 @@
 import {
   hasResult,
   listResponsibleUids,
+  toCairoDayNumber,
   type Appointment,
   type Case,
   type CaseCitation,
   type Hearing,
 } from '@dosseh/domain';
 import { describeEventTime, describeHearing } from '../../i18n/notificationDescriptions';
-import { compareDateTimes } from '../../utils/comparators';
+import { memoizeByIdentity } from '../../utils/collections';
 import { getCaseLawyerReader } from '../records/caseLawyers';
-import type { RecordIndex } from '../records/recordCache';
-import { createSortedList } from '../records/sortedRecords';
+import { getDayHearings } from '../records/hearingsByDay';
+import type { RecordCache } from '../records/recordCache';
 import { getReminderTime, type Reminder } from './reminderPlanner';
 import type { ReminderContext } from './reminderSource';
 
-const OPEN_KEY = 'open';
-
-const OPEN_HEARINGS: RecordIndex<'hearings'> = {
-  resource: 'hearings',
-  getKey: (hearing) => (hasResult(hearing) ? null : OPEN_KEY),
-};
-
-const listAppointments = createSortedList('appointments', compareDateTimes);
+/** Returns the Cairo days that have, or have had, a hearing without a result. The set grows in place. */
+const getOpenHearingDayNumbers = memoizeByIdentity((records: RecordCache): ReadonlySet<number> => {
+  const dayNumbers = new Set<number>();
+  records.observeRecords('hearings', (_previous, next) => {
+    if (next !== undefined && !hasResult(next)) dayNumbers.add(toCairoDayNumber(next.dateTime));
+  });
+  return dayNumbers;
+});
 
 export function createHearingReminder(
   hearing: Pick<Hearing, 'id' | 'dateTime' | 'reminderMinutes'>,
@@ -60,18 +61,25 @@ export function listHearingReminders({
   now,
 }: ReminderContext): Reminder[] {
   const listLawyerUids = getCaseLawyerReader(members);
-  return records.listByIndex(OPEN_HEARINGS, OPEN_KEY).flatMap((hearing) => {
-    const courtCase = records.getRecord('cases', hearing.caseId);
-    if (hearing.dateTime < now || courtCase === undefined) return [];
-    const isReminded = remindsOfAllHearings || listLawyerUids(courtCase).includes(uid);
-    return isReminded ? createHearingReminder(hearing, courtCase, now) : [];
-  });
+  const firstDayNumber = toCairoDayNumber(now);
+  const reminders: Reminder[] = [];
+  for (const dayNumber of getOpenHearingDayNumbers(records)) {
+    if (dayNumber < firstDayNumber) continue;
+    for (const hearing of getDayHearings(records, dayNumber)) {
+      const courtCase = records.getRecord('cases', hearing.caseId);
+      if (hearing.dateTime < now || hasResult(hearing) || courtCase === undefined) continue;
+      if (remindsOfAllHearings || listLawyerUids(courtCase).includes(uid))
+        reminders.push(createHearingReminder(hearing, courtCase, now));
+    }
+  }
+  return reminders;
 }
 
 export function listAppointmentReminders({ records, uid, members, now }: ReminderContext): Reminder[] {
-  const appointments = listAppointments(records);
-  return appointments
-    .slice(appointments.findLastIndex(({ dateTime }) => dateTime < now) + 1)
-    .filter(({ ownerUid }) => listResponsibleUids([ownerUid], members).includes(uid))
+  return records
+    .listRecords('appointments')
+    .filter(
+      ({ dateTime, ownerUid }) => dateTime >= now && listResponsibleUids([ownerUid], members).includes(uid),
+    )
     .map((appointment) => createAppointmentReminder(appointment, now));
 }

@@ -1,8 +1,9 @@
 import {
   hasResult,
   listCaseLawyerUids,
-  toCairoDate,
+  toCairoDayNumber,
   toCairoTime,
+  toDayNumber,
   type Appointment,
   type CalendarDate,
   type CourtAppearance,
@@ -11,13 +12,13 @@ import {
 import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
 import { listHearingsOnDate } from './hearingSelectors';
 
-const APPOINTMENTS_BY_DATE: RecordIndex<'appointments'> = {
+const APPOINTMENTS_BY_DAY: RecordIndex<'appointments'> = {
   resource: 'appointments',
-  getKey: (appointment) => toCairoDate(appointment.dateTime),
+  getKey: (appointment) => String(toCairoDayNumber(appointment.dateTime)),
 };
 
 export function listAppointmentsOnDate(records: RecordCache, date: CalendarDate): Appointment[] {
-  return records.listByIndex(APPOINTMENTS_BY_DATE, date);
+  return records.listByIndex(APPOINTMENTS_BY_DAY, String(toDayNumber(date)));
 }
 
 /** Returns the hearings of `date` that have no result yet. */

@@ -7,9 +7,10 @@ import {
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { memoizeByIdentity } from '../../utils/collections';
-import { visitInSteps, type Scan } from '../../utils/rankedScan';
-import { compareCases, listCases } from './caseSelectors';
-import { createMatchList, type MatchListSelector } from './matchList';
+import { filterInSteps, visitInSteps, type Scan, type Steps } from '../../utils/scan';
+import { compareCases, listUnclosedCases, scanCases } from './caseSelectors';
+import { createMatchList, type Matches } from './matchList';
+import { observeChanges } from './recordScans';
 
 export interface CaseFilter {
   query: string;
@@ -23,11 +24,11 @@ export interface CaseFilter {
 export const NO_CASE_FILTER: CaseFilter = { query: '', status: null, court: null, assignedUid: null };
 
 function observeParties(records: RecordCache, onChange: (caseId: string) => void): void {
-  records.observeRecords('litigants', (previous, next) => {
+  observeChanges(records, 'litigants', (previous, next) => {
     const litigant = next ?? previous;
     if (litigant !== undefined) onChange(litigant.caseId);
   });
-  records.observeRecords('clients', (previous, next) => {
+  observeChanges(records, 'clients', (previous, next) => {
     if (previous === undefined || previous.name === next?.name) return;
     for (const { id } of records.listChildren('cases', 'clientId', previous.id)) onChange(id);
   });
@@ -37,7 +38,7 @@ function observeParties(records: RecordCache, onChange: (caseId: string) => void
 const getSearchKeyReader = memoizeByIdentity((records: RecordCache) => {
   const keysByCaseId = new Map<string, string>();
   observeParties(records, (caseId) => keysByCaseId.delete(caseId));
-  records.observeRecords('cases', (previous) => previous && keysByCaseId.delete(previous.id));
+  observeChanges(records, 'cases', (previous) => previous && keysByCaseId.delete(previous.id));
 
   function buildSearchKey(courtCase: Case): string {
     const { id, court, clientId } = courtCase;
@@ -51,11 +52,12 @@ const getSearchKeyReader = memoizeByIdentity((records: RecordCache) => {
   return (courtCase: Case) => keysByCaseId.get(courtCase.id) ?? buildSearchKey(courtCase);
 });
 
-export function buildCaseSearchKeys(records: RecordCache): Scan<never> {
-  return visitInSteps(listCases(records), getSearchKeyReader(records));
+export function* buildCaseSearchKeys(records: RecordCache): Steps {
+  const cases = yield* scanCases(records);
+  yield* visitInSteps(cases, getSearchKeyReader(records));
 }
 
-function createPredicate(
+export function createCasePredicate(
   records: RecordCache,
   { query, status, court, assignedUid, isIncluded }: CaseFilter,
 ): (courtCase: Case) => boolean {
@@ -69,13 +71,27 @@ function createPredicate(
     (getSearchKey === null || isMatch(getSearchKey(courtCase)));
 }
 
-/** The returned selector lists the cases that pass a filter. Declare it as a module constant. */
-export function createCaseListSelector(): MatchListSelector<CaseFilter> {
-  return createMatchList({
+/**
+ * The returned selector lists the cases that pass a filter. Its partial result is the start of that list: the
+ * unclosed cases. Declare it as a module constant.
+ */
+export function createCaseListSelector(): (records: RecordCache, filter: CaseFilter) => Scan<Matches> {
+  const scanMatches = createMatchList({
     resource: 'cases',
     compareRecords: compareCases,
-    listRecords: listCases,
-    createPredicate,
+    scanRecords: scanCases,
+    createPredicate: createCasePredicate,
     observeDependencies: observeParties,
   });
+  return function* (records, filter) {
+    const steps = scanMatches(records, filter);
+    const firstStep = steps.next();
+    if (firstStep.done) return firstStep.value;
+    const unclosedMatches = yield* filterInSteps(
+      listUnclosedCases(records),
+      createCasePredicate(records, filter),
+    );
+    yield unclosedMatches;
+    return yield* steps;
+  };
 }

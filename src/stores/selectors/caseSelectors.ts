@@ -2,6 +2,7 @@ import { isOpponent, type Case, type Litigant } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { createSortedList } from '../../services/records/sortedRecords';
 import { compareText } from '../../utils/collections';
+import { createSortedScan } from './recordScans';
 
 /** Closed cases last, and otherwise newest first. */
 export function compareCases(first: Case, second: Case): number {
@@ -20,7 +21,9 @@ export function listClientCases(records: RecordCache, clientId: string): Case[] 
   return sortCases(records.listChildren('cases', 'clientId', clientId));
 }
 
-export const listCases = createSortedList('cases', compareCases);
+export const scanCases = createSortedScan('cases', compareCases);
+
+export const listUnclosedCases = createSortedList('cases', compareCases, ({ status }) => status !== 'closed');
 
 /** Oldest first. */
 export function listLitigants(records: RecordCache, caseId: string): Litigant[] {

@@ -9,19 +9,27 @@ import {
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { memoizeByIdentity } from '../../utils/collections';
+import type { Steps } from '../../utils/scan';
+import { visitRecords } from './recordScans';
 
 const getNameParts = memoizeByIdentity(({ name }: { name: string }) => splitNameParts(name));
 
-/** Scans the local copy, so call it when the name changes and not on every save. */
-export function findLocalConflicts(records: RecordCache, { name, party }: ConflictQuery): ConflictMatch[] {
+export function* scanLocalConflicts(
+  records: RecordCache,
+  { name, party }: ConflictQuery,
+): Steps<ConflictMatch[]> {
   const nameParts = splitNameParts(name);
   const isMatch = (record: { name: string }): boolean => doNamesMatch(nameParts, getNameParts(record));
-  if (party === 'opponent') return records.listRecords('clients').filter(isMatch).map(toClientMatch);
-  return records
-    .listRecords('litigants')
-    .filter(isMatch)
-    .flatMap((litigant) => {
-      const courtCase = records.getRecord('cases', litigant.caseId);
-      return courtCase && isOpponent(litigant, courtCase) ? toOpponentMatch(litigant, courtCase) : [];
+  const matches: ConflictMatch[] = [];
+  if (party === 'opponent') {
+    yield* visitRecords(records, 'clients', (client) => {
+      if (isMatch(client)) matches.push(toClientMatch(client));
     });
+  } else {
+    yield* visitRecords(records, 'litigants', (litigant) => {
+      const courtCase = isMatch(litigant) && records.getRecord('cases', litigant.caseId);
+      if (courtCase && isOpponent(litigant, courtCase)) matches.push(toOpponentMatch(litigant, courtCase));
+    });
+  }
+  return matches;
 }

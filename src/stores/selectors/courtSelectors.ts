@@ -6,12 +6,10 @@ const getUsageByCourt = memoizeByIdentity((records: RecordCache) => {
   const usageByCourt = new Map<string, { court: string; caseCount: number; lastUsedAt: number }>();
 
   function countCase({ court, createdAt }: Case, sign: 1 | -1): void {
-    const { caseCount = 0, lastUsedAt = 0 } = usageByCourt.get(court) ?? {};
-    usageByCourt.set(court, {
-      court,
-      caseCount: caseCount + sign,
-      lastUsedAt: Math.max(lastUsedAt, createdAt),
-    });
+    let usage = usageByCourt.get(court);
+    if (usage === undefined) usageByCourt.set(court, (usage = { court, caseCount: 0, lastUsedAt: 0 }));
+    usage.caseCount += sign;
+    if (createdAt > usage.lastUsedAt) usage.lastUsedAt = createdAt;
   }
 
   records.observeRecords('cases', (previous, next) => {

@@ -11,6 +11,8 @@ import type { RecordCache } from '../../services/records/recordCache';
 import { createSortedList } from '../../services/records/sortedRecords';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
 import { compareDueDates } from '../../utils/comparators';
+import type { Steps } from '../../utils/scan';
+import { createSortedScan } from './recordScans';
 
 export type ScheduledDeadline = Deadline & DeadlineDates;
 
@@ -21,7 +23,7 @@ function compareTriggerDates(first: Deadline, second: Deadline): number {
 const listOpenRecords = createSortedList('deadlines', compareTriggerDates, ({ done }) => !done);
 
 /** Latest trigger date first. They accumulate for years, so only the visible rows count their due dates. */
-export const listDoneDeadlines = createSortedList('deadlines', compareTriggerDates, ({ done }) => done);
+const scanDoneDeadlines = createSortedScan('deadlines', compareTriggerDates, ({ done }) => done);
 
 /** Counts each deadline once per holiday table. */
 const createScheduler = memoizeByIdentity((holidays: readonly Holiday[]) => {
@@ -51,6 +53,10 @@ function scheduleDeadlines(
 
 export function listOpenDeadlines(records: RecordCache): readonly ScheduledDeadline[] {
   return scheduleDeadlines(records, listOpenRecords(records));
+}
+
+export function* scanDeadlines(records: RecordCache, isDone: boolean): Steps<readonly Deadline[]> {
+  return isDone ? yield* scanDoneDeadlines(records) : listOpenDeadlines(records);
 }
 
 const groupByDueDate = memoizeByIdentity((deadlines: readonly ScheduledDeadline[]) =>

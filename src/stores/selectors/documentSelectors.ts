@@ -33,6 +33,11 @@ export function getCurrentClientId(
   return records.getRecord('cases', caseId)?.clientId ?? clientId;
 }
 
+/** Newest first. */
+export function compareDocuments(first: DocumentItem, second: DocumentItem): number {
+  return second.createdAt - first.createdAt || compareText(first.id, second.id);
+}
+
 function listStoredDocuments(
   records: RecordCache,
   { clientId = '', caseId }: DocumentScope,
@@ -58,9 +63,7 @@ export function listDocuments(
       : getCurrentClientId(records, document) === scope.clientId,
   );
   const documents: DocumentItem[] = [...listStoredDocuments(records, scope), ...pendingInScope];
-  return [...new Map(documents.map((document) => [document.id, document])).values()].sort(
-    (first, second) => second.createdAt - first.createdAt || compareText(first.id, second.id),
-  );
+  return [...new Map(documents.map((document) => [document.id, document])).values()].sort(compareDocuments);
 }
 
 /** Returns the documents of the cases that have a hearing soon, by hearing time, split by whose hearing it is. */

@@ -2,8 +2,12 @@ import { sumAmounts, sumFeeSummaries } from '@dosseh/domain';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { RecordCache } from '../../services/records/recordCache';
-import { getEarningsTotals, getPaymentsByMonth, listClientDebts } from './earningsSelectors';
+import { completeScan } from '../../utils/scan';
+import { getEarningsTotals, scanClientDebts, scanMonthPayments } from './earningsSelectors';
 import { getCaseFeeSummary } from './feeSelectors';
+
+const listMonthPayments = (records) => completeScan(scanMonthPayments(records));
+const listClientDebts = (records) => completeScan(scanClientDebts(records));
 
 let records;
 
@@ -36,6 +40,12 @@ describe('getEarningsTotals', () => {
     setFee('case2', 2000);
     setPayment('payment1', 'case1', 1500);
     expect(getEarningsTotals(records)).toEqual({ agreed: 3000, paid: 1500, remaining: 2000, expenses: 0 });
+  });
+
+  it('leaves out a case that was deleted before the first call', () => {
+    setFee('case1', 1000);
+    setRecord('cases', 'case1', { clientId: 'client1', deletedAt: 1 });
+    expect(getEarningsTotals(records).remaining).toBe(0);
   });
 
   it('reads no unchanged payment after the first call', () => {
@@ -72,7 +82,7 @@ describe('getEarningsTotals', () => {
           .map((courtCase) => getCaseFeeSummary(records, courtCase.id));
         const { overpaid, ...expected } = sumFeeSummaries(summaries);
         expect(getEarningsTotals(records)).toEqual(expected);
-        expect(sumAmounts(Object.values(getPaymentsByMonth(records)))).toBe(expected.paid);
+        expect(sumAmounts(listMonthPayments(records).map((month) => month.amount))).toBe(expected.paid);
         expect(sumAmounts(listClientDebts(records).map((debt) => debt.amount))).toBe(expected.remaining);
       }
     });
@@ -80,26 +90,26 @@ describe('getEarningsTotals', () => {
   });
 });
 
-describe('getPaymentsByMonth', () => {
+describe('scanMonthPayments', () => {
   it('sums each month, latest first', () => {
     setPayment('payment1', 'case1', 100, '2026-12-31');
     setPayment('payment2', 'case2', 200, '2027-01-01');
     setPayment('payment3', 'case3', 300, '2027-01-31');
-    expect(Object.entries(getPaymentsByMonth(records))).toEqual([
-      ['2027-01', 500],
-      ['2026-12', 100],
+    expect(listMonthPayments(records)).toEqual([
+      { id: '2027-01', amount: 500 },
+      { id: '2026-12', amount: 100 },
     ]);
   });
 
   it('moves a payment whose date is corrected', () => {
     setPayment('payment1', 'case1', 100, '2026-12-31');
-    getPaymentsByMonth(records);
+    listMonthPayments(records);
     setPayment('payment1', 'case1', 100, '2027-01-01');
-    expect(getPaymentsByMonth(records)).toEqual({ '2027-01': 100 });
+    expect(listMonthPayments(records)).toEqual([{ id: '2027-01', amount: 100 }]);
   });
 });
 
-describe('listClientDebts', () => {
+describe('scanClientDebts', () => {
   it("sorts by amount owed and ignores a client's overpaid case", () => {
     setFee('case1', 1000);
     setFee('case2', 2000);

@@ -1,6 +1,9 @@
 import { fromPiastres, toPiastres, type FeeSummary, type RecordOf, type ResourceName } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
+import { completeScan, visitInSteps, type Steps } from '../../utils/scan';
+import { SortedList, type Comparator } from '../../utils/SortedList';
+import { visitRecords } from './recordScans';
 
 export type EarningsTotals = Omit<FeeSummary, 'overpaid'>;
 
@@ -12,10 +15,11 @@ export interface GroupTotal {
 
 /** Running totals in integer piastres. */
 interface Ledger {
-  totals: EarningsTotals;
-  /** Agreed minus paid. A settled case has no entry. */
-  balancesByCaseId: Map<string, number>;
-  /** Null after a change that affects the list. */
+  totals: Omit<EarningsTotals, 'remaining'>;
+  /** Null until the first read, so that a load adds nothing to it. */
+  balances: CaseBalances | null;
+  /** Each list is null after a change that affects it. */
+  monthPayments: readonly GroupTotal[] | null;
   clientDebts: readonly GroupTotal[] | null;
 }
 
@@ -39,29 +43,35 @@ function addToSum(sums: Map<string, number>, key: string, piastres: number): num
   return sum;
 }
 
-function toGroupTotals(sums: Map<string, number>): GroupTotal[] {
-  return Array.from(sums, ([id, piastres]) => ({ id, amount: fromPiastres(piastres) }));
+class CaseBalances {
+  /** Agreed minus paid. A settled case has no entry. */
+  readonly balancesByCaseId = new Map<string, number>();
+  /** The sum of the positive balances. */
+  remaining = 0;
+
+  adjustBalance(caseId: string, piastres: number): void {
+    const balance = addToSum(this.balancesByCaseId, caseId, piastres);
+    this.remaining += Math.max(0, balance) - Math.max(0, balance - piastres);
+  }
 }
 
-const getLedger = memoizeByIdentity((records: RecordCache): Ledger => {
-  const totals = { agreed: 0, paid: 0, remaining: 0, expenses: 0 };
-  const ledger: Ledger = { totals, balancesByCaseId: new Map(), clientDebts: null };
-
-  function adjustBalance(caseId: string, piastres: number): void {
-    const balance = addToSum(ledger.balancesByCaseId, caseId, piastres);
-    totals.remaining += Math.max(0, balance) - Math.max(0, balance - piastres);
-    ledger.clientDebts = null;
-  }
+/** The first call reads each record once, and each later change is O(1). */
+export const getLedger = memoizeByIdentity((records: RecordCache): Ledger => {
+  const totals = { agreed: 0, paid: 0, expenses: 0 };
+  const ledger: Ledger = { totals, balances: null, monthPayments: null, clientDebts: null };
 
   observeDeltas(records, 'fees', ({ caseId, agreed }, sign) => {
     const piastres = sign * toPiastres(agreed);
     totals.agreed += piastres;
-    adjustBalance(caseId, piastres);
+    ledger.balances?.adjustBalance(caseId, piastres);
+    ledger.clientDebts = null;
   });
   observeDeltas(records, 'payments', ({ caseId, amount }, sign) => {
     const piastres = sign * toPiastres(amount);
     totals.paid += piastres;
-    adjustBalance(caseId, -piastres);
+    ledger.balances?.adjustBalance(caseId, -piastres);
+    ledger.clientDebts = null;
+    ledger.monthPayments = null;
   });
   observeDeltas(records, 'expenses', ({ amount }, sign) => {
     totals.expenses += sign * toPiastres(amount);
@@ -72,17 +82,25 @@ const getLedger = memoizeByIdentity((records: RecordCache): Ledger => {
   return ledger;
 });
 
-const getPaymentSumsByMonth = memoizeByIdentity((records: RecordCache) => {
-  const sums = new Map<string, number>();
-  observeDeltas(records, 'payments', ({ date, amount }, sign) => {
-    addToSum(sums, date.slice(0, 7), sign * toPiastres(amount));
-  });
-  return sums;
-});
+function* scanCaseBalances(records: RecordCache): Steps<CaseBalances> {
+  const ledger = getLedger(records);
+  if (ledger.balances === null) {
+    const balances = new CaseBalances();
+    yield* visitRecords(records, 'fees', ({ caseId, agreed }) =>
+      balances.adjustBalance(caseId, toPiastres(agreed)),
+    );
+    yield* visitRecords(records, 'payments', ({ caseId, amount }) =>
+      balances.adjustBalance(caseId, -toPiastres(amount)),
+    );
+    ledger.balances = balances;
+  }
+  return ledger.balances;
+}
 
-/** In EGP, over the visible cases. The first call reads each record once; a later call or change is O(1). */
-export function getEarningsTotals(records: RecordCache): EarningsTotals {
-  const { agreed, paid, remaining, expenses } = getLedger(records).totals;
+/** In EGP, over the visible cases. Only the first scan takes more than one step. */
+export function* scanEarningsTotals(records: RecordCache): Steps<EarningsTotals> {
+  const { remaining } = yield* scanCaseBalances(records);
+  const { agreed, paid, expenses } = getLedger(records).totals;
   return {
     agreed: fromPiastres(agreed),
     paid: fromPiastres(paid),
@@ -91,24 +109,49 @@ export function getEarningsTotals(records: RecordCache): EarningsTotals {
   };
 }
 
-/** Maps each `YYYY-MM` month that has payments to their sum in EGP, latest month first. */
-export function getPaymentsByMonth(records: RecordCache): Record<string, number> {
-  const months = toGroupTotals(getPaymentSumsByMonth(records)).sort((first, second) =>
-    compareText(second.id, first.id),
+/** Like `scanEarningsTotals`, in one step. */
+export function getEarningsTotals(records: RecordCache): EarningsTotals {
+  return completeScan(scanEarningsTotals(records));
+}
+
+function* sortGroupTotals(
+  sums: Map<string, number>,
+  compareTotals: Comparator<GroupTotal>,
+): Steps<readonly GroupTotal[]> {
+  const list = new SortedList(compareTotals);
+  yield* visitInSteps(sums, ([id, piastres]) =>
+    list.replaceItem(undefined, { id, amount: fromPiastres(piastres) }),
   );
-  return Object.fromEntries(months.map(({ id, amount }) => [id, amount]));
+  return yield* list.scanItems();
+}
+
+/** Returns the months that have payments, latest first. The array is the same until a payment changes. */
+export function* scanMonthPayments(records: RecordCache): Steps<readonly GroupTotal[]> {
+  const ledger = getLedger(records);
+  if (ledger.monthPayments === null) {
+    const sumsByMonth = new Map<string, number>();
+    yield* visitRecords(records, 'payments', ({ date, amount }) =>
+      addToSum(sumsByMonth, date.slice(0, 7), toPiastres(amount)),
+    );
+    ledger.monthPayments = yield* sortGroupTotals(sumsByMonth, (first, second) =>
+      compareText(second.id, first.id),
+    );
+  }
+  return ledger.monthPayments;
 }
 
 /** Returns the clients who owe fees, largest amount first. The array is the same until a balance changes. */
-export function listClientDebts(records: RecordCache): readonly GroupTotal[] {
+export function* scanClientDebts(records: RecordCache): Steps<readonly GroupTotal[]> {
   const ledger = getLedger(records);
   if (ledger.clientDebts === null) {
+    const { balancesByCaseId } = yield* scanCaseBalances(records);
     const debtsByClientId = new Map<string, number>();
-    for (const [caseId, balance] of ledger.balancesByCaseId) {
+    yield* visitInSteps(balancesByCaseId, ([caseId, balance]) => {
       const courtCase = records.getRecord('cases', caseId);
       if (courtCase !== undefined && balance > 0) addToSum(debtsByClientId, courtCase.clientId, balance);
-    }
-    ledger.clientDebts = toGroupTotals(debtsByClientId).sort(
+    });
+    ledger.clientDebts = yield* sortGroupTotals(
+      debtsByClientId,
       (first, second) => second.amount - first.amount || compareText(first.id, second.id),
     );
   }

@@ -1,10 +1,12 @@
 import { caseSchema, clientSchema } from '@dosseh/domain';
 import { describe, expect, it } from 'vitest';
 import { RecordCache } from '../../services/records/recordCache';
+import { completeScan } from '../../utils/scan';
 import { createCaseListSelector, NO_CASE_FILTER } from './caseList';
 import { searchClients } from './clientSelectors';
 
-const listMatchingCases = createCaseListSelector();
+const scanMatchingCases = createCaseListSelector();
+const listMatchingCases = (records, filter) => completeScan(scanMatchingCases(records, filter));
 const records = new RecordCache();
 
 function addRecord(resource, id, fields) {

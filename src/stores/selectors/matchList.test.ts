@@ -1,10 +1,12 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { LitigationRecords } from '../../../tests/support/litigationRecords';
+import { completeScan } from '../../utils/scan';
 import { createCaseListSelector, NO_CASE_FILTER } from './caseList';
 import { listUsedCourts } from './courtSelectors';
-import { listMatchingMatters } from './matterSelectors';
+import { scanMatchingMatters } from './matterSelectors';
 
-const listMatchingCases = createCaseListSelector();
+const scanMatchingCases = createCaseListSelector();
+const listMatchingCases = (records, filter) => completeScan(scanMatchingCases(records, filter));
 let records;
 
 beforeEach(() => {
@@ -95,6 +97,39 @@ describe('the case list', () => {
   });
 });
 
+describe('a case list that takes many steps', () => {
+  const addClosedCases = () => Array.from({ length: 300 }, () => records.addCase({ status: 'closed' }));
+
+  it('gives the matching unclosed cases as its partial result', () => {
+    addClosedCases();
+    records.addCase({ court: 'المعادي' });
+    const caseId = records.addCase();
+
+    const steps = [...scanMatchingCases(records, { ...NO_CASE_FILTER, query: 'حلوان' })];
+
+    expect(steps.filter(Boolean)).toMatchObject([[{ id: caseId }]]);
+  });
+
+  it('is right after scans that were abandoned at each step for a change', () => {
+    const caseIds = addClosedCases();
+    const filter = { ...NO_CASE_FILTER, status: 'closed' };
+    for (let stepCount = 1; stepCount <= 10; stepCount += 1) {
+      const scan = scanMatchingCases(records, filter);
+      for (let index = 0; index < stepCount; index += 1) scan.next();
+      records.updateRecord('cases', caseIds.pop(), { status: 'open' });
+    }
+
+    expect(listMatchingCases(records, filter).map(({ id }) => id)).toEqual(caseIds.sort());
+  });
+
+  it('pauses while it takes in a large pull', () => {
+    listMatchingCases(records, NO_CASE_FILTER);
+    addClosedCases();
+
+    expect(scanMatchingCases(records, NO_CASE_FILTER).next().done).toBe(false);
+  });
+});
+
 describe('the court list', () => {
   it('drops a court when its last case moves to another', () => {
     const caseId = records.addCase({ court: 'حلوان' });
@@ -115,9 +150,9 @@ describe('the court list', () => {
 
 describe('the matter list', () => {
   const listMatterIds = (filter) =>
-    listMatchingMatters(records, { query: '', status: null, today: '2027-01-14', ...filter }).map(
-      ({ id }) => id,
-    );
+    completeScan(
+      scanMatchingMatters(records, { query: '', status: null, today: '2027-01-14', ...filter }),
+    ).map(({ id }) => id);
 
   it.each([
     [

@@ -1,21 +1,26 @@
 import type { RecordOf, ResourceName } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { memoizeByIdentity } from '../../utils/collections';
+import { filterInSteps, type Steps } from '../../utils/scan';
 import { areSlicesEqual } from '../../utils/slices';
 import { findSortedIndex, SortedList, type Comparator } from '../../utils/SortedList';
+import { observeChanges } from './recordScans';
+
+/** After more changes than this, as from a large pull, every record is tested again in steps. */
+const MAX_STALE_RECORD_COUNT = 200;
 
 interface MatchListDefinition<Name extends ResourceName, Filter> {
   resource: Name;
   compareRecords: Comparator<RecordOf<Name>>;
   /** Returns every record, in the order of `compareRecords`. */
-  listRecords: (records: RecordCache) => readonly RecordOf<Name>[];
+  scanRecords: (records: RecordCache) => Steps<readonly RecordOf<Name>[]>;
   createPredicate: (records: RecordCache, filter: Filter) => (record: RecordOf<Name>) => boolean;
   /** Calls `onChange` with the id of a record whenever another record that its predicate reads changes. */
   observeDependencies: (records: RecordCache, onChange: (id: string) => void) => void;
 }
 
 /** An element may be an earlier version of its record, so a row reads the record by `id`. */
-export type MatchListSelector<Filter> = (records: RecordCache, filter: Filter) => readonly { id: string }[];
+export type Matches = readonly { id: string }[];
 
 /** Tests every record when the filter changes, and afterwards only the records that change. */
 class MatchList<Name extends ResourceName, Filter> {
@@ -30,7 +35,7 @@ class MatchList<Name extends ResourceName, Filter> {
   ) {
     const { resource, observeDependencies } = definition;
     const isTracked = (id: string): boolean => this.matches !== null && !this.staleRecords.has(id);
-    records.observeRecords(resource, (previous, next) => {
+    observeChanges(records, resource, (previous, next) => {
       const id = (next ?? previous)?.id;
       if (id !== undefined && isTracked(id)) this.staleRecords.set(id, previous);
     });
@@ -39,11 +44,16 @@ class MatchList<Name extends ResourceName, Filter> {
     });
   }
 
-  listMatches(filter: Filter): readonly RecordOf<Name>[] {
-    const { compareRecords, listRecords, createPredicate } = this.definition;
-    if (this.matches === null || !areSlicesEqual(filter, this.filter)) {
-      const isMatch = createPredicate(this.records, filter);
-      this.matches = new SortedList(compareRecords, listRecords(this.records).filter(isMatch));
+  *scanMatches(filter: Filter): Steps<Matches> {
+    const { compareRecords, scanRecords, createPredicate } = this.definition;
+    if (
+      this.matches === null ||
+      !areSlicesEqual(filter, this.filter) ||
+      this.staleRecords.size > MAX_STALE_RECORD_COUNT
+    ) {
+      const sortedRecords = yield* scanRecords(this.records);
+      const matches = yield* filterInSteps(sortedRecords, createPredicate(this.records, filter));
+      this.matches = new SortedList(compareRecords, matches);
       this.filter = filter;
     } else if (this.staleRecords.size > 0) {
       this.refreshMatches(this.matches, createPredicate(this.records, filter));
@@ -75,7 +85,7 @@ class MatchList<Name extends ResourceName, Filter> {
  */
 export function createMatchList<Name extends ResourceName, Filter extends object>(
   definition: MatchListDefinition<Name, Filter>,
-): MatchListSelector<Filter> {
+): (records: RecordCache, filter: Filter) => Steps<Matches> {
   const getList = memoizeByIdentity((records: RecordCache) => new MatchList(records, definition));
-  return (records, filter) => getList(records).listMatches(filter);
+  return (records, filter) => getList(records).scanMatches(filter);
 }

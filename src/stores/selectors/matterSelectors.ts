@@ -9,10 +9,10 @@ import {
   type Step,
 } from '@dosseh/domain';
 import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
-import { createSortedList } from '../../services/records/sortedRecords';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
 import { getClientSearchKey } from './clientSelectors';
 import { createMatchList } from './matchList';
+import { createSortedScan, observeChanges } from './recordScans';
 
 export const MATTER_STATUSES = ['active', 'overdue', 'completed'] as const;
 export type MatterStatus = (typeof MATTER_STATUSES)[number];
@@ -86,20 +86,20 @@ function createPredicate(
 }
 
 function observeDependencies(records: RecordCache, onChange: (matterId: string) => void): void {
-  records.observeRecords('steps', (previous, next) => {
+  observeChanges(records, 'steps', (previous, next) => {
     const step = next ?? previous;
     if (step !== undefined) onChange(step.matterId);
   });
-  records.observeRecords('clients', (previous) => {
+  observeChanges(records, 'clients', (previous) => {
     if (previous === undefined) return;
     for (const { id } of records.listChildren('matters', 'clientId', previous.id)) onChange(id);
   });
 }
 
-export const listMatchingMatters = createMatchList({
+export const scanMatchingMatters = createMatchList({
   resource: 'matters',
   compareRecords: compareMatters,
-  listRecords: createSortedList('matters', compareMatters),
+  scanRecords: createSortedScan('matters', compareMatters),
   createPredicate,
   observeDependencies,
 });

@@ -1,14 +1,9 @@
 import { isUnreadBy, type Message } from '@dosseh/domain';
-import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
-import { compareText, memoizeByIdentity } from '../../utils/collections';
+import type { RecordCache } from '../../services/records/recordCache';
+import { compareText } from '../../utils/collections';
+import { memoizeSteps, visitInSteps, type Steps } from '../../utils/scan';
 import { SortedList } from '../../utils/SortedList';
-
-const UNREAD_KEY = 'unread';
-
-const UNREAD_MESSAGES: RecordIndex<'messages'> = {
-  resource: 'messages',
-  getKey: (message) => (isUnreadBy('office', message) ? UNREAD_KEY : null),
-};
+import { observeChanges, visitRecords } from './recordScans';
 
 /** A message that the server does not have yet comes after all the others. */
 function compareMessages(first: Message, second: Message): number {
@@ -23,33 +18,51 @@ export function listThreadMessages(records: RecordCache, clientId: string): Mess
   return records.listChildren('messages', 'clientId', clientId).sort(compareMessages);
 }
 
-/** Returns the unread messages from `clientId`, or from all clients. */
-export function listUnreadMessages(records: RecordCache, clientId?: string): Message[] {
-  return records
-    .listByIndex(UNREAD_MESSAGES, UNREAD_KEY)
-    .filter((message) => clientId === undefined || message.clientId === clientId);
+function isUnread(message: Message | undefined): boolean {
+  return message !== undefined && isUnreadBy('office', message);
 }
 
-const getThreadTracker = memoizeByIdentity((records: RecordCache) => {
-  const changedClientIds = new Set<string>();
-  records.observeRecords('messages', (previous, next) => {
+export function listUnreadMessages(records: RecordCache, clientId: string): Message[] {
+  return records.listChildren('messages', 'clientId', clientId).filter(isUnread);
+}
+
+const buildUnreadCounter = memoizeSteps(function* (records: RecordCache) {
+  const counter = { unreadCount: 0 };
+  function countChange(previous: Message | undefined, next: Message | undefined): void {
+    counter.unreadCount += Number(isUnread(next)) - Number(isUnread(previous));
+  }
+  yield* visitRecords(records, 'messages', (message) => countChange(undefined, message));
+  observeChanges(records, 'messages', countChange);
+  return counter;
+});
+
+/** Counts the unread messages from all clients. */
+export function* scanUnreadCount(records: RecordCache): Steps<number> {
+  const { unreadCount } = yield* buildUnreadCounter(records);
+  return unreadCount;
+}
+
+const buildThreadTracker = memoizeSteps(function* (records: RecordCache) {
+  const staleClientIds = new Set<string>();
+  yield* visitRecords(records, 'clients', ({ id }) => staleClientIds.add(id));
+  observeChanges(records, 'messages', (previous, next) => {
     const message = next ?? previous;
-    if (message !== undefined) changedClientIds.add(message.clientId);
+    if (message !== undefined) staleClientIds.add(message.clientId);
   });
   const lastMessages = new SortedList<Message>(
     (first, second) => compareMessages(second, first) || compareText(first.id, second.id),
   );
-  return { changedClientIds, lastMessages, lastMessagesByClientId: new Map<string, Message | undefined>() };
+  return { staleClientIds, lastMessages, lastMessagesByClientId: new Map<string, Message | undefined>() };
 });
 
 /** Returns the last message of each thread, newest first. Only the threads that changed are read again. */
-export function listLastMessages(records: RecordCache): readonly Message[] {
-  const { changedClientIds, lastMessages, lastMessagesByClientId } = getThreadTracker(records);
-  for (const clientId of changedClientIds) {
+export function* scanLastMessages(records: RecordCache): Steps<readonly Message[]> {
+  const { staleClientIds, lastMessages, lastMessagesByClientId } = yield* buildThreadTracker(records);
+  yield* visitInSteps(staleClientIds, (clientId) => {
     const lastMessage = listThreadMessages(records, clientId).at(-1);
     lastMessages.replaceItem(lastMessagesByClientId.get(clientId), lastMessage);
     lastMessagesByClientId.set(clientId, lastMessage);
-  }
-  changedClientIds.clear();
-  return lastMessages.listItems();
+    staleClientIds.delete(clientId);
+  });
+  return yield* lastMessages.scanItems();
 }

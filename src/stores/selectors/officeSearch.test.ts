@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { LitigationRecords } from '../../../tests/support/litigationRecords';
+import { completeScan } from '../../utils/scan';
 import { listPermittedKinds, SEARCH_KINDS, searchOffice } from './officeSearch';
 
 let records;
@@ -10,14 +11,12 @@ beforeEach(() => {
   caseId = records.addCase({ caseNumber: '1245', caseYear: 2026 });
 });
 
-function listSteps(query, request = {}) {
-  return [
-    ...searchOffice(records, { query, kinds: SEARCH_KINDS, limit: 3, pendingDocuments: [], ...request }),
-  ];
+function startSearch(query, request = {}) {
+  return searchOffice(records, { query, kinds: SEARCH_KINDS, limit: 3, pendingDocuments: [], ...request });
 }
 
 function findIds(query, request = {}) {
-  const { groups } = listSteps(query, request).at(-1);
+  const { groups } = completeScan(startSearch(query, request));
   return Object.fromEntries(groups.map(({ kind, ids }) => [kind, ids]));
 }
 
@@ -69,7 +68,7 @@ it('pauses within a large group, and reports it only with its latest items and i
   const ids = Array.from({ length: 1000 }, (_, dateTime) =>
     records.addRecord('hearings', { caseId, dateTime, result: 'تأجيل' }),
   );
-  const steps = listSteps('تاجيل');
+  const steps = [...startSearch('تاجيل')];
   expect(steps[0]).toBeUndefined();
   expect(steps.find(Boolean).groups).toEqual([
     { kind: 'hearings', ids: ids.slice(-3).reverse(), totalCount: 1000 },

@@ -8,8 +8,10 @@ import {
   type TextMatcher,
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
-import { TopItems, visitInSteps, type Scan } from '../../utils/rankedScan';
+import type { Scan, Steps } from '../../utils/scan';
+import { TopItems } from '../../utils/TopItems';
 import type { PendingDocument } from './documentSelectors';
+import { visitStoredRecords } from './recordScans';
 
 /** In the order of the groups on screen. Hearings are by far the most numerous, so they come last. */
 export const SEARCH_KINDS = [
@@ -81,11 +83,10 @@ function* searchKind<Kind extends SearchKind>(
   kind: Kind,
   matcher: TextMatcher,
   { limit, pendingDocuments }: SearchRequest,
-): Generator<undefined, SearchGroup> {
+): Steps<SearchGroup> {
   const { getText, getRank }: SearchSource<RecordOf<Kind>> = SOURCES[kind];
   const topIds = new TopItems<string>(limit);
-  const storedRecords = records.getStoredRecords(kind).values() as Iterable<RecordOf<Kind>>;
-  yield* visitInSteps(storedRecords, (record) => {
+  yield* visitStoredRecords(records, kind, (record) => {
     if (matcher.isMatch(getText(record, records)) && records.getRecord(kind, record.id) !== undefined)
       topIds.addItem(record.id, getRank?.(record, matcher) ?? record.createdAt);
   });
@@ -100,9 +101,9 @@ function* searchKind<Kind extends SearchKind>(
 }
 
 /** Each result adds one complete group, and a kind without a match has none. A query without a token has no result. */
-export function* searchOffice(records: RecordCache, request: SearchRequest): Scan<SearchResult> {
+export function* searchOffice(records: RecordCache, request: SearchRequest): Scan<SearchResult | undefined> {
   const matcher = createTextMatcher(parseMobile(request.query) ?? request.query);
-  if (matcher.tokens.length === 0) return;
+  if (matcher.tokens.length === 0) return undefined;
   let result: SearchResult = { matcher, groups: [] };
   for (const kind of request.kinds) {
     const group = yield* searchKind(records, kind, matcher, request);
@@ -110,5 +111,5 @@ export function* searchOffice(records: RecordCache, request: SearchRequest): Sca
     result = { matcher, groups: [...result.groups, group] };
     yield result;
   }
-  yield result;
+  return result;
 }

@@ -29,7 +29,9 @@ class StalledCaseTracker {
 
   constructor(private readonly records: RecordCache) {
     const markStale = (caseId: string | undefined): void => {
-      if (caseId !== undefined && this.unclosedCaseIds.has(caseId)) this.staleCaseIds.add(caseId);
+      // The first evaluation covers every case, so a load marks none.
+      if (this.evaluationDate === null || caseId === undefined) return;
+      if (this.unclosedCaseIds.has(caseId)) this.staleCaseIds.add(caseId);
     };
     records.observeRecords('cases', (previous, next) => {
       markStale(previous?.id);
@@ -81,9 +83,11 @@ class StalledCaseTracker {
   }
 }
 
-const getTracker = memoizeByIdentity((records: RecordCache) => new StalledCaseTracker(records));
+export const getStalledCaseTracker = memoizeByIdentity(
+  (records: RecordCache) => new StalledCaseTracker(records),
+);
 
 /** Returns the same object until a stalled case changes. */
 export function findStalledCases(records: RecordCache, today: CalendarDate): StalledCases {
-  return getTracker(records).getSnapshot(today);
+  return getStalledCaseTracker(records).getSnapshot(today);
 }

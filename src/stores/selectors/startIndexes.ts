@@ -1,18 +1,21 @@
 import { toCairoDate } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { listOfficeReminders } from '../../services/reminders/officeReminders';
-import { getAttentionSources } from './attentionSelectors';
-import { getEarningsTotals } from './earningsSelectors';
+import { listOpenDeadlines } from './deadlineSelectors';
+import { getLedger } from './earningsSelectors';
 import { listHearingsOnDate } from './hearingSelectors';
+import { getStalledCaseTracker } from './stalledCases';
+import { listOpenTasks } from './taskSelectors';
 
 /**
- * A selector builds its index on first use, in one step. This runs those of Home and the reminders on the empty
- * cache, so that their indexes grow one segment at a time instead.
+ * Starts the indexes of Home and the reminders on the empty cache, because on first use they would read every record in
+ * one step. Each record of a load passes through their observers, so those hold no entry per closed case.
  */
 export function startIndexes(records: RecordCache, uid: string, now: number): void {
-  const today = toCairoDate(now);
-  listHearingsOnDate(records, today);
-  getAttentionSources(records, today);
-  getEarningsTotals(records);
+  listHearingsOnDate(records, toCairoDate(now));
+  listOpenDeadlines(records);
+  listOpenTasks(records);
+  getStalledCaseTracker(records);
+  getLedger(records);
   listOfficeReminders({ records, uid, members: [], remindsOfAllHearings: false, now });
 }

@@ -2,6 +2,7 @@ import type { CalendarDate, Task } from '@dosseh/domain';
 import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
 import { createSortedList } from '../../services/records/sortedRecords';
 import { compareDueDates } from '../../utils/comparators';
+import { createSortedScan } from './recordScans';
 
 const OPEN_TASKS_BY_DATE: RecordIndex<'tasks'> = {
   resource: 'tasks',
@@ -11,7 +12,7 @@ const OPEN_TASKS_BY_DATE: RecordIndex<'tasks'> = {
 export const listOpenTasks = createSortedList('tasks', compareDueDates, ({ done }) => !done);
 
 /** Latest due date first. */
-export const listDoneTasks = createSortedList(
+export const scanDoneTasks = createSortedScan(
   'tasks',
   (first, second) => compareDueDates(second, first),
   ({ done }) => done,

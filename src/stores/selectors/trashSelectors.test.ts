@@ -1,6 +1,7 @@
 import { DAY_MS } from '@dosseh/domain';
 import { beforeEach, expect, it } from 'vitest';
 import { LitigationRecords } from '../../../tests/support/litigationRecords';
+import { completeScan } from '../../utils/scan';
 import { planRestoration, scanTrash } from './trashSelectors';
 
 const now = 100 * DAY_MS;
@@ -15,7 +16,7 @@ beforeEach(() => {
 });
 
 function listItems() {
-  return [...scanTrash(records, { query: '', limit: 10, now })].at(-1).items;
+  return completeScan(scanTrash(records, { query: '', limit: 10, now })).items;
 }
 
 it('lists a deleted record without the children that it hides', () => {

@@ -8,7 +8,9 @@ import {
   type RecordKey,
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
-import { TopItems, visitInSteps, type Ranking, type Scan } from '../../utils/rankedScan';
+import type { Steps } from '../../utils/scan';
+import { TopItems, type Ranking } from '../../utils/TopItems';
+import { visitStoredRecords } from './recordScans';
 
 /** Unticking a power of attorney deletes its link, which the user does not regard as a deletion. */
 const TRASH_RESOURCES = RESOURCE_NAMES.filter((resource) => resource !== 'powerLinks');
@@ -56,11 +58,11 @@ export function planRestoration(records: RecordCache, key: RecordKey): Edit[] {
 export function* scanTrash(
   records: RecordCache,
   { query, getText, limit, now }: TrashRequest,
-): Scan<Ranking<TrashItem>> {
+): Steps<Ranking<TrashItem>> {
   const { tokens, isMatch } = createTextMatcher(query);
   const topItems = new TopItems<TrashItem>(limit);
   for (const resource of TRASH_RESOURCES) {
-    yield* visitInSteps(records.getStoredRecords(resource).values(), ({ id, deletedAt }) => {
+    yield* visitStoredRecords(records, resource, ({ id, deletedAt }) => {
       if (deletedAt === null) return;
       const key = { resource, id };
       const deletionTimes = listHidingDeletions(records, key).map((deletion) => deletion.deletedAt);
@@ -69,5 +71,5 @@ export function* scanTrash(
         topItems.addItem({ id: formatRecordKey(key), key, deletedAt, expiresAt }, deletedAt);
     });
   }
-  yield topItems.getRanking();
+  return topItems.getRanking();
 }

@@ -1,9 +1,8 @@
 import type { CalendarDate, Case, Member } from '@dosseh/domain';
 import { getCaseLawyerReader } from '../../services/records/caseLawyers';
 import type { RecordCache } from '../../services/records/recordCache';
-import { createSortedList } from '../../services/records/sortedRecords';
 import { memoizeByIdentity } from '../../utils/collections';
-import { compareCases } from './caseSelectors';
+import { listUnclosedCases } from './caseSelectors';
 import { listHearingsInDays } from './hearingSelectors';
 
 const UPCOMING_DAY_COUNT = 7;
@@ -14,8 +13,6 @@ export interface Workload {
   /** Hearings in the seven days from today on. */
   hearingCount: number;
 }
-
-const listUnclosedCases = createSortedList('cases', compareCases, ({ status }) => status !== 'closed');
 
 /** Counts again only after a member or a case has changed. */
 const createCaseCounter = memoizeByIdentity((members: readonly Member[]) =>

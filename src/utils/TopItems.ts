@@ -1,14 +1,9 @@
-/** A computation that yields wherever it may be paused. A yielded value is its latest result. */
-export type Scan<Result> = Generator<Result | undefined, void>;
-
 export interface Ranking<Item> {
   /** The highest ranked items first. */
   items: Item[];
   /** The number of all ranked items, those beyond the limit included. */
   totalCount: number;
 }
-
-const ITEMS_PER_STEP = 50;
 
 /**
  * Collects the `limit` highest ranked items. It holds at most twice that many, so that no step of a scan sorts every
@@ -36,17 +31,5 @@ export class TopItems<Item> {
   private truncateEntries(): void {
     this.entries = this.entries.sort((first, second) => second.rank - first.rank).slice(0, this.limit);
     this.minRank = this.entries[this.limit - 1]?.rank ?? -Infinity;
-  }
-}
-
-export function* visitInSteps<Item>(
-  items: Iterable<Item>,
-  visitItem: (item: Item) => void,
-): Generator<undefined, void> {
-  let visitedCount = 0;
-  for (const item of items) {
-    visitItem(item);
-    visitedCount += 1;
-    if (visitedCount % ITEMS_PER_STEP === 0) yield;
   }
 }
