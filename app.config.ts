@@ -77,6 +77,7 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/withReleaseCheck',
     './plugins/withIosBackupExclusion',
+    './plugins/withAppSwitcherCover',
     './plugins/withoutRecentsScreenshot',
     // A plugin's changes apply after those of the plugins that follow it.
     './plugins/withoutPushEntitlement',

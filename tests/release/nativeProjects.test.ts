@@ -54,6 +54,10 @@ describe('after prebuild with the Google services files', () => {
     expect(mainActivity).toContain('setRecentsScreenshotEnabled(false)');
   });
 
+  it('the iOS app covers its window in the app switcher', () => {
+    expect(readProjectFile('ios/Dosseh/AppDelegate.swift')).toContain('addSubview(appSwitcherCover)');
+  });
+
   it('the iOS app excludes its files from backups', () => {
     expect(readProjectFile('ios/Dosseh/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
   });
