@@ -5,6 +5,7 @@ import { isRequestError, type ApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
 import { reportError } from '../services/crashReports';
 import { clearPlaintextFiles } from '../services/documents/plaintextFiles';
+import { presentSignOutAlert } from '../services/notifications/signOutAlert';
 import { eraseLocalCopy, listLocalCopies, openLocalCopy } from '../services/storage/localCopy';
 import {
   deleteSession,
@@ -119,6 +120,8 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
           await eraseLocalCopy(services, formatCopyName(session.account));
         if (session.status === 'portal')
           await session.portalStores.eraseCopy({ keepsUnsentMessages: !shouldErase });
+        // Before the token is deleted: if the system ends the task here, its next run receives the 401 again.
+        if (!shouldErase) await presentSignOutAlert(services).catch(reportUnexpectedError);
         await deleteSession(services.secureStore);
       } finally {
         clearPlaintextFiles(services);

@@ -27,6 +27,8 @@ export const notifications = {
   appointmentReminder: 'تذكير بموعد',
   refreshTitle: 'افتح دوسيه لتحديث التذكيرات',
   refreshBody: 'هذا آخر تذكير مجدول على الهاتف. افتح التطبيق لتصلك التذكيرات التالية.',
+  signOutTitle: 'انتهى تسجيل دخولك إلى دوسيه',
+  signOutBody: 'لن تصلك الجلسات الجديدة ولا تعديلاتها حتى تدخل من جديد.',
   permissionRequestable: 'فعّل الإشعارات ليصلك تذكير قبل كل جلسة.',
   permissionDenied: 'الإشعارات متوقفة، ولن يصلك تذكير بالجلسات. فعّلها من إعدادات الهاتف.',
   remindOfAllHearings: 'ذكّرني بكل الجلسات',
