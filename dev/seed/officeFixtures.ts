@@ -34,6 +34,7 @@ export async function insertOffice({ database, clock }: ServerContext, name: str
     epoch: randomUUID(),
     version: 1,
     detailsVersion: 1,
+    storedByteCount: 0,
   });
   return officeId;
 }

@@ -46,13 +46,9 @@ async function seedProfile({ context, members: { lawyer } }: SeedContext): Promi
 
 export async function seedPortal(seed: SeedContext): Promise<void> {
   const { context, members } = seed;
+  const codeHash = await hashAccessCode(context, PORTAL_LOGIN);
   await runOfficeTransaction(context, members.owner.officeId, (transaction) =>
-    replaceAccessCode(
-      transaction,
-      members.owner.uid,
-      getSampleId('ahmed'),
-      hashAccessCode(context, PORTAL_LOGIN),
-    ),
+    replaceAccessCode(transaction, members.owner.uid, getSampleId('ahmed'), codeHash),
   );
   await seedMessages(seed);
   await seedProfile(seed);

@@ -6,6 +6,11 @@ import type { AddressInfo } from 'node:net';
 import type { ServerDependencies } from '../../server/src/context';
 import { createServer, type ApiServer } from '../../server/src/createServer';
 import {
+  DEFAULT_HOURLY_REQUEST_LIMIT,
+  DEFAULT_STORAGE_QUOTA_GIB,
+  GIB_BYTES,
+} from '../../server/src/environment';
+import {
   SelfHostedPushGateway,
   type PushContext,
   type PushGateway,
@@ -62,6 +67,8 @@ export async function startDevServer({
     whatsAppAppSecret: 'development-app-secret',
     whatsAppVerifyToken: 'development-verify-token',
     assistantDailyQuota: 100,
+    storageQuotaBytes: DEFAULT_STORAGE_QUOTA_GIB * GIB_BYTES,
+    hourlyRequestLimit: DEFAULT_HOURLY_REQUEST_LIMIT,
   };
   const runMaintenance = (): Promise<void> => runJobs(server.context, MAINTENANCE_JOBS);
   const transport = {
@@ -69,6 +76,8 @@ export async function startDevServer({
     httpServer,
     trustProxy: false as const,
     middleware: [cors(), createDevRouter(standIns, runMaintenance), createPdfRouter()],
+    // The preview has an origin of its own, and a phone uses this machine's address on the local network.
+    isOriginAllowed: () => true,
   };
   const server = createServer({ ...standIns, settings, ...dependencies }, transport);
   return { ...server, url, standIns };

@@ -7,6 +7,7 @@ import { Server as SocketServer, type ServerOptions } from 'socket.io';
 import type { ServerContext, ServerDependencies } from './context';
 import { refuseUnknownRoute, sendProblem } from './http/problemResponses';
 import { createRouter } from './http/route';
+import { RequestLimiter } from './limits/requestLimiter';
 import { createRequestLogger } from './logging';
 import { ROUTES } from './routes';
 import { acceptSockets, LiveUpdates } from './sync/liveUpdates';
@@ -27,6 +28,8 @@ export interface Transport {
   trustProxy: false | number | string;
   /** Runs before every route. */
   middleware: RequestHandler[];
+  /** Decides on the `Origin` header of a socket's handshake. */
+  isOriginAllowed: (origin: string) => boolean;
   /** Relays socket signals between instances. A single instance needs none. */
   socketAdapter?: ServerOptions['adapter'];
 }
@@ -52,10 +55,18 @@ export function createServer(dependencies: ServerDependencies, transport: Transp
     serveClient: false,
     maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
     adapter: transport.socketAdapter,
+    // A browser always sends the header, so a handshake without it does not come from a web page.
+    allowRequest: ({ headers: { origin } }, callback) =>
+      callback(null, origin === undefined || transport.isOriginAllowed(origin)),
   });
   const liveUpdates = new LiveUpdates(socketServer);
   const push = dependencies.createPushGateway({ ...dependencies, liveUpdates });
-  const context: ServerContext = { ...dependencies, liveUpdates, push };
+  const context: ServerContext = {
+    ...dependencies,
+    liveUpdates,
+    push,
+    requestLimiter: new RequestLimiter(dependencies),
+  };
 
   const { app } = transport;
   app.set('trust proxy', transport.trustProxy);

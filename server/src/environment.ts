@@ -2,6 +2,10 @@ import { MAX_ASSISTANT_TIMEOUT_SECONDS } from '@dosseh/domain';
 import { z } from 'zod';
 import { OperatorError } from './command';
 
+export const GIB_BYTES = 1024 ** 3;
+export const DEFAULT_STORAGE_QUOTA_GIB = 10_240;
+export const DEFAULT_HOURLY_REQUEST_LIMIT = 300_000;
+
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 export const databaseEnvironmentSchema = z.object({
@@ -41,6 +45,12 @@ export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   PUBLIC_URL: z.url({ protocol: /^https$/, error: 'must be an https:// URL' }),
   TOKEN_SECRET: z.string().min(32, 'must have at least 32 characters'),
   ...fileStorageEnvironmentSchema.shape,
+  STORAGE_QUOTA_GIB: z.coerce.number().int().min(1).default(DEFAULT_STORAGE_QUOTA_GIB),
+  CLAMD_URL: z
+    .url()
+    .regex(/^(tcp:\/\/.+:\d+|unix:\/\/\/.+)$/, 'must have the form tcp://host:port or unix:///path')
+    .optional(),
+  HOURLY_REQUEST_LIMIT: z.coerce.number().int().min(1).default(DEFAULT_HOURLY_REQUEST_LIMIT),
   TLS_CERT_PATH: z.string().optional(),
   TLS_KEY_PATH: z.string().optional(),
   TRUST_PROXY: z.string().optional(),

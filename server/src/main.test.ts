@@ -74,6 +74,9 @@ describe('the settings', () => {
     ['FILE_ENCRYPTION_KEY', 'c2hvcnQ='],
     ['PORT', '70000'],
     ['TRIAL_DAYS', 'thirty'],
+    ['CLAMD_URL', 'tcp://clamd.invalid'],
+    ['STORAGE_QUOTA_GIB', '0'],
+    ['HOURLY_REQUEST_LIMIT', '0'],
   ])('refuse %s=%s', (name, value) => {
     expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name}: .+$`));
   });

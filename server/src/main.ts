@@ -8,10 +8,12 @@ import type { ServerDependencies } from './context';
 import { createServer } from './createServer';
 import { requireCurrentSchema } from './database/migrations';
 import { connectMysqlDatabase } from './database/mysqlDatabase';
-import { readEnvironment, serverEnvironmentSchema, type ServerEnvironment } from './environment';
+import { GIB_BYTES, readEnvironment, serverEnvironmentSchema, type ServerEnvironment } from './environment';
+import { requireUsableScanner } from './files/malwareScan';
 import { requireUsableStorage } from './files/storageCheck';
 import { openFileStorage } from './gateways/fileStorageSettings';
 import { OpenAiCompatibleGateway } from './gateways/languageModelGateway';
+import { ClamdScanner } from './gateways/malwareScanner';
 import { SelfHostedPushGateway } from './gateways/pushGateway';
 import { connectRedisAdapter } from './gateways/redisAdapter';
 import { CloudApiWhatsAppGateway } from './gateways/whatsAppGateway';
@@ -27,6 +29,9 @@ async function openDependencies(environment: ServerEnvironment): Promise<ServerD
   await requireCurrentSchema(environment.DATABASE_URL);
   const database = await connectMysqlDatabase(environment.DATABASE_URL);
   await requireUsableStorage(fileStorage, database.files);
+  const malwareScanner =
+    environment.CLAMD_URL === undefined ? undefined : new ClamdScanner(environment.CLAMD_URL);
+  if (malwareScanner !== undefined) await requireUsableScanner(malwareScanner);
   return {
     settings: {
       publicUrl: environment.PUBLIC_URL,
@@ -35,9 +40,12 @@ async function openDependencies(environment: ServerEnvironment): Promise<ServerD
       whatsAppAppSecret: environment.WHATSAPP_APP_SECRET,
       whatsAppVerifyToken: environment.WHATSAPP_VERIFY_TOKEN,
       assistantDailyQuota: environment.ASSISTANT_DAILY_QUOTA,
+      storageQuotaBytes: environment.STORAGE_QUOTA_GIB * GIB_BYTES,
+      hourlyRequestLimit: environment.HOURLY_REQUEST_LIMIT,
     },
     database,
     fileStorage,
+    malwareScanner,
     clock: systemClock,
     logger: createLogger(),
     createPushGateway: (context) => new SelfHostedPushGateway(context),

@@ -41,12 +41,13 @@ export async function joinOffice(owner, user, permissions = {}) {
 }
 
 /** Returns a connected socket. Closing the server closes it. */
-export function createSocket({ server, token }) {
+export function createSocket({ server, token }, extraHeaders = {}) {
   return io(server.url, {
     auth: { token },
     transports: ['websocket'],
     forceNew: true,
     reconnection: false,
+    extraHeaders,
   });
 }
 

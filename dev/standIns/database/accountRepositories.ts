@@ -72,6 +72,8 @@ export function createSessionRepository({
     insertSession: (session) => sessions.saveRow(session),
     setUid: (id, uid) => sessions.updateRows({ id }, { uid }),
     setLastUsedAt: (id, lastUsedAt) => sessions.updateRows({ id }, { lastUsedAt }),
+    revokeSession: (id, revocationCode) =>
+      sessions.updateRows({ id, revocationCode: null }, { revocationCode }),
     revokeOtherSessions: (uid, keptSessionId, revocationCode) => {
       for (const { id } of sessions.listRows({ uid, revocationCode: null })) {
         if (id !== keptSessionId) sessions.updateRows({ id }, { revocationCode });

@@ -16,6 +16,8 @@ export function createPortalAccessRepository({
 }: MemoryTables): Synchronous<PortalAccessRepository> {
   return {
     insertCode: (code) => portalCodes.saveRow(code),
+    replaceCodeHash: (previousHash, codeHash) =>
+      void portalCodes.updateRows({ codeHash: previousHash }, { codeHash }),
     deleteCode: (client) => {
       portalCodes.deleteRows(client);
       portalSessions.deleteRows(client);
@@ -25,6 +27,8 @@ export function createPortalAccessRepository({
       if (code) portalSessions.saveRow({ officeId: code.officeId, clientId: code.clientId, id, lastUsedAt });
     },
     findSession: (id) => portalSessions.findRow({ id }),
+    listSessions: (client) =>
+      portalSessions.listRows(client).sort((first, second) => second.lastUsedAt - first.lastUsedAt),
     setLastUsedAt: (id, lastUsedAt) => void portalSessions.updateRows({ id }, { lastUsedAt }),
     deleteSession: (id) => portalSessions.deleteRows({ id }),
   };

@@ -48,6 +48,8 @@ export const ANY_SESSION: Guard<Caller> = {
     const caller = await authenticateToken(context, getBearerToken(request));
     const { id: sessionId, uid } = caller.session;
     setLoggedCaller(request, { sessionId, uid, officeId: caller.membership?.office.officeId });
+    // Per session, so that the holder of a lost phone cannot keep its user from erasing it.
+    context.requestLimiter.countRequest(sessionId);
     return caller;
   },
 };
@@ -66,6 +68,7 @@ export const ANY_MEMBER: Guard<MemberCaller> = {
   authorize: async (context, request) => {
     const { session, membership } = await ANY_SESSION.authorize(context, request);
     if (membership === null) throw new ProblemError(403, 'office_required');
+    context.requestLimiter.countRequest(membership.member.uid);
     return { session, ...membership };
   },
 };

@@ -33,6 +33,8 @@ export interface SessionRepository {
   setUid: (sessionId: string, uid: string) => Promise<void>;
   setLastUsedAt: (sessionId: string, lastUsedAt: number) => Promise<void>;
   /** A session that is already revoked keeps its code. */
+  revokeSession: (sessionId: string, revocationCode: string) => Promise<void>;
+  /** A session that is already revoked keeps its code. */
   revokeOtherSessions: (uid: string, keptSessionId: string, revocationCode: string) => Promise<void>;
   /** Returns revoked sessions too, most recently used first. */
   listSessions: (uid: string) => Promise<Session[]>;
@@ -72,6 +74,12 @@ export function createSessionRepository(sql: SqlClient): SessionRepository {
     },
     setLastUsedAt: async (sessionId, lastUsedAt) => {
       await sql.runStatement('UPDATE sessions SET lastUsedAt = ? WHERE id = ?', [lastUsedAt, sessionId]);
+    },
+    revokeSession: async (sessionId, revocationCode) => {
+      await sql.runStatement(
+        'UPDATE sessions SET revocationCode = ? WHERE id = ? AND revocationCode IS NULL',
+        [revocationCode, sessionId],
+      );
     },
     revokeOtherSessions: async (uid, keptSessionId, revocationCode) => {
       await sql.runStatement(

@@ -11,7 +11,7 @@ const claimsSchema = z.object({ sessionId: z.string() });
 export function signToken(
   secret: KeyObject,
   sessionId: string,
-  claims: Record<string, string | null>,
+  claims: Record<string, string | number | null>,
 ): string {
   return jwt.sign({ ...claims, sessionId }, secret, { algorithm: 'HS256', audience: AUDIENCE });
 }

@@ -8,6 +8,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
+import { requireCleanFile } from '../files/malwareScan';
 import type { Chunks } from '../gateways/fileEncryption';
 import { formatOfficePrefix } from '../gateways/fileStorage';
 import { runOfficeTransaction } from '../records/officeTransaction';
@@ -31,6 +32,7 @@ async function storeFileAndRow(
   const byteCount = await context.fileStorage.writeFile(storagePath, content);
   const mime = (await context.fileStorage.detectMimeType(storagePath)) ?? '';
   if (findFileExtension(mime) === undefined) throw new ProblemError(422, 'file_type_unsupported');
+  await requireCleanFile(context, storagePath);
 
   // The office is locked only now, so that a slow upload delays no other write.
   return runOfficeTransaction(context, office.officeId, async (transaction) => {
@@ -38,6 +40,8 @@ async function storeFileAndRow(
     const member = await transaction.findMember(uid);
     if (member?.status !== 'active') throw new ProblemError(403, 'forbidden');
     if ((await transaction.loader.loadRecord('documents', id)) === undefined) {
+      if (transaction.office.storedByteCount + byteCount > context.settings.storageQuotaBytes)
+        throw new ProblemError(409, 'storage_quota_reached');
       const fields = { ...details, mime, byteCount, storagePath };
       const change = createChange({ resource: 'documents', id, fields }, randomUUID(), transaction.now);
       await writeChange(transaction, member, change);

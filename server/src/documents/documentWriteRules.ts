@@ -36,10 +36,18 @@ const internalNotesRule: WriteRule<'documents'> = {
   },
 };
 
+/** The purge subtracts the size again. */
+const storedByteCountRule: WriteRule<'documents'> = {
+  applyEffects({ transaction, previous }, { byteCount }) {
+    if (previous === undefined) transaction.office.storedByteCount += byteCount;
+  },
+};
+
 export const DOCUMENT_WRITE_RULES: WriteRule<'documents'>[] = [
   fileRequiredRule,
   clientRule,
   internalNotesRule,
+  storedByteCountRule,
 ];
 
 /** A case that changes client takes its documents along, deleted ones included, and none stays shared. */

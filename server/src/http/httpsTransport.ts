@@ -26,12 +26,17 @@ function parseTrustProxy(value: string | undefined): Transport['trustProxy'] {
 
 /** Serves TLS itself, or accepts only requests that a trusted proxy received over HTTPS. */
 export function createHttpsTransport({
+  PUBLIC_URL,
   TLS_CERT_PATH,
   TLS_KEY_PATH,
   TRUST_PROXY,
-}: Pick<ServerEnvironment, 'TLS_CERT_PATH' | 'TLS_KEY_PATH' | 'TRUST_PROXY'>): Transport {
+}: Pick<ServerEnvironment, 'PUBLIC_URL' | 'TLS_CERT_PATH' | 'TLS_KEY_PATH' | 'TRUST_PROXY'>): Transport {
   const trustProxy = parseTrustProxy(TRUST_PROXY);
   const { app, serverOptions } = createExpressApp();
+  // React Native's WebSocket sends the origin of the URL that it connects to, on Android and on iOS.
+  const isOriginAllowed = (origin: string): boolean =>
+    URL.parse(origin)?.origin === new URL(PUBLIC_URL).origin;
+  const transport = { app, trustProxy, middleware: [requireHttps], isOriginAllowed };
   if (TLS_CERT_PATH !== undefined && TLS_KEY_PATH !== undefined) {
     const httpServer = https.createServer({
       ...serverOptions,
@@ -39,9 +44,9 @@ export function createHttpsTransport({
       key: readFileSync(TLS_KEY_PATH),
       ciphers: TLS_CIPHERS,
     });
-    return { app, httpServer, trustProxy, middleware: [requireHttps] };
+    return { ...transport, httpServer };
   }
   if (trustProxy === false)
     throw new OperatorError('Set TLS_CERT_PATH and TLS_KEY_PATH, or else TRUST_PROXY');
-  return { app, httpServer: http.createServer(serverOptions), trustProxy, middleware: [requireHttps] };
+  return { ...transport, httpServer: http.createServer(serverOptions) };
 }

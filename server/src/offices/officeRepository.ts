@@ -12,6 +12,8 @@ export interface Office {
   version: number;
   /** The version of the last change to the name, the subscription or a member. */
   detailsVersion: number;
+  /** The total size of the documents, those in the trash included. */
+  storedByteCount: number;
 }
 
 export interface OfficeSummary extends Pick<Office, 'officeId' | 'name' | 'subscriptionUntil'> {

@@ -38,6 +38,7 @@ export async function createOffice(
       epoch: randomUUID(),
       version: 1,
       detailsVersion: 1,
+      storedByteCount: 0,
     });
     if (!(await users.joinOffice(uid, officeId))) throw new ProblemError(409, 'already_in_office');
     await members.saveMember(officeId, {

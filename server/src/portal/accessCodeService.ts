@@ -34,7 +34,7 @@ export function issueAccessCode(
       transaction,
       member.uid,
       clientId,
-      hashAccessCode(context, { mobile, accessCode }),
+      await hashAccessCode(context, { mobile, accessCode }),
     );
     return accessCode;
   });

@@ -10,6 +10,7 @@ export const CLIENT_ONLY: Guard<PortalSession> = {
   authorize: async (context, request) => {
     const session = await authenticatePortalToken(context, getBearerToken(request));
     setLoggedCaller(request, { sessionId: session.id, uid: session.clientId, officeId: session.officeId });
+    context.requestLimiter.countRequest(`${session.officeId}:${session.clientId}`);
     return session;
   },
 };

@@ -12,6 +12,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
 import { deleteScheduledFiles } from '../files/fileDeletion';
+import { requireCleanFile } from '../files/malwareScan';
 import { formatProfilePrefix } from '../gateways/fileStorage';
 import { requireSubscription } from '../records/writeService';
 import type { Profile } from './profileRepository';
@@ -99,9 +100,13 @@ export async function savePhoto(
   const photoId = randomUUID();
   const key = formatProfilePrefix(membership.member.uid) + photoId;
   await fileStorage.writeFile(key, content);
-  if ((await fileStorage.detectMimeType(key)) !== MIME_TYPES.jpeg) {
+  try {
+    if ((await fileStorage.detectMimeType(key)) !== MIME_TYPES.jpeg)
+      throw new ProblemError(422, 'photo_not_jpeg');
+    await requireCleanFile(context, key);
+  } catch (error) {
     await fileStorage.deleteFile(key);
-    throw new ProblemError(422, 'photo_not_jpeg');
+    throw error;
   }
   return setPhotoId(context, membership, photoId);
 }

@@ -83,6 +83,7 @@ async function deleteWithDescendants(
     if (resource === 'documents') {
       const storagePaths = batch.map(({ storagePath }) => String(storagePath));
       await files.scheduleDeletions(storagePaths, transaction.now);
+      for (const { byteCount } of batch) transaction.office.storedByteCount -= Number(byteCount);
     }
   }
 }
