@@ -1,14 +1,18 @@
 import { fromCairoTime } from '@dosseh/domain';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { NavigationContainer } from '@react-navigation/native';
-import { act, waitFor } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
+import { Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { measureRenders } from 'reassure';
+import { ScreenList } from '../../src/components/ScreenList';
 import { Touchable } from '../../src/components/Touchable';
 import { AppStoresContext } from '../../src/hooks/useAppStores';
 import { OfficeStoresContext } from '../../src/hooks/useOfficeStores';
 import { useRecords } from '../../src/hooks/useRecords';
+import { useScannedList } from '../../src/hooks/useRecordScan';
 import { DayCell } from '../../src/screens/calendar/DayCell';
 import { CaseCard } from '../../src/screens/cases/CaseCard';
 import { ClientCard } from '../../src/screens/clients/ClientCard';
@@ -122,6 +126,29 @@ describe('one row on the real stores', () => {
     await countUpdates(<Subscriber />, runSync);
 
     expect(selector).toHaveBeenCalledTimes(1);
+  });
+
+  test('a list shows a spinner in place of its empty state until its scan completes', async () => {
+    let isScanning = true;
+    function* scanItems() {
+      while (isScanning) yield;
+      return [];
+    }
+    const List = () => <ScreenList {...useScannedList(scanItems)} emptyState={<Text>لا نتائج</Text>} />;
+    const insets = { top: 0, bottom: 0, left: 0, right: 0 };
+    render(
+      <SafeAreaInsetsContext value={insets}>
+        <List />
+      </SafeAreaInsetsContext>,
+      { wrapper: Providers },
+    );
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+    expect(screen.queryByText('لا نتائج')).toBeNull();
+
+    isScanning = false;
+
+    await screen.findByText('لا نتائج');
+    expect(screen.queryByRole('progressbar')).toBeNull();
   });
 });
 

@@ -11,10 +11,12 @@ import {
 import { getCaseLawyerReader } from '../../services/records/caseLawyers';
 import type { RecordCache } from '../../services/records/recordCache';
 import { memoizeByIdentity } from '../../utils/collections';
+import { areSlicesEqual } from '../../utils/slices';
 import { listAppointmentsOnDate } from './calendarSelectors';
-import { listOpenDeadlinesOnDate, type ScheduledDeadline } from './deadlineSelectors';
+import { listOpenDeadlines, listOpenDeadlinesOnDate, type ScheduledDeadline } from './deadlineSelectors';
 import { listHearingsOnDate } from './hearingSelectors';
-import { listOpenTasksOnDate } from './taskSelectors';
+import { observeChanges } from './recordScans';
+import { listOpenTasks, listOpenTasksOnDate } from './taskSelectors';
 
 /** An unchanged record keeps its item's identity. An item whose `dateTime` is null is listed first. */
 export type CalendarItem = { dateTime: number | null } & (
@@ -97,14 +99,34 @@ export function listCalendarItems(
   );
 }
 
-/** Returns the number of items on `date`, followed by the uids of their members. */
-export function summarizeDay(
-  records: RecordCache,
-  date: CalendarDate,
-  filter: CalendarFilter,
-): [itemCount: number, ...uids: string[]] {
+/** The number of a day's items, followed by the uids of their members. */
+type DaySummary = [itemCount: number, ...uids: string[]];
+
+const getSummaryCache = memoizeByIdentity((records: RecordCache) => {
+  const entriesByDate = new Map<CalendarDate, { dependencies: unknown[]; summary: DaySummary }>();
+  observeChanges(records, 'cases', (previous, next) => {
+    if (!areSlicesEqual(previous?.assignedUids, next?.assignedUids)) entriesByDate.clear();
+  });
+  return entriesByDate;
+});
+
+/** A changed hearing recomputes only its own day. Memoize `filter`. */
+export function summarizeDay(records: RecordCache, date: CalendarDate, filter: CalendarFilter): DaySummary {
+  const dependencies = [
+    filter,
+    listOpenDeadlines(records),
+    listOpenTasks(records),
+    records.listRecords('appointments'),
+    ...listHearingsOnDate(records, date),
+  ];
+  const entriesByDate = getSummaryCache(records);
+  const entry = entriesByDate.get(date);
+  if (entry !== undefined && areSlicesEqual(entry.dependencies, dependencies)) return entry.summary;
+
   const items = collectItems(records, date, filter);
   const uids = new Set<string>();
   for (const item of items) for (const uid of listItemUids(records, filter.members, item)) uids.add(uid);
-  return [items.length, ...uids];
+  const summary: DaySummary = [items.length, ...uids];
+  entriesByDate.set(date, { dependencies, summary });
+  return summary;
 }
