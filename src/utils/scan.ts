@@ -4,6 +4,8 @@ export type Scan<Result> = Generator<Result | undefined, Result>;
 /** A `Scan` without partial results, which any other scan can delegate to with `yield*`. */
 export type Steps<Result = void> = Generator<undefined, Result>;
 
+/** Shorter than a frame, so that a keystroke never waits for a scan. */
+export const TIME_SLICE_MS = 12;
 const ITEMS_PER_STEP = 100;
 
 export function* visitInSteps<Item>(items: Iterable<Item>, visitItem: (item: Item) => void): Steps {

@@ -108,3 +108,15 @@ it('stops when its listener unsubscribes', () => {
 
   expect(vi.getTimerCount()).toBe(0);
 });
+
+// React catches the error of the read that follows a notification, and reads again while it renders.
+it('throws the error of a first slice at every read', () => {
+  function* scanAndThrow() {
+    yield;
+    throw new Error('Scan failure');
+  }
+  const readState = () => runner.readState(scanAndThrow, records);
+
+  expect(readState).toThrow('Scan failure');
+  expect(readState).toThrow('Scan failure');
+});

@@ -1,9 +1,7 @@
 import type { RecordCache } from '../../services/records/recordCache';
-import type { Scan } from '../../utils/scan';
+import { TIME_SLICE_MS, type Scan } from '../../utils/scan';
 import { areSlicesEqual } from '../../utils/slices';
 
-/** Shorter than a frame, so that a keystroke never waits for a scan. */
-const TIME_SLICE_MS = 12;
 /** A partial result replaces an earlier result only after this many slices, so that a short scan does not flicker. */
 const PARTIAL_RESULT_DELAY_SLICE_COUNT = 8;
 
@@ -70,13 +68,14 @@ export class ScanRunner<Result> {
   private startScan(createScan: ScanFactory<Result>, records: RecordCache): void {
     const { revision } = records;
     const scan = createScan(records);
-    this.run = { createScan, records, revision, scan, progress: INITIAL_STATE, sliceCount: 0 };
-    this.runSlice(this.run);
+    this.runSlice({ createScan, records, revision, scan, progress: INITIAL_STATE, sliceCount: 0 });
   }
 
   private runSlice(run: ScanRun<Result>): void {
     run.progress = runTimeSlice(run.scan, run.progress.result);
     run.sliceCount += 1;
+    // After the slice, so that the next read repeats a scan that threw.
+    this.run = run;
     const showsPartialResult =
       run.progress.result !== undefined &&
       !this.state.isComplete &&
