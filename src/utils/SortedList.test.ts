@@ -49,3 +49,13 @@ it('takes changes to sorted and pending items after an abandoned scan', () => {
 
   expect(list.listItems()).toEqual(nextItems.sort(compareItems));
 });
+
+it('keeps the new version of an item that is replaced after more than a batch of removals', () => {
+  const items = Array.from({ length: 600 }, (_, id) => ({ id, rank: 0 }));
+  const list = new SortedList(compareItems, items);
+  const nextItem = { ...items.at(-1), isEdited: true };
+
+  for (const item of items) list.replaceItem(item, item.id === nextItem.id ? nextItem : undefined);
+
+  expect(list.listItems()).toEqual([nextItem]);
+});
