@@ -46,14 +46,21 @@ export class QueueOverlay {
 
   addChange(change: Change): void {
     const { resource, id } = change;
-    const changes = [...(this.pendingRecords.getValue(resource, id)?.changes ?? []), change];
-    this.refreshRecord({ resource, id, confirmedRecord: this.getConfirmedRecord(resource, id), changes });
+    let pending = this.pendingRecords.getValue(resource, id);
+    if (pending === undefined) {
+      pending = { resource, id, confirmedRecord: this.cache.getStoredRecord(resource, id), changes: [] };
+      this.pendingRecords.setValue(resource, id, pending);
+    }
+    pending.changes.push(change);
+    this.refreshRecord(pending);
   }
 
   removeChange(change: Change): void {
     const pending = this.pendingRecords.getValue(change.resource, change.id);
-    if (pending !== undefined)
-      this.refreshRecord({ ...pending, changes: pending.changes.filter((other) => other !== change) });
+    if (pending === undefined) return;
+    pending.changes = pending.changes.filter((other) => other !== change);
+    if (pending.changes.length === 0) this.pendingRecords.deleteValue(change.resource, change.id);
+    this.refreshRecord(pending);
   }
 
   *applyPageInSteps({ removals, tables }: RecordPage): Steps {
@@ -80,8 +87,9 @@ export class QueueOverlay {
 
   setConfirmedRecord(resource: ResourceName, id: string, confirmedRecord: AnyRecord | undefined): void {
     const pending = this.pendingRecords.getValue(resource, id);
-    if (pending === undefined) this.cache.setRecord(resource, id, confirmedRecord);
-    else this.refreshRecord({ ...pending, confirmedRecord });
+    if (pending === undefined) return this.cache.setRecord(resource, id, confirmedRecord);
+    pending.confirmedRecord = confirmedRecord;
+    this.refreshRecord(pending);
   }
 
   /** Yields the confirmed records in batches of at most `batchSize`. Saves may happen between batches. */
@@ -101,12 +109,8 @@ export class QueueOverlay {
     for (const childKey of this.cache.listChildKeys(key)) this.dropWithDescendants(childKey);
   }
 
-  private refreshRecord(pending: PendingRecord): void {
-    const { resource, id, changes } = pending;
-    if (changes.length === 0) this.pendingRecords.deleteValue(resource, id);
-    else this.pendingRecords.setValue(resource, id, pending);
-
-    let record = pending.confirmedRecord;
+  private refreshRecord({ resource, id, confirmedRecord, changes }: PendingRecord): void {
+    let record = confirmedRecord;
     for (const change of changes) {
       record ??= this.createRecord(change);
       record &&= applyFields(record, change.fields);

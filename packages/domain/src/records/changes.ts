@@ -30,7 +30,8 @@ export function createChange(
   changeId: string,
   timestamp: number,
 ): Change {
-  const fieldTimestamps = Object.fromEntries(Object.keys(fields).map((field) => [field, timestamp]));
+  const fieldTimestamps: FieldTimestamps = {};
+  for (const field in fields) fieldTimestamps[field] = timestamp;
   return { resource, id, changeId, fields, fieldTimestamps };
 }
 
