@@ -33,6 +33,15 @@ it('notifies a client when the background task finds the session ended', async (
   expect(phone.listShownNotifications()).toMatchObject([SIGN_OUT_ALERT]);
 });
 
+it('dismisses the notification at the next sign-in', async () => {
+  const phone = await HeadlessPhone.signIn(owner);
+  expireSessions();
+  await phone.runBackgroundTask();
+  await phone.sessionState.openSession((await postPasswordSignIn(server, owner.mobile)).body.token);
+  await phone.runBackgroundTask();
+  expect(phone.listShownNotifications()).toEqual([]);
+});
+
 it('deletes the token even when the notification fails', async () => {
   const phone = await HeadlessPhone.signIn(owner);
   vi.spyOn(phone.services.notifications, 'presentNotification').mockRejectedValue(new Error('Refused'));

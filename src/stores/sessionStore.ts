@@ -5,7 +5,7 @@ import { isRequestError, type ApiClient } from '../services/api/apiClient';
 import type { AppServices } from '../services/appServices';
 import { reportError } from '../services/crashReports';
 import { clearPlaintextFiles } from '../services/documents/plaintextFiles';
-import { presentSignOutAlert } from '../services/notifications/signOutAlert';
+import { dismissSignOutAlert, presentSignOutAlert } from '../services/notifications/signOutAlert';
 import { eraseLocalCopy, listLocalCopies, openLocalCopy } from '../services/storage/localCopy';
 import {
   deleteSession,
@@ -91,6 +91,11 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
       };
     }
 
+    async function storeSession(storedSession: StoredSession): Promise<void> {
+      await writeSession(services.secureStore, storedSession);
+      await dismissSignOutAlert(services).catch(reportUnexpectedError);
+    }
+
     async function leaveSession(nextSession: Session): Promise<Session> {
       const { session } = get();
       set({ session: nextSession });
@@ -148,13 +153,13 @@ export function createSessionStore(services: AppServices, api: ApiClient): Store
       openSession: (token) =>
         runTransition(async () => {
           setToken(token);
-          await writeSession(services.secureStore, { token, account: await getAccount(api) });
+          await storeSession({ token, account: await getAccount(api) });
           if (get().session.status === 'member') await leaveSession({ status: 'loading' });
           await enterStoredSession();
         }),
       openPortalSession: (signIn) =>
         runTransition(async () => {
-          await writeSession(services.secureStore, signIn);
+          await storeSession(signIn);
           await enterStoredSession();
         }),
       logOut: () => {

@@ -72,6 +72,11 @@ export class FakeNotificationCenter implements NotificationCenter {
     return Promise.resolve();
   }
 
+  dismissNotification(identifier: string): Promise<void> {
+    this.shownNotifications = this.shownNotifications.filter((shown) => shown.identifier !== identifier);
+    return Promise.resolve();
+  }
+
   removeAllNotifications(): Promise<void> {
     this.scheduledByIdentifier.clear();
     this.shownNotifications = [];

@@ -14,6 +14,8 @@ export interface NotificationCenter {
   scheduleNotification: (notification: ScheduledNotification) => Promise<void>;
   cancelNotification: (identifier: string) => Promise<void>;
   presentNotification: (notification: LocalNotification) => Promise<void>;
+  /** Removes a shown notification, and does nothing when there is none. */
+  dismissNotification: (identifier: string) => Promise<void>;
   /** Removes the scheduled notifications, the shown ones and an unhandled tap. */
   removeAllNotifications: () => Promise<void>;
   /** Calls `listener` with the unvalidated target of each tap, first with the one that started the app. */
@@ -72,6 +74,7 @@ export const nativeNotificationCenter: NotificationCenter = {
     }),
   cancelNotification: (identifier) => Notifications.cancelScheduledNotificationAsync(identifier),
   presentNotification: (notification) => submitNotification(notification, { channelId: 'updates' }),
+  dismissNotification: (identifier) => Notifications.dismissNotificationAsync(identifier),
   removeAllNotifications: async () => {
     await Notifications.cancelAllScheduledNotificationsAsync();
     await Notifications.dismissAllNotificationsAsync();
