@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { RowGroup } from '../../components/Card';
+import { LoadingState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinValues } from '../../i18n/formatter';
@@ -34,10 +35,11 @@ function SummaryRow({
 
 /** Home's "Needs attention", in at most two rows: the most urgent item, and a count of the others. */
 export function AttentionCard(): ReactElement {
-  const { items, openItem, sheet } = useAttention();
+  const { items, isLoading, openItem, sheet } = useAttention();
   const [first, second] = items;
   return (
     <>
+      {isLoading && !first && <LoadingState />}
       {first && (
         <RowGroup>
           <AttentionRow item={first} onPress={openItem} />

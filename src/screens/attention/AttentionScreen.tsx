@@ -12,7 +12,7 @@ import { useAttention } from './useAttention';
 
 export function AttentionScreen(): ReactElement {
   const { t } = useFormatter();
-  const { items, openItem, sheet } = useAttention();
+  const { items, isLoading, openItem, sheet } = useAttention();
   const renderItem = useCallback(
     (item: AttentionItem) => (
       <RowGroup>
@@ -26,6 +26,7 @@ export function AttentionScreen(): ReactElement {
       <Header title={t('attention.title')} />
       <ScreenList
         items={items}
+        isLoading={isLoading}
         renderItem={renderItem}
         emptyState={
           <EmptyState

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useToday } from '../../hooks/useClock';
 import { useIsReadOnly } from '../../hooks/useOffice';
-import { useRecords } from '../../hooks/useRecords';
+import { useRecordScan } from '../../hooks/useRecordScan';
 import {
-  getAttentionSources,
   listAttentionItems,
+  scanAttentionSources,
   type AttentionItem,
 } from '../../stores/selectors/attentionSelectors';
 import { DeadlineSheet } from '../deadlines/DeadlineSheet';
@@ -14,6 +14,7 @@ import { HearingResultSheet } from '../hearings/HearingResultSheet';
 
 interface Attention {
   items: AttentionItem[];
+  isLoading: boolean;
   /** Opens the action that clears `item`. */
   openItem: (item: AttentionItem) => void;
   /** Render it outside the rows, because saving it removes its row. */
@@ -24,8 +25,10 @@ export function useAttention(): Attention {
   const navigation = useNavigation();
   const today = useToday();
   const isReadOnly = useIsReadOnly();
-  const sources = useRecords((records) => getAttentionSources(records, today));
-  const items = useMemo(() => listAttentionItems(sources, today), [sources, today]);
+  const { result: sources, isComplete } = useRecordScan(
+    useCallback((records) => scanAttentionSources(records, today), [today]),
+  );
+  const items = useMemo(() => (sources ? listAttentionItems(sources, today) : []), [sources, today]);
   const [selected, setSelected] = useState<AttentionItem | null>(null);
   const closeSheet = (): void => setSelected(null);
 
@@ -51,5 +54,5 @@ export function useAttention(): Attention {
       {selected.kind === 'unscheduledCase' && <HearingFormSheet caseId={selected.id} onClose={closeSheet} />}
     </>
   );
-  return { items, openItem, sheet };
+  return { items, isLoading: !isComplete, openItem, sheet };
 }

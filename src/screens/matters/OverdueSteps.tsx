@@ -1,29 +1,38 @@
 import type { Step } from '@dosseh/domain';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useToday } from '../../hooks/useClock';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useRecord } from '../../hooks/useRecords';
+import { useScannedList } from '../../hooks/useRecordScan';
 import { joinValues } from '../../i18n/formatter';
-import { listOverdueSteps } from '../../stores/selectors/matterSelectors';
+import { scanOverdueSteps } from '../../stores/selectors/matterSelectors';
 import type { Statistic } from '../home/HomeHeader';
 import { StepCard } from './StepCard';
 
 const MAX_VISIBLE_STEP_COUNT = 3;
 
-function useOverdueSteps(): { steps: Step[]; openMatterList: () => void } {
+function useOverdueSteps(): { steps: readonly Step[]; isLoading: boolean; openMatterList: () => void } {
   const navigation = useNavigation();
   const today = useToday();
+  const { items, isLoading } = useScannedList(
+    useCallback((records) => scanOverdueSteps(records, today), [today]),
+  );
   return {
-    steps: useRecords((records) => listOverdueSteps(records, today)),
+    steps: items,
+    isLoading,
     openMatterList: () => navigation.navigate('MatterList', { status: 'overdue' }),
   };
 }
 
 export function useOverdueStepStatistic(): Statistic {
-  const { steps, openMatterList } = useOverdueSteps();
-  return { label: useFormatter().t('matters.overdueSteps'), count: steps.length, onPress: openMatterList };
+  const { steps, isLoading, openMatterList } = useOverdueSteps();
+  return {
+    label: useFormatter().t('matters.overdueSteps'),
+    count: isLoading ? null : steps.length,
+    onPress: openMatterList,
+  };
 }
 
 function OverdueStepCard({ step }: { step: Step }): ReactElement {

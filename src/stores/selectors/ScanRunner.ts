@@ -2,6 +2,8 @@ import type { RecordCache } from '../../services/records/recordCache';
 import { TIME_SLICE_MS, type Scan } from '../../utils/scan';
 import { areSlicesEqual } from '../../utils/slices';
 
+/** The first slices of all the scans of a screen run in one render. */
+export const FIRST_SLICE_MS = 4;
 /** A partial result replaces an earlier result only after this many slices, so that a short scan does not flicker. */
 const PARTIAL_RESULT_DELAY_SLICE_COUNT = 8;
 
@@ -24,10 +26,10 @@ interface ScanRun<Result> {
 
 const INITIAL_STATE = { result: undefined, isComplete: false };
 
-/** `partialResult` is the result of the previous slice. */
-export function runTimeSlice<Result>(scan: Scan<Result>, partialResult?: Result): ScanState<Result> {
-  const deadline = performance.now() + TIME_SLICE_MS;
-  let result = partialResult;
+/** An incomplete state has the last partial result of this slice, if any. */
+export function runTimeSlice<Result>(scan: Scan<Result>, durationMs: number): ScanState<Result> {
+  const deadline = performance.now() + durationMs;
+  let result: Result | undefined;
   do {
     const step = scan.next();
     if (step.done) return { result: step.value, isComplete: true };
@@ -72,7 +74,8 @@ export class ScanRunner<Result> {
   }
 
   private runSlice(run: ScanRun<Result>): void {
-    run.progress = runTimeSlice(run.scan, run.progress.result);
+    const progress = runTimeSlice(run.scan, run.sliceCount === 0 ? FIRST_SLICE_MS : TIME_SLICE_MS);
+    if (progress.isComplete || progress.result !== undefined) run.progress = progress;
     run.sliceCount += 1;
     // After the slice, so that the next read repeats a scan that threw.
     this.run = run;

@@ -1,7 +1,8 @@
 import { fromCairoTime } from '@dosseh/domain';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { LitigationRecords } from '../../../tests/support/litigationRecords';
-import { getAttentionSources, listAttentionItems } from './attentionSelectors';
+import { completeScan } from '../../utils/scan';
+import { scanAttentionSources, listAttentionItems } from './attentionSelectors';
 import { listOpenDeadlinesOnDate } from './deadlineSelectors';
 
 const TODAY = '2027-01-14';
@@ -13,7 +14,8 @@ beforeEach(() => {
   caseId = records.addCase();
 });
 
-const listItems = (today = TODAY) => listAttentionItems(getAttentionSources(records, today), today);
+const listItems = (today = TODAY) =>
+  listAttentionItems(completeScan(scanAttentionSources(records, today)), today);
 const listKinds = (today?) => listItems(today).map(({ kind }) => kind);
 const addHearing = (date) =>
   records.addRecord('hearings', { caseId, dateTime: fromCairoTime(date, '09:00') });

@@ -6,9 +6,10 @@ import {
   type Task,
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
+import type { Steps } from '../../utils/scan';
 import { sortCases } from './caseSelectors';
 import { listOpenDeadlines, type ScheduledDeadline } from './deadlineSelectors';
-import { findStalledCases, type StalledCases } from './stalledCases';
+import { scanStalledCases, type StalledCases } from './stalledCases';
 import { listOpenTasks } from './taskSelectors';
 
 export type AttentionItem = { id: string; caseId: string | null } & (
@@ -25,9 +26,9 @@ interface AttentionSources extends StalledCases {
 }
 
 /** Each array keeps its identity until its content changes, so an unrelated save renders nothing. */
-export function getAttentionSources(records: RecordCache, today: CalendarDate): AttentionSources {
+export function* scanAttentionSources(records: RecordCache, today: CalendarDate): Steps<AttentionSources> {
   return {
-    ...findStalledCases(records, today),
+    ...(yield* scanStalledCases(records, today)),
     deadlines: listOpenDeadlines(records),
     tasks: listOpenTasks(records),
   };

@@ -8,8 +8,9 @@ import {
   type Matter,
   type Step,
 } from '@dosseh/domain';
-import type { RecordCache, RecordIndex } from '../../services/records/recordCache';
+import type { RecordCache } from '../../services/records/recordCache';
 import { compareText, memoizeByIdentity } from '../../utils/collections';
+import type { Steps } from '../../utils/scan';
 import { getClientSearchKey } from './clientSelectors';
 import { createMatchList } from './matchList';
 import { createSortedScan, observeChanges } from './recordScans';
@@ -22,12 +23,6 @@ export interface MatterFilter {
   status: MatterStatus | null;
   today: CalendarDate;
 }
-
-const OPEN_KEY = 'open';
-const OPEN_STEPS_WITH_DUE_DATE: RecordIndex<'steps'> = {
-  resource: 'steps',
-  getKey: ({ done, dueDate }) => (done || dueDate === null ? null : OPEN_KEY),
-};
 
 const getMatterSearchKey = memoizeByIdentity(({ title, stage }: Matter) => toSearchKey(`${title}!${stage}`));
 
@@ -48,15 +43,16 @@ export function listSteps(records: RecordCache, matterId: string): Step[] {
   return records.listChildren('steps', 'matterId', matterId).sort(compareSteps);
 }
 
+const scanOpenSteps = createSortedScan(
+  'steps',
+  (first, second) => compareText(first.dueDate ?? '', second.dueDate ?? '') || compareSteps(first, second),
+  ({ done, dueDate }) => !done && dueDate !== null,
+);
+
 /** Earliest due date first. */
-export function listOverdueSteps(records: RecordCache, today: CalendarDate): Step[] {
-  return records
-    .listByIndex(OPEN_STEPS_WITH_DUE_DATE, OPEN_KEY)
-    .filter((step) => countOverdueDays(step, today) > 0)
-    .sort(
-      (first, second) =>
-        compareText(first.dueDate ?? '', second.dueDate ?? '') || compareSteps(first, second),
-    );
+export function* scanOverdueSteps(records: RecordCache, today: CalendarDate): Steps<Step[]> {
+  const openSteps = yield* scanOpenSteps(records);
+  return openSteps.filter((step) => countOverdueDays(step, today) > 0);
 }
 
 /** A matter with no steps is active. */

@@ -1,7 +1,8 @@
 import { fromCairoTime } from '@dosseh/domain';
 import { expect, it } from 'vitest';
 import { LitigationRecords } from '../../../tests/support/litigationRecords';
-import { findStalledCases } from './stalledCases';
+import { completeScan } from '../../utils/scan';
+import { scanStalledCases } from './stalledCases';
 
 const TODAY = '2027-01-14';
 
@@ -12,9 +13,9 @@ it.each([
   const records = new LitigationRecords();
   const caseId = records.addCase({ status });
   records.addRecord('hearings', { caseId, dateTime: fromCairoTime('2027-01-10', '09:00') });
-  findStalledCases(records, TODAY);
+  completeScan(scanStalledCases(records, TODAY));
 
   records.updateRecord('cases', caseId, { status: nextStatus });
 
-  expect(findStalledCases(records, TODAY).unrecordedHearings).toHaveLength(expectedCount);
+  expect(completeScan(scanStalledCases(records, TODAY)).unrecordedHearings).toHaveLength(expectedCount);
 });

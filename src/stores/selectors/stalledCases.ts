@@ -8,6 +8,7 @@ import {
 } from '@dosseh/domain';
 import type { RecordCache } from '../../services/records/recordCache';
 import { memoizeByIdentity } from '../../utils/collections';
+import { visitInSteps, type Steps } from '../../utils/scan';
 
 const ACTIVE_STATUSES: readonly CaseStatus[] = ['open', 'adjourned', 'reserved_for_judgment'];
 
@@ -43,14 +44,16 @@ class StalledCaseTracker {
     records.observeRecords('deadlines', (previous, next) => markStale((next ?? previous)?.caseId));
   }
 
-  getSnapshot(today: CalendarDate): StalledCases {
+  *scanSnapshot(today: CalendarDate): Steps<StalledCases> {
     if (today !== this.evaluationDate) {
       for (const id of this.unclosedCaseIds) this.staleCaseIds.add(id);
       this.evaluationDate = today;
     }
     const dayStart = fromCairoTime(today, '00:00');
-    for (const caseId of this.staleCaseIds) this.evaluateCase(caseId, dayStart);
-    this.staleCaseIds.clear();
+    yield* visitInSteps(this.staleCaseIds, (caseId) => {
+      this.evaluateCase(caseId, dayStart);
+      this.staleCaseIds.delete(caseId);
+    });
     return (this.snapshot ??= {
       unrecordedHearings: [...this.unrecordedHearingsByCaseId.values()].flat(),
       unscheduledCases: [...this.unscheduledCasesById.values()],
@@ -88,6 +91,6 @@ export const getStalledCaseTracker = memoizeByIdentity(
 );
 
 /** Returns the same object until a stalled case changes. */
-export function findStalledCases(records: RecordCache, today: CalendarDate): StalledCases {
-  return getStalledCaseTracker(records).getSnapshot(today);
+export function scanStalledCases(records: RecordCache, today: CalendarDate): Steps<StalledCases> {
+  return getStalledCaseTracker(records).scanSnapshot(today);
 }
