@@ -31,7 +31,7 @@ it('refuses a document with more than 32 MiB of output', async () => {
 });
 
 it('refuses a document that takes more than 15 seconds', async () => {
-  const original = await vi.importActual<typeof import('node:child_process')>('node:child_process');
+  const original = await vi.importActual<{ execFile: typeof execFile }>('node:child_process');
   vi.mocked(execFile).mockImplementationOnce((program, args, options, callback) => {
     expect(options.timeout).toBe(15 * SECOND_MS);
     return original.execFile(program, args, { ...options, timeout: 1 }, callback);
