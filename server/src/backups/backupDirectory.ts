@@ -16,12 +16,15 @@ const manifestSchema = z.object({
 });
 export type BackupManifest = z.infer<typeof manifestSchema>;
 
-/** The outcome of a backup or a restore that ran to its end. */
-export interface BackupReport {
-  manifest: BackupManifest;
+export interface FileReport {
   fileCount: number;
   /** The files that a row refers to and that could not be copied. */
   missingKeys: string[];
+}
+
+/** The outcome of a backup or a restore that ran to its end. */
+export interface BackupReport extends FileReport {
+  manifest: BackupManifest;
 }
 
 export function writeManifest(directory: string, manifest: BackupManifest): Promise<void> {

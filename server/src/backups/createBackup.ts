@@ -8,14 +8,15 @@ import { OperatorError } from '../command';
 import { getSchemaVersion } from '../database/migrations';
 import { SqlClient } from '../database/sqlClient';
 import type { BackupEnvironment } from '../environment';
-import { getOwnerPrefix, listAllReferencedKeys } from '../files/fileReferences';
-import { createFileRepository } from '../files/fileRepository';
+import { getOwnerPrefix, listOwnerPrefixes, listReferencedKeys } from '../files/fileReferences';
+import { createFileRepository, type FileRepository } from '../files/fileRepository';
 import type { BlobStore } from '../gateways/blobStore';
 import { DirectoryBlobStore } from '../gateways/directoryBlobStore';
 import { openDirectoryStorage, openFileStorage } from '../gateways/fileStorageSettings';
-import { DUMP_KEY, readManifest, writeManifest, type BackupReport } from './backupDirectory';
+import { DUMP_KEY, readManifest, writeManifest, type BackupReport, type FileReport } from './backupDirectory';
 import { runWithBackupLock } from './backupLock';
 import { runDatabaseTool, selectTools } from './databaseTools';
+import { copyConcurrently } from './fileCopies';
 
 export interface BackupOptions {
   directory: string;
@@ -38,6 +39,28 @@ async function copyBlob(
     // Under the lock, only a file that the snapshot does not refer to can vanish, such as a refused upload.
     if ((await source.listKeys(getOwnerPrefix(key))).includes(key)) throw error;
   }
+}
+
+/** Holds the keys of one owner at a time. */
+async function copyFiles(
+  source: BlobStore,
+  files: FileRepository,
+  options: BackupOptions,
+): Promise<FileReport> {
+  // In this order, an owner that is deleted after the snapshot is found by its row or by its deferred deletions.
+  const ownerPrefixes = new Set([
+    ...(await listOwnerPrefixes(files)),
+    ...(await files.listDueKeys(Number.MAX_SAFE_INTEGER)).map(getOwnerPrefix),
+  ]);
+  const report: FileReport = { fileCount: 0, missingKeys: [] };
+  for (const prefix of ownerPrefixes) {
+    const referencedKeys = await listReferencedKeys(files, prefix);
+    const keys = new Set(await source.listKeys(prefix));
+    await copyConcurrently(keys, (key) => copyBlob(source, key, options));
+    report.fileCount += keys.size;
+    for (const key of referencedKeys) if (!keys.has(key)) report.missingKeys.push(key);
+  }
+  return report;
 }
 
 async function prepareDirectory(
@@ -76,17 +99,8 @@ export async function createBackup(
         backupStorage.writeFile(DUMP_KEY, dump),
       ),
     );
-    const referencedKeys = await listAllReferencedKeys(createFileRepository(new SqlClient(connection)));
-    const keys = new Set([
-      ...(await blobStore.listKeys('offices/')),
-      ...(await blobStore.listKeys('profiles/')),
-    ]);
-    for (const key of keys) await copyBlob(blobStore, key, options);
-    return {
-      manifest: { formatVersion: 1, startedAt, schemaVersion },
-      fileCount: keys.size,
-      missingKeys: referencedKeys.filter((key) => !keys.has(key)),
-    };
+    const fileReport = await copyFiles(blobStore, createFileRepository(new SqlClient(connection)), options);
+    return { manifest: { formatVersion: 1, startedAt, schemaVersion }, ...fileReport };
   });
   await writeManifest(options.directory, report.manifest);
   return report;

@@ -12,12 +12,14 @@ import {
 import { connectMysqlDatabase } from '../database/mysqlDatabase';
 import { SqlClient } from '../database/sqlClient';
 import type { BackupEnvironment } from '../environment';
-import { listAllReferencedKeys } from '../files/fileReferences';
+import { listOwnerPrefixes, listReferencedKeys } from '../files/fileReferences';
+import type { FileRepository } from '../files/fileRepository';
 import type { FileStorage } from '../gateways/fileStorage';
 import { openDirectoryStorage, openFileStorage } from '../gateways/fileStorageSettings';
-import { DUMP_KEY, readManifest, type BackupReport } from './backupDirectory';
+import { DUMP_KEY, readManifest, type BackupReport, type FileReport } from './backupDirectory';
 import { runWithBackupLock } from './backupLock';
 import { runDatabaseTool, selectTools } from './databaseTools';
+import { copyConcurrently } from './fileCopies';
 import { repeatRevocations, type Revocation } from './revocationReplay';
 
 /** Accepts a new database, a migrated one without data, and one whose restore was interrupted. */
@@ -30,19 +32,32 @@ async function requireEmptyDatabase(connection: Connection): Promise<void> {
   }
 }
 
-/** Returns the keys that are intact in neither storage. */
+/** Resolves with false when `key` is intact in neither storage. */
+async function restoreFile(source: FileStorage, target: FileStorage, key: string): Promise<boolean> {
+  if (await target.isFileIntact(key)) return true;
+  try {
+    await target.writeFile(key, await source.readFile(key));
+    return true;
+  } catch (error) {
+    if (await source.isFileIntact(key)) throw error;
+    return false;
+  }
+}
+
+/** Holds the keys of one owner at a time. */
 async function restoreFiles(
   source: FileStorage,
   target: FileStorage,
-  keys: readonly string[],
-): Promise<string[]> {
-  const missingKeys: string[] = [];
-  for (const key of keys) {
-    if (await target.isFileIntact(key)) continue;
-    if (await source.isFileIntact(key)) await target.writeFile(key, await source.readFile(key));
-    else missingKeys.push(key);
+  files: FileRepository,
+): Promise<FileReport> {
+  const report: FileReport = { fileCount: 0, missingKeys: [] };
+  for (const prefix of await listOwnerPrefixes(files)) {
+    await copyConcurrently(await listReferencedKeys(files, prefix), async (key) => {
+      if (await restoreFile(source, target, key)) report.fileCount += 1;
+      else report.missingKeys.push(key);
+    });
   }
-  return missingKeys;
+  return report;
 }
 
 /**
@@ -75,11 +90,10 @@ export async function restoreBackup(
     await connection.query('DELETE FROM verificationCodes');
 
     const database = await connectMysqlDatabase(DATABASE_URL);
-    const keys = await repeatRevocations({ database, clock }, revocations)
-      .then(() => listAllReferencedKeys(database.files))
+    const fileReport = await repeatRevocations({ database, clock }, revocations)
+      .then(() => restoreFiles(backupStorage, fileStorage, database.files))
       .finally(database.close);
-    const missingKeys = await restoreFiles(backupStorage, fileStorage, keys);
     await connection.query('DROP TABLE ??', [RESTORE_MARKER_TABLE]);
-    return { manifest, fileCount: keys.length - missingKeys.length, missingKeys };
+    return { manifest, ...fileReport };
   });
 }

@@ -19,9 +19,3 @@ export async function listReferencedKeys(files: FileRepository, ownerPrefix: str
   if (ownerPrefix === formatOfficePrefix(ownerId)) return files.listStoragePaths(ownerId);
   return (await files.listPhotoIds(ownerId)).map((photoId) => ownerPrefix + photoId);
 }
-
-export async function listAllReferencedKeys(files: FileRepository): Promise<string[]> {
-  const keyLists: string[][] = [];
-  for (const prefix of await listOwnerPrefixes(files)) keyLists.push(await listReferencedKeys(files, prefix));
-  return keyLists.flat();
-}
