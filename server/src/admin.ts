@@ -5,7 +5,7 @@ import { endUserSessions } from './accounts/sessionRevocationService';
 import { addBackupCommands } from './backups/backupCommands';
 import { runCommand } from './command';
 import type { Database } from './database/database';
-import { migrateDatabase } from './database/migrations';
+import { migrateDatabase, requireCurrentSchema } from './database/migrations';
 import { connectMysqlDatabase } from './database/mysqlDatabase';
 import { databaseEnvironmentSchema, readEnvironment } from './environment';
 import { setSubscription } from './offices/subscriptionService';
@@ -17,6 +17,7 @@ function readDatabaseUrl(): string {
 }
 
 async function runWithDatabase<Result>(work: (database: Database) => Promise<Result>): Promise<Result> {
+  await requireCurrentSchema(readDatabaseUrl());
   const database = await connectMysqlDatabase(readDatabaseUrl());
   try {
     return await work(database);

@@ -95,6 +95,16 @@ describe('create-backup', () => {
     await expect(runBackup(api)).rejects.toThrow(`with 2: Missing or damaged file: ${document.storagePath}`);
   });
 
+  it('refuses a key that does not decrypt the stored files', async () => {
+    api.settings.FILE_ENCRYPTION_KEY = randomBytes(32).toString('base64');
+    await expect(runBackup(api)).rejects.toThrow('with 1: FILE_ENCRYPTION_KEY does not decrypt');
+  });
+
+  it('names a directory that it cannot create', async () => {
+    writeFileSync(getBackupDirectory(api), 'not a directory');
+    await expect(runBackup(api)).rejects.toThrow('with 1: Cannot create the directory');
+  });
+
   it('leaves nothing restorable when the dump program fails', async () => {
     writeFileSync(`${api.directory}/mysqldump`, '#!/bin/sh\necho "-- partial"; exit 3', { mode: 0o700 });
     api.settings.PATH = api.directory;
@@ -171,18 +181,26 @@ describe('restore-backup', () => {
     expect((await owner.getRecord('cases', courtCase.id)).status).toBe(200);
   });
 
-  it('keeps the server from starting until an interrupted restore is repeated', async () => {
+  it('refuses the server and other commands until an interrupted restore is repeated', async () => {
     await runBackup(api);
     await destroyData(api);
     mkdirSync(`${api.directory}/files`);
     writeFileSync(`${api.directory}/files/offices`, 'not a directory');
     expect((await runRestore(api)).exitCode).toBe(1);
     await expect(api.start()).rejects.toThrow('run restore-backup again');
+    expect((await api.runAdmin('list-offices')).stderr).toContain('run restore-backup again');
 
     rmSync(`${api.directory}/files/offices`);
     await runRestore(api);
     await api.start();
     await expectOriginalFiles();
+  });
+
+  it('names a PREVIOUS_FILE_ENCRYPTION_KEY that does not decrypt the backup', async () => {
+    await runBackup(api);
+    await destroyData(api);
+    api.settings.PREVIOUS_FILE_ENCRYPTION_KEY = randomBytes(32).toString('base64');
+    expect((await runRestore(api)).stderr).toContain('was not written with PREVIOUS_FILE_ENCRYPTION_KEY');
   });
 
   it('encrypts the files under a new key', async () => {

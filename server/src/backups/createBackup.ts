@@ -10,6 +10,7 @@ import { SqlClient } from '../database/sqlClient';
 import type { BackupEnvironment } from '../environment';
 import { getOwnerPrefix, listOwnerPrefixes, listReferencedKeys } from '../files/fileReferences';
 import { createFileRepository, type FileRepository } from '../files/fileRepository';
+import { requireMatchingKey } from '../files/storageCheck';
 import type { BlobStore } from '../gateways/blobStore';
 import { DirectoryBlobStore } from '../gateways/directoryBlobStore';
 import { openDirectoryStorage, openFileStorage } from '../gateways/fileStorageSettings';
@@ -72,7 +73,9 @@ async function prepareDirectory(
     if (!(await openDirectoryStorage(linkFrom, encryptionKey).isFileIntact(DUMP_KEY)))
       throw new OperatorError(`${linkFrom} is damaged or has another FILE_ENCRYPTION_KEY: omit --link-from`);
   }
-  await mkdir(directory, { recursive: true, mode: 0o700 });
+  await mkdir(directory, { recursive: true, mode: 0o700 }).catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot create the directory ${directory}: ${error.code}`);
+  });
   if ((await readdir(directory)).length > 0) throw new OperatorError(`${directory} is not empty`);
 }
 
@@ -86,7 +89,7 @@ export async function createBackup(
   options: BackupOptions,
 ): Promise<BackupReport> {
   const { DATABASE_URL, FILE_ENCRYPTION_KEY } = environment;
-  const { blobStore } = openFileStorage(environment);
+  const fileStorage = openFileStorage(environment);
   const backupStorage = openDirectoryStorage(options.directory, FILE_ENCRYPTION_KEY);
   await prepareDirectory(options, FILE_ENCRYPTION_KEY);
 
@@ -94,12 +97,15 @@ export async function createBackup(
     const startedAt = new Date(clock.getTime()).toISOString();
     const schemaVersion = await getSchemaVersion(connection);
     if (schemaVersion === 0) throw new OperatorError('The database at DATABASE_URL has no Dosseh schema');
+    const files = createFileRepository(new SqlClient(connection));
+    // The files are copied as they are, so no single key would restore a dump that has another one.
+    await requireMatchingKey(fileStorage, files);
     await runDatabaseTool((await selectTools(connection)).dump, DATABASE_URL, ({ stdout }) =>
       pipeline(stdout, createGzip(), (dump: AsyncIterable<Buffer>) =>
         backupStorage.writeFile(DUMP_KEY, dump),
       ),
     );
-    const fileReport = await copyFiles(blobStore, createFileRepository(new SqlClient(connection)), options);
+    const fileReport = await copyFiles(fileStorage.blobStore, files, options);
     return { manifest: { formatVersion: 1, startedAt, schemaVersion }, ...fileReport };
   });
   await writeManifest(options.directory, report.manifest);

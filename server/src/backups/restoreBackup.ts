@@ -74,8 +74,10 @@ export async function restoreBackup(
   const fileStorage = openFileStorage(environment);
   const backupStorage = openDirectoryStorage(directory, PREVIOUS_FILE_ENCRYPTION_KEY ?? FILE_ENCRYPTION_KEY);
   const manifest = await readManifest(directory);
-  if (!(await backupStorage.isFileIntact(DUMP_KEY)))
-    throw new OperatorError(`${DUMP_KEY} is damaged, or was written with another FILE_ENCRYPTION_KEY`);
+  if (!(await backupStorage.isFileIntact(DUMP_KEY))) {
+    const keyName = PREVIOUS_FILE_ENCRYPTION_KEY ? 'PREVIOUS_FILE_ENCRYPTION_KEY' : 'FILE_ENCRYPTION_KEY';
+    throw new OperatorError(`${DUMP_KEY} is damaged, or was not written with ${keyName}`);
+  }
 
   return runWithBackupLock(DATABASE_URL, async (connection) => {
     await refuseNewerSchema(connection, manifest.schemaVersion);

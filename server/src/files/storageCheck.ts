@@ -16,6 +16,13 @@ async function listSampleKeys({ blobStore }: FileStorage, files: FileRepository)
   return keys;
 }
 
+export async function requireMatchingKey(fileStorage: FileStorage, files: FileRepository): Promise<void> {
+  const keys = await listSampleKeys(fileStorage, files);
+  const results = await Promise.all(keys.map((key) => fileStorage.isFileIntact(key)));
+  if (keys.length > 0 && !results.includes(true))
+    throw new OperatorError(`FILE_ENCRYPTION_KEY does not decrypt the stored files ${keys.join(', ')}`);
+}
+
 /** Refuses a storage that cannot be written, and a key that would leave the files encrypted under two keys. */
 export async function requireUsableStorage(fileStorage: FileStorage, files: FileRepository): Promise<void> {
   const probeKey = `probe-${randomUUID()}`;
@@ -23,9 +30,5 @@ export async function requireUsableStorage(fileStorage: FileStorage, files: File
     throw new OperatorError(`Cannot write to the storage at FILE_STORAGE_URL: ${error.code ?? error.name}`);
   });
   await fileStorage.deleteFile(probeKey);
-
-  const keys = await listSampleKeys(fileStorage, files);
-  const results = await Promise.all(keys.map((key) => fileStorage.isFileIntact(key)));
-  if (keys.length > 0 && !results.includes(true))
-    throw new OperatorError(`FILE_ENCRYPTION_KEY does not decrypt the stored files ${keys.join(', ')}`);
+  await requireMatchingKey(fileStorage, files);
 }
