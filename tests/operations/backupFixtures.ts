@@ -9,12 +9,17 @@ export async function runBackup(api) {
   if (exitCode !== 0) throw new Error(`create-backup exited with ${exitCode}: ${stderr}`);
 }
 
-/** Stops `api`, saves its log, and deletes its tables and files. */
-export async function destroyData(api) {
+/** Stops `api`, saves its log, and deletes its tables. */
+export async function destroyDatabase(api) {
   await api.stopProcess('SIGTERM');
   writeFileSync(getLogPath(api), api.output);
   const name = new URL(api.settings.DATABASE_URL).pathname.slice(1);
   await runSql(api.settings.DATABASE_URL, 'DROP DATABASE ??; CREATE DATABASE ??', [name, name]);
+}
+
+/** Like `destroyDatabase`, and also deletes the storage directory. */
+export async function destroyData(api) {
+  await destroyDatabase(api);
   rmSync(new URL(api.settings.FILE_STORAGE_URL), { recursive: true });
 }
 

@@ -11,6 +11,7 @@ import { connectSocket, PASSWORD_CONFIRMATION, postPasswordSignIn } from '../sup
 import { createPdfBytes, uploadDocument } from '../support/documents';
 import { TestReplica } from '../support/TestReplica';
 import { ApiInstance, setUpService } from './ApiInstance';
+import { destroyDatabase, runBackup, runRestore } from './backupFixtures';
 import { DatabaseService, RedisService, SeaweedService } from './services';
 
 /** Three parts of a multipart upload. */
@@ -57,6 +58,18 @@ describe('with two instances', () => {
 
     await ownerOnSecond.sendRequest('DELETE', '/office', PASSWORD_CONFIRMATION);
     expect(await bucket.blobStore.listKeys(`offices/${owner.officeId}/`)).toEqual([]);
+  });
+
+  it('a backup of the bucket is restored into an empty one', async () => {
+    const bytes = createPdfBytes('claim', LARGE_FILE_BYTES);
+    const { body } = await uploadDocument(owner, { clientId: (await owner.createCase()).clientId }, bytes);
+    await runBackup(first);
+    await second.stopProcess('SIGTERM');
+    await destroyDatabase(first);
+    Object.assign(first.settings, (await seaweed.createBucket('restored')).settings);
+    expect((await runRestore(first)).exitCode).toBe(0);
+    await first.start();
+    expect((await owner.getRecord('documents', body.id)).bytes.equals(bytes)).toBe(true);
   });
 
   it('wrong passwords count towards one lock', async () => {
