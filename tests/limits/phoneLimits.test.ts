@@ -1,6 +1,7 @@
 import { DAY_MS } from '@dosseh/domain';
 import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { FakeFileServices } from '../../dev/standIns/app/FakeFileServices';
+import { deadlineFormSchema } from '../../src/screens/deadlines/deadlineForm';
 import { DocumentCache } from '../../src/services/documents/documentCache';
 import { openLocalCopy } from '../../src/services/storage/localCopy';
 import { createPdfBytes, uploadDocument } from '../support/documents';
@@ -57,6 +58,11 @@ it.each([
     expect(new Set(downloadFile.mock.calls.map(([{ url }]) => url)).size).toBe(expectedCount);
   },
 );
+
+it("a deadline's distance is at most 9,999 km", () => {
+  const { kilometers } = deadlineFormSchema.in.shape;
+  expect(['9999', '10000'].map((text) => kilometers.safeParse(text).success)).toEqual([true, false]);
+});
 
 // The 60-second timeout itself is in expo-file-system's native code.
 it('an upload that times out stays queued and is sent again', async () => {

@@ -133,6 +133,12 @@ it.each([
 });
 
 it.each([
+  [
+    'padding',
+    32 * 1024 - 1,
+    'too_long',
+    (size) => uploadDocument(owner, { clientId: client.id, padding: createText(size) }),
+  ],
   ['text', 5000, 'too_long', (size) => client.sendMessage(createText(size))],
   [
     'specialties',
