@@ -64,7 +64,11 @@ export class SearchIndex<Item> {
     const bitmaps = listBigrams(tokens.join('\n')).map((bigram) => this.bitmapsByBigram.get(bigram));
     if (!bitmaps.every((bitmap) => bitmap !== undefined)) return [];
     let indexes = listCommonBits(bitmaps, items.length);
-    for (const token of tokens) indexes = this.filterByToken(indexes, token);
+    for (const token of tokens) {
+      // The bitmap of a single bigram is exact.
+      const isBigram = token.length === 2 && listBigrams(token).length === 1;
+      if (!isBigram) indexes = this.filterByToken(indexes, token);
+    }
     return indexes.map((index) => items[index] as Item);
   }
 
@@ -87,13 +91,17 @@ export class SearchIndex<Item> {
 
   private filterByToken(indexes: readonly number[], token: string): number[] {
     const { text, keyOffsets } = this;
+    const matches: number[] = [];
+    const candidateCount = indexes.length;
     let matchOffset = -1;
-    return indexes.filter((index) => {
+    for (let position = 0; position < candidateCount; position += 1) {
+      const index = indexes[position] as number;
       const keyOffset = keyOffsets[index] as number;
       // A match in a later key also rules out the keys before it.
       if (matchOffset < keyOffset) matchOffset = text.indexOf(token, keyOffset);
-      if (matchOffset === -1) matchOffset = text.length;
-      return matchOffset < (keyOffsets[index + 1] as number);
-    });
+      if (matchOffset === -1) break;
+      if (matchOffset < (keyOffsets[index + 1] as number)) matches.push(index);
+    }
+    return matches;
   }
 }
