@@ -74,7 +74,6 @@ export async function startDevServer({
   const transport = {
     app,
     httpServer,
-    trustProxy: false as const,
     middleware: [cors(), createDevRouter(standIns, runMaintenance), createPdfRouter()],
     // The preview has an origin of its own, and a phone uses this machine's address on the local network.
     isOriginAllowed: () => true,

@@ -24,8 +24,6 @@ export interface Transport {
   /** From `createExpressApp`, whose `serverOptions` `httpServer` was created with. */
   app: Express;
   httpServer: HttpServer;
-  /** Express's `trust proxy` setting. */
-  trustProxy: false | number | string;
   /** Runs before every route. */
   middleware: RequestHandler[];
   /** Decides on the `Origin` header of a socket's handshake. */
@@ -69,7 +67,6 @@ export function createServer(dependencies: ServerDependencies, transport: Transp
   };
 
   const { app } = transport;
-  app.set('trust proxy', transport.trustProxy);
   app.set('etag', false);
   app.use(
     createRequestLogger(context.logger),

@@ -34,3 +34,11 @@ it.each(['TLSv1.2', 'TLSv1.3'])('accepts %s', async (maxVersion) => {
 it.each(['AES128-GCM-SHA256', 'ECDHE-RSA-AES128-SHA'])('refuses the cipher suite %s', async (ciphers) => {
   await expect(negotiateProtocol({ maxVersion: 'TLSv1.2', ciphers })).rejects.toThrow('handshake failure');
 });
+
+it.each([
+  ['TLS_CERT_PATH', join(directory, 'missing')],
+  ['TLS_KEY_PATH', settings.TLS_CERT_PATH],
+  ['TRUST_PROXY', 'nginx'],
+])('names the setting %s when its value is unusable', (name, value) => {
+  expect(() => createHttpsTransport({ ...settings, [name]: value })).toThrow(`${name}: `);
+});
