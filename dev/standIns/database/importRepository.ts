@@ -1,4 +1,4 @@
-import type { ImportRepository } from '../../../server/src/imports/importRepository';
+import type { ImportRepository, OfficeRecord } from '../../../server/src/imports/importRepository';
 import type { MemoryTables, Synchronous } from './memoryTables';
 
 export function createImportRepository({ imports, changeLog }: MemoryTables): Synchronous<ImportRepository> {
@@ -10,10 +10,13 @@ export function createImportRepository({ imports, changeLog }: MemoryTables): Sy
       imports.updateRows({ officeId, id, status: 'running' }, { progress, updatedAt });
     },
     deleteRunningImport: (officeId, id) => imports.deleteRows({ officeId, id, status: 'running' }),
-    listOriginalValues: (officeId, resource, idPrefix) =>
+    listOriginalValues: (officeId, resource, query) =>
       changeLog
         .listRows({ officeId, resource })
-        .filter(({ changeId, recordId }) => changeId === recordId && changeId.startsWith(idPrefix))
-        .map(({ recordId, fields }) => ({ id: recordId, fields })),
+        .filter(({ changeId, recordId }) => changeId === recordId)
+        .filter(({ recordId }) =>
+          'ids' in query ? query.ids.includes(recordId) : recordId.startsWith(query.idPrefix),
+        )
+        .map(({ recordId, fields }) => ({ ...fields, id: recordId }) as OfficeRecord<typeof resource>),
   };
 }

@@ -24,7 +24,7 @@ export function createRecordRepository({ records }: MemoryTables): Synchronous<R
   function listRecords(
     officeId: string,
     resource: ResourceName,
-    { where = {}, whereContains = {}, afterId = '', limit }: RecordQuery = {},
+    { where = {}, whereContains = {}, whereMatches = {}, afterId = '', limit }: RecordQuery = {},
   ): StoredRecordOf<ResourceName>[] {
     return listStoredRecords({ officeId, resource })
       .filter((record) => record.id > afterId)
@@ -33,6 +33,11 @@ export function createRecordRepository({ records }: MemoryTables): Synchronous<R
       )
       .filter((record) =>
         Object.entries(whereContains).every(([field, element]) => [record[field]].flat().includes(element)),
+      )
+      .filter((record) =>
+        Object.entries(whereMatches).every(([field, pattern]) =>
+          new RegExp(pattern).test(String(record[field])),
+        ),
       )
       .sort((first, second) => (first.id < second.id ? -1 : 1))
       .slice(0, limit) as StoredRecordOf<ResourceName>[];

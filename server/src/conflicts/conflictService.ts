@@ -10,9 +10,10 @@ import {
 } from '@dosseh/domain';
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
-import { forEachYielding } from '../iteration';
 import { RecordLoader } from '../records/recordLoader';
+import { readRecordPages } from '../records/recordPages';
 import type { RecordRepository, StoredRecordOf } from '../records/recordRepository';
+import { createSharedPartsPattern } from '../records/searchKeyPatterns';
 
 /** Returns the undeleted records whose name matches `name`. Only the matches are read whole. */
 async function listMatchingRecords<Name extends 'clients' | 'litigants'>(
@@ -22,14 +23,13 @@ async function listMatchingRecords<Name extends 'clients' | 'litigants'>(
   name: string,
 ): Promise<StoredRecordOf<Name>[]> {
   const nameParts = splitNameParts(name);
-  const rows = await records.listPartialRecords<'clients' | 'litigants', 'id' | 'name'>(officeId, resource, [
-    'id',
-    'name',
-  ]);
-  const ids: string[] = [];
-  await forEachYielding(rows, (row) => {
-    if (doNamesMatch(nameParts, splitNameParts(row.name))) ids.push(row.id);
+  const pages = readRecordPages<'clients' | 'litigants', 'name'>(records, officeId, resource, ['name'], {
+    whereMatches: { name: createSharedPartsPattern(nameParts) },
   });
+  const ids: string[] = [];
+  for await (const page of pages) {
+    for (const row of page) if (doNamesMatch(nameParts, splitNameParts(row.name))) ids.push(row.id);
+  }
   if (ids.length === 0) return [];
   const matches = await records.listRecords(officeId, resource, { where: { id: ids } });
   return matches.filter(({ deletedAt }) => deletedAt === null);

@@ -9,6 +9,7 @@ import {
   type ResourceName,
 } from '@dosseh/domain';
 import { splitIntoBatches } from '../iteration';
+import { readRecordPages } from '../records/recordPages';
 import type { RecordQuery, RecordRepository } from '../records/recordRepository';
 
 const PAGE_SIZE = 1000;
@@ -90,16 +91,14 @@ export class OfficeSnapshot {
     resource: Name,
     { sortField = 'createdAt', filter }: RecordSelection<Name>,
   ): Promise<string[]> {
-    const columns = ['id', sortField, ...(filter?.fields ?? [])];
+    const columns = [sortField, ...(filter?.fields ?? [])] as (keyof RecordOf<Name> & string)[];
     const keys: { id: string; sortValue: number }[] = [];
-    let page: AnyRecord[] = [];
-    do {
-      page = await this.selectRecords(resource, columns, { afterId: page.at(-1)?.id, limit: PAGE_SIZE });
-      for (const row of page) {
+    for await (const page of readRecordPages(this.repository, this.officeId, resource, columns)) {
+      for (const row of page as AnyRecord[]) {
         if (filter?.isIncluded(row as RecordOf<Name>) ?? true)
           keys.push({ id: row.id, sortValue: Number(row[sortField]) });
       }
-    } while (page.length === PAGE_SIZE);
+    }
     return keys.sort((first, second) => first.sortValue - second.sortValue).map(({ id }) => id);
   }
 

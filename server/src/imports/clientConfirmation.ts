@@ -1,10 +1,7 @@
+import { hasClientNumber } from './identities';
+import type { OfficeRecord } from './importRepository';
 import type { ImportRow, ClientValues } from './importRows';
-import type { OfficeRecords } from './officeRecords';
 import type { RowGroup } from './rowGroups';
-
-function hasNumber({ mobile, nationalId }: Pick<ClientValues, 'mobile' | 'nationalId'>): boolean {
-  return Boolean(mobile) || Boolean(nationalId);
-}
 
 /**
  * Returns the rows of `group` that match `storedClient` by name alone, although a mobile or a national ID could
@@ -13,12 +10,12 @@ function hasNumber({ mobile, nationalId }: Pick<ClientValues, 'mobile' | 'nation
  */
 export function listUnconfirmedRows(
   group: RowGroup<ClientValues>,
-  storedClient: OfficeRecords['clients'][number] | undefined,
+  storedClient: OfficeRecord<'clients'> | undefined,
 ): ImportRow[] {
-  if (storedClient === undefined || !(hasNumber(storedClient) || storedClient.portalEnabled)) return [];
-  const isReferenceConfirmed = group.reference === storedClient.id || hasNumber(group.values);
+  if (storedClient === undefined || !(hasClientNumber(storedClient) || storedClient.portalEnabled)) return [];
+  const isReferenceConfirmed = group.reference === storedClient.id || hasClientNumber(group.values);
   return group.rows.filter(
     ({ client, clientReference }) =>
-      !hasNumber(client) && !(clientReference !== undefined && isReferenceConfirmed),
+      !hasClientNumber(client) && !(clientReference !== undefined && isReferenceConfirmed),
   );
 }

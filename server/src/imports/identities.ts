@@ -1,10 +1,18 @@
 // The rules by which two rows, or a row and a stored record, are the same client, case, opponent or hearing.
+// `scanCandidates` and `OfficeRecordReader` must find every stored record that these rules can match.
 import { toSearchKey } from '@dosseh/domain';
 import { joinKey, type Identity } from './identityIndex';
 import type { CaseValues, ClientValues, HearingValues, OpponentValues } from './importRows';
 import { toCourtKey } from './termCells';
 
 export type InCase<Values> = Values & { caseId: string };
+
+export function hasClientNumber({
+  mobile,
+  nationalId,
+}: Pick<ClientValues, 'mobile' | 'nationalId'>): boolean {
+  return Boolean(mobile) || Boolean(nationalId);
+}
 
 /** A name alone matches an equal name. With an ID or a mobile, the two must share one and differ in neither. */
 export function getClientIdentity({ clientName = '', nationalId = '', mobile = '' }: ClientValues): Identity {
@@ -19,12 +27,16 @@ export function getClientIdentity({ clientName = '', nationalId = '', mobile = '
   };
 }
 
+export function toCaseNumberKey(caseNumber: string): string {
+  return toSearchKey(caseNumber).replace(/^0+(?=\d)/, '');
+}
+
 /** A client's cases that have no number yet differ by their opponent. A client alone names no case. */
 export function getCaseIdentity(
   { clientId = '', caseNumber = '', caseYear, court = '', classification = '' }: CaseValues,
   opponentName = '',
 ): Identity {
-  const numberKey = toSearchKey(caseNumber).replace(/^0+(?=\d)/, '');
+  const numberKey = toCaseNumberKey(caseNumber);
   const opponentKey = numberKey === '' ? toSearchKey(opponentName) : '';
   const clientKey = joinKey(clientId, numberKey);
   return {

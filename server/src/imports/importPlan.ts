@@ -13,11 +13,13 @@ import {
   getHearingIdentity,
   getOpponentIdentity,
   getOpponentKey,
+  toCaseNumberKey,
 } from './identities';
 import { joinKey } from './identityIndex';
 import { toCaseFields, toClientFields, toHearingFields, toLitigantFields } from './recordFields';
-import type { ImportRow } from './importRows';
-import type { OfficeRecords } from './officeRecords';
+import type { OfficeRecord } from './importRepository';
+import { hasAnyValue, hasClientMention, type ImportRow } from './importRows';
+import type { OfficeRecordReader } from './officeRecords';
 import { groupMentions, matchKnownRecords, type KnownRecord, type Mention, type RowGroup } from './rowGroups';
 
 export interface PlannedRecord<Name extends ImportedResource> {
@@ -34,8 +36,8 @@ function isValid(row: ImportRow): boolean {
   return row.source.errors.length === 0;
 }
 
-function hasAnyValue(values: object): boolean {
-  return Object.values(values).some((value) => value !== undefined);
+function listReferences(groups: readonly RowGroup<unknown>[]): string[] {
+  return groups.flatMap(({ reference }) => reference ?? []);
 }
 
 function reportMissingField({ rows }: RowGroup<unknown>, field: ImportField): void {
@@ -47,6 +49,24 @@ function indexById<Item extends { id: string }>(records: readonly Item[]): Map<s
   return new Map(records.map((record) => [record.id, record] as const).reverse());
 }
 
+function* listKnownClients(clients: readonly OfficeRecord<'clients'>[]): Generator<KnownRecord> {
+  for (const { id, name, mobile, nationalId } of clients) {
+    yield { id, identity: getClientIdentity({ clientName: name, mobile, nationalId }) };
+  }
+}
+
+function* listKnownCases(
+  cases: readonly OfficeRecord<'cases'>[],
+  litigants: readonly OfficeRecord<'litigants'>[],
+): Generator<KnownRecord> {
+  const litigantsByCaseId = groupItems(litigants, ({ caseId }) => caseId);
+  for (const courtCase of cases) {
+    for (const { name } of litigantsByCaseId.get(courtCase.id) ?? [{ name: '' }]) {
+      yield { id: courtCase.id, identity: getCaseIdentity(courtCase, name) };
+    }
+  }
+}
+
 class ImportPlanner {
   readonly plan: ImportPlan = { clients: [], cases: [], litigants: [], hearings: [] };
   private readonly clientIdsByRow = new Map<ImportRow, string>();
@@ -55,14 +75,14 @@ class ImportPlanner {
 
   constructor(
     private readonly rows: readonly ImportRow[],
-    private readonly office: OfficeRecords,
+    private readonly office: OfficeRecordReader,
     private readonly createId: () => string,
   ) {}
 
   async planClients(): Promise<void> {
     const reportAmbiguity = (row: ImportRow): void => row.source.addError('clientName', 'ambiguous_client');
     const groups = await this.groupRows(reportAmbiguity, (row) => {
-      if (row.clientReference === undefined && !hasAnyValue(row.client)) return undefined;
+      if (!hasClientMention(row)) return undefined;
       return {
         row,
         values: row.client,
@@ -70,8 +90,12 @@ class ImportPlanner {
         reference: row.clientReference,
       };
     });
-    await matchKnownRecords(groups, this.listKnownClients(), reportAmbiguity);
-    const officeClients = indexById(this.office.clients);
+    const clients = await this.office.listClients(
+      listReferences(groups),
+      groups.map(({ values }) => values),
+    );
+    await matchKnownRecords(groups, listKnownClients(clients), reportAmbiguity);
+    const officeClients = indexById(clients);
     await forEachYielding(groups, (group) => {
       if (group.values.clientName === undefined) reportMissingField(group, 'clientName');
       if (!group.rows.some(isValid)) return;
@@ -95,8 +119,14 @@ class ImportPlanner {
         reference: caseReference,
       };
     });
-    await matchKnownRecords(groups, this.listKnownCases(), reportAmbiguity);
-    const officeCases = indexById(this.office.cases);
+    const cases = await this.office.listCases(listReferences(groups), this.listExistingIds('clients'));
+    const unnumberedCases = cases.filter(({ caseNumber }) => toCaseNumberKey(caseNumber) === '');
+    const litigants = await this.office.listCaseChildren(
+      'litigants',
+      unnumberedCases.map(({ id }) => id),
+    );
+    await matchKnownRecords(groups, listKnownCases(cases, litigants), reportAmbiguity);
+    const officeCases = indexById(cases);
     await forEachYielding(groups, (group) => {
       const values = officeCases.get(group.existingId) ?? group.values;
       if (values.clientId === undefined) reportMissingField(group, 'clientName');
@@ -116,7 +146,8 @@ class ImportPlanner {
       return values && { row, values, identity: getOpponentIdentity(values) };
     });
     const idsByKey = new Map<string, string>();
-    await forEachYielding(this.office.litigants, ({ id, caseId, name }) =>
+    const litigants = await this.office.listCaseChildren('litigants', this.listExistingIds('cases'));
+    await forEachYielding(litigants, ({ id, caseId, name }) =>
       idsByKey.set(getOpponentKey(caseId, name), id),
     );
     await forEachYielding(groups, ({ values, rows, identity }) => {
@@ -137,7 +168,8 @@ class ImportPlanner {
       return values && { row, values, identity: getHearingIdentity(values) };
     });
     const idsByKey = new Map<string, string>();
-    await forEachYielding(this.office.hearings, ({ id, caseId, dateTime }) =>
+    const hearings = await this.office.listCaseChildren('hearings', this.listExistingIds('cases'));
+    await forEachYielding(hearings, ({ id, caseId, dateTime }) =>
       idsByKey.set(joinKey(caseId, toCairoDate(dateTime)), id),
     );
     await forEachYielding(groups, ({ values }) => {
@@ -185,26 +217,15 @@ class ImportPlanner {
     return record;
   }
 
-  private *listKnownClients(): Generator<KnownRecord> {
-    for (const { id, name, mobile, nationalId } of this.office.clients) {
-      yield { id, identity: getClientIdentity({ clientName: name, mobile, nationalId }) };
-    }
-  }
-
-  private *listKnownCases(): Generator<KnownRecord> {
-    const litigantsByCaseId = groupItems(this.office.litigants, ({ caseId }) => caseId);
-    for (const courtCase of this.office.cases) {
-      for (const { name } of litigantsByCaseId.get(courtCase.id) ?? [{ name: '' }]) {
-        yield { id: courtCase.id, identity: getCaseIdentity(courtCase, name) };
-      }
-    }
+  private listExistingIds(resource: ImportedResource): string[] {
+    return this.plan[resource].filter(({ isNew }) => !isNew).map(({ id }) => id);
   }
 }
 
 /** Adds an error to each row that is incomplete, ambiguous or in conflict with another. */
 export async function planImport(
   rows: readonly ImportRow[],
-  office: OfficeRecords,
+  office: OfficeRecordReader,
   createId: () => string,
 ): Promise<ImportPlan> {
   const planner = new ImportPlanner(rows, office, createId);

@@ -1,4 +1,4 @@
-import type { Fields, ImportedResource, ImportSummary, RecordCounts } from '@dosseh/domain';
+import type { FieldsOf, ImportedResource, ImportSummary, RecordCounts } from '@dosseh/domain';
 import type { SqlClient } from '../database/sqlClient';
 
 export interface StoredImport extends ImportSummary {
@@ -10,6 +10,8 @@ export interface StoredImport extends ImportSummary {
 
 export type ImportProgress = Pick<StoredImport, 'officeId' | 'id' | 'progress' | 'updatedAt'>;
 
+export type OfficeRecord<Name extends ImportedResource> = FieldsOf<Name> & { id: string };
+
 export interface ImportRepository {
   /** Newest first. */
   listImports: (officeId: string) => Promise<StoredImport[]>;
@@ -17,12 +19,12 @@ export interface ImportRepository {
   /** Changes an import only while it is running. */
   saveProgress: (progress: ImportProgress) => Promise<void>;
   deleteRunningImport: (officeId: string, id: string) => Promise<void>;
-  /** Returns what `logImportedValues` logged for the records whose id starts with `idPrefix`. */
-  listOriginalValues: (
+  /** Returns what `logImportedValues` logged for the records of `query`, in `id` order. `ids` must not be empty. */
+  listOriginalValues: <Name extends ImportedResource>(
     officeId: string,
-    resource: ImportedResource,
-    idPrefix: string,
-  ) => Promise<{ id: string; fields: Fields }[]>;
+    resource: Name,
+    query: { idPrefix: string } | { ids: readonly string[] },
+  ) => Promise<OfficeRecord<Name>[]>;
 }
 
 export function createImportRepository(sql: SqlClient): ImportRepository {
@@ -48,13 +50,14 @@ export function createImportRepository(sql: SqlClient): ImportRepository {
         id,
       ]);
     },
-    listOriginalValues: async (officeId, resource, idPrefix) => {
+    listOriginalValues: async (officeId, resource, query) => {
       const rows = await sql.selectRows<{ id: string; fields: string }>(
         `SELECT recordId AS id, fields FROM changeLog
-         WHERE officeId = ? AND changeId LIKE ? AND recordId = changeId AND resource = ?`,
-        [officeId, `${idPrefix}%`, resource],
+         WHERE officeId = ? AND changeId ${'ids' in query ? 'IN (?)' : 'LIKE ?'}
+         AND recordId = changeId AND resource = ? ORDER BY changeId`,
+        [officeId, 'ids' in query ? query.ids : `${query.idPrefix}%`, resource],
       );
-      return rows.map((row) => ({ ...row, fields: JSON.parse(row.fields) as Fields }));
+      return rows.map(({ id, fields }) => ({ ...(JSON.parse(fields) as FieldsOf<typeof resource>), id }));
     },
   };
 }

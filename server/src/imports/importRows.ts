@@ -51,6 +51,14 @@ export interface ImportRow {
   hasSwappableDate: boolean;
 }
 
+export function hasAnyValue(values: object): boolean {
+  return Object.values(values).some((value) => value !== undefined);
+}
+
+export function hasClientMention({ clientReference, client }: ImportRow): boolean {
+  return clientReference !== undefined || hasAnyValue(client);
+}
+
 function readInteger(source: SourceRow, field: ImportField, schema: z.ZodType): number | undefined {
   return source.readValue(field, (cell) => parseInteger(cell, (value) => schema.safeParse(value).success));
 }

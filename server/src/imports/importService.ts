@@ -18,11 +18,12 @@ import type { ServerContext } from '../context';
 import { splitIntoBatches } from '../iteration';
 import { runOfficeTransaction, type OfficeTransaction } from '../records/officeTransaction';
 import { requireSubscription } from '../records/writeService';
+import { scanCandidates, type CandidateScan } from './candidateScan';
 import { listFileErrors, readImportFile, type ImportFile, type ImportUpload } from './importFile';
 import { createIdSequence } from './importIds';
 import { planImport, type ImportPlan } from './importPlan';
 import type { StoredImport } from './importRepository';
-import { loadOfficeRecords } from './officeRecords';
+import { OfficeRecordReader } from './officeRecords';
 import { describeSheet } from './sheetMapping';
 
 /** With every field at its longest, a statement of this many rows is under 4 MB, far below max_allowed_packet. */
@@ -43,8 +44,9 @@ export async function previewImport(
   limit: number | undefined,
 ): Promise<ImportPreview> {
   const file = await readImportFile(upload);
-  const officeRecords = await loadOfficeRecords(database, office.officeId);
-  const plan = await planImport(file.rows, officeRecords, createIdSequence(PREVIEW_IMPORT_ID));
+  const scan = await scanCandidates(database, office, file.rows);
+  const reader = new OfficeRecordReader(database, office.officeId, scan);
+  const plan = await planImport(file.rows, reader, createIdSequence(PREVIEW_IMPORT_ID));
   const errors = listFileErrors(file);
   const listRecords = <Name extends ImportedResource>(
     resource: Name,
@@ -67,16 +69,17 @@ interface ImportJob {
   importId: string;
   uid: string;
   file: ImportFile;
+  scan: CandidateScan;
   reportProgress: (progress: number) => void;
 }
 
 /** Plans under the office's lock, so that two imports of one file cannot both find a record missing. */
 async function storeFile(
   transaction: OfficeTransaction,
-  { importId, uid, file, reportProgress }: ImportJob,
+  { importId, uid, file, scan, reportProgress }: ImportJob,
 ): Promise<RecordCounts> {
-  const officeRecords = await loadOfficeRecords(transaction.repositories, transaction.office.officeId);
-  const plan = await planImport(file.rows, officeRecords, createIdSequence(importId));
+  const reader = new OfficeRecordReader(transaction.repositories, transaction.office.officeId, scan);
+  const plan = await planImport(file.rows, reader, createIdSequence(importId));
   const [error] = listFileErrors(file);
   if (error !== undefined) {
     throw new ProblemError(422, 'import_has_errors', {
@@ -119,6 +122,7 @@ export async function runImport(
   const { officeId } = office;
   requireSubscription({ office, now: clock.getTime() });
   const file = await readImportFile(upload);
+  const scan = await scanCandidates(database, office, file.rows);
 
   const id = randomUUID();
   const runningImport: StoredImport = {
@@ -144,7 +148,13 @@ export async function runImport(
 
   try {
     return await runOfficeTransaction(context, officeId, async (transaction) => {
-      const counts = await storeFile(transaction, { importId: id, uid: member.uid, file, reportProgress });
+      const counts = await storeFile(transaction, {
+        importId: id,
+        uid: member.uid,
+        file,
+        scan,
+        reportProgress,
+      });
       const { version } = transaction.office;
       const result: StoredImport = { ...runningImport, status: 'completed', progress: 1, counts, version };
       if (sumRecordCounts(counts) > 0) await transaction.repositories.imports.saveImport(result);

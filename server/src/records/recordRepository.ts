@@ -27,6 +27,8 @@ export interface RecordQuery {
   where?: Record<string, string | readonly string[]>;
   /** Maps an array field to an element that it must contain. */
   whereContains?: Record<string, string>;
+  /** Maps a text field to a regular expression that it must match. */
+  whereMatches?: Record<string, string>;
   afterId?: string;
   limit?: number;
 }
@@ -82,14 +84,23 @@ export function createRecordRepository(sql: SqlClient): RecordRepository {
     officeId: string,
     resource: ResourceName,
     columns: readonly string[],
-    { where = {}, whereContains = {}, afterId = '', limit = Number.MAX_SAFE_INTEGER }: RecordQuery = {},
+    {
+      where = {},
+      whereContains = {},
+      whereMatches = {},
+      afterId = '',
+      limit = Number.MAX_SAFE_INTEGER,
+    }: RecordQuery = {},
   ): Promise<Fields[]> {
     const conditions = Object.entries(where);
     const elementConditions = Object.entries(whereContains);
+    const patternConditions = Object.entries(whereMatches);
+    const conditionValues = [conditions, elementConditions, patternConditions].flat(2);
     return sql.selectRows(
       `SELECT ?? FROM ?? WHERE officeId = ? AND id > ? ${'AND ?? IN (?) '.repeat(conditions.length)}
-       ${'AND JSON_CONTAINS(??, JSON_QUOTE(?)) '.repeat(elementConditions.length)} ORDER BY id LIMIT ?`,
-      [columns, resource, officeId, afterId, ...conditions.flat(), ...elementConditions.flat(), limit],
+       ${'AND JSON_CONTAINS(??, JSON_QUOTE(?)) '.repeat(elementConditions.length)}
+       ${'AND ?? REGEXP (? COLLATE utf8mb4_bin) '.repeat(patternConditions.length)} ORDER BY id LIMIT ?`,
+      [columns, resource, officeId, afterId, ...conditionValues, limit],
     );
   }
 
