@@ -41,9 +41,17 @@ export interface Repositories {
   verificationCodes: VerificationCodeRepository;
 }
 
+export interface TransactionOptions {
+  /** Replaces REPEATABLE READ, whose gap locks at the ends of an office's rows block other offices' inserts. */
+  isolationLevel?: 'READ COMMITTED';
+}
+
 export interface Database extends Repositories {
   /** Commits when `work` resolves and rolls back when it rejects. `work` must use only its argument. */
-  runTransaction: <Result>(work: (repositories: Repositories) => Promise<Result>) => Promise<Result>;
+  runTransaction: <Result>(
+    work: (repositories: Repositories) => Promise<Result>,
+    options?: TransactionOptions,
+  ) => Promise<Result>;
   checkConnection: () => Promise<void>;
   close: () => Promise<void>;
 }

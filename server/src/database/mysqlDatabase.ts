@@ -87,9 +87,10 @@ export async function connectMysqlDatabase(databaseUrl: string): Promise<Databas
   enforceSqlMode(pool);
   return {
     ...createRepositories(new SqlClient(pool)),
-    runTransaction: async (work) => {
+    runTransaction: async (work, { isolationLevel } = {}) => {
       const connection = await pool.getConnection();
       try {
+        if (isolationLevel) await connection.query(`SET TRANSACTION ISOLATION LEVEL ${isolationLevel}`);
         await connection.beginTransaction();
         const result = await work(createRepositories(new SqlClient(connection)));
         await connection.commit();

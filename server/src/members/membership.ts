@@ -2,6 +2,7 @@
 import { canBeAssignedCases, canManageOffice, ProblemError, type Member } from '@dosseh/domain';
 import type { Membership } from '../auth/sessionRepository';
 import type { ServerContext } from '../context';
+import type { TransactionOptions } from '../database/database';
 import { writeServerEdit } from '../records/changeStaging';
 import { runOfficeTransaction, type OfficeTransaction } from '../records/officeTransaction';
 
@@ -30,12 +31,18 @@ export function runOwnerTransaction<Result>(
   context: ServerContext,
   { office, member }: Membership,
   work: (transaction: OfficeTransaction) => Result | Promise<Result>,
+  options?: TransactionOptions,
 ): Promise<Result> {
-  return runOfficeTransaction(context, office.officeId, async (transaction) => {
-    if (getOwner(await transaction.listMembers()).uid !== member.uid)
-      throw new ProblemError(409, 'owner_required');
-    return work(transaction);
-  });
+  return runOfficeTransaction(
+    context,
+    office.officeId,
+    async (transaction) => {
+      if (getOwner(await transaction.listMembers()).uid !== member.uid)
+        throw new ProblemError(409, 'owner_required');
+      return work(transaction);
+    },
+    options,
+  );
 }
 
 /** A change of access makes the member's cursors obsolete, so that their devices replace their copies. */

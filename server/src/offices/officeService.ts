@@ -13,6 +13,7 @@ import type { ServerContext } from '../context';
 import { deleteScheduledFiles, scheduleOwnerFiles } from '../files/fileDeletion';
 import { formatOfficePrefix, formatProfilePrefix } from '../gateways/fileStorage';
 import { requireMember, revokeMemberSessions, runOwnerTransaction, saveMember } from '../members/membership';
+import type { OfficeTransaction } from '../records/officeTransaction';
 import { requireSubscription } from '../records/writeService';
 
 const OWNER_PERMISSIONS = { role: 'owner', canSeeFees: true, canSeeNotes: true } as const;
@@ -86,7 +87,8 @@ export async function deleteOffice(
 ): Promise<void> {
   await confirmPassword(context, caller, password);
   const { officeId } = caller.office;
-  const keys = await runOwnerTransaction(context, caller, async (transaction) => {
+
+  async function deleteRows(transaction: OfficeTransaction): Promise<string[]> {
     const members = (await transaction.listMembers()).filter(({ status }) => status === 'active');
     for (const { uid } of members) {
       await revokeMemberSessions(transaction, uid, caller.session.id);
@@ -95,7 +97,10 @@ export async function deleteOffice(
     await transaction.repositories.offices.deleteOffice(officeId);
     const prefixes = [formatOfficePrefix(officeId), ...members.map(({ uid }) => formatProfilePrefix(uid))];
     return scheduleOwnerFiles(context, transaction.repositories.files, prefixes);
-  });
+  }
+
+  // The cascade can take minutes in a large office.
+  const keys = await runOwnerTransaction(context, caller, deleteRows, { isolationLevel: 'READ COMMITTED' });
   context.liveUpdates.disconnectOffice(officeId);
   await deleteScheduledFiles(context, keys);
 }

@@ -8,7 +8,7 @@ import {
   type ResourceName,
 } from '@dosseh/domain';
 import type { ServerContext } from '../context';
-import type { Repositories } from '../database/database';
+import type { Repositories, TransactionOptions } from '../database/database';
 import type { Office } from '../offices/officeRepository';
 import { TombstoneLoader } from '../trash/tombstoneLoader';
 import type { Deletion } from '../trash/trashRepository';
@@ -139,6 +139,7 @@ export function commitOfficeTransaction<Result>(
   context: Pick<ServerContext, 'database' | 'clock'>,
   officeId: string,
   work: (transaction: OfficeTransaction) => Result | Promise<Result>,
+  options?: TransactionOptions,
 ): Promise<{ result: Result; commitCallbacks: CommitCallback[] }> {
   return context.database.runTransaction(async (repositories) => {
     const office = await repositories.offices.lockOffice(officeId);
@@ -151,7 +152,7 @@ export function commitOfficeTransaction<Result>(
       transaction.commitCallbacks.push(({ liveUpdates }) => liveUpdates.signalOffice(officeId));
     }
     return { result, commitCallbacks: transaction.commitCallbacks };
-  });
+  }, options);
 }
 
 /** Commits `work`, and then runs its side effects. One that fails is logged, because the write has succeeded. */
@@ -159,8 +160,9 @@ export async function runOfficeTransaction<Result>(
   context: ServerContext,
   officeId: string,
   work: (transaction: OfficeTransaction) => Promise<Result>,
+  options?: TransactionOptions,
 ): Promise<Result> {
-  const { result, commitCallbacks } = await commitOfficeTransaction(context, officeId, work);
+  const { result, commitCallbacks } = await commitOfficeTransaction(context, officeId, work, options);
   for (const callback of commitCallbacks) {
     try {
       await callback(context);
