@@ -73,6 +73,15 @@ function listStoredColumns(resource: ResourceName): string[] {
   return [...listColumns(resource), 'fieldTimestamps', 'version'];
 }
 
+/**
+ * An index returns the rows of several values out of `id` order. To avoid sorting them, the optimizer may read the
+ * whole office through the primary key, which it cannot use for an expression.
+ */
+function getSortKey({ id, ...otherFields }: NonNullable<RecordQuery['where']>): string {
+  const hasSeveralValues = Object.values(otherFields).some((values) => [values].flat().length > 1);
+  return hasSeveralValues ? 'CONCAT(id)' : 'id';
+}
+
 /** Each subquery reads one entry of the table's version index. */
 const LATEST_VERSIONS_SQL = `SELECT ${RESOURCE_NAMES.map(
   (resource) =>
@@ -95,11 +104,12 @@ export function createRecordRepository(sql: SqlClient): RecordRepository {
     const conditions = Object.entries(where);
     const elementConditions = Object.entries(whereContains);
     const patternConditions = Object.entries(whereMatches);
+    const sortKey = getSortKey(where);
     const conditionValues = [conditions, elementConditions, patternConditions].flat(2);
     return sql.selectRows(
-      `SELECT ?? FROM ?? WHERE officeId = ? AND id > ? ${'AND ?? IN (?) '.repeat(conditions.length)}
+      `SELECT ?? FROM ?? WHERE officeId = ? AND ${sortKey} > ? ${'AND ?? IN (?) '.repeat(conditions.length)}
        ${'AND JSON_CONTAINS(??, JSON_QUOTE(?)) '.repeat(elementConditions.length)}
-       ${'AND ?? REGEXP (? COLLATE utf8mb4_bin) '.repeat(patternConditions.length)} ORDER BY id LIMIT ?`,
+       ${'AND ?? REGEXP (? COLLATE utf8mb4_bin) '.repeat(patternConditions.length)} ORDER BY ${sortKey} LIMIT ?`,
       [columns, resource, officeId, afterId, ...conditionValues, limit],
     );
   }
