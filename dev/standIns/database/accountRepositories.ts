@@ -4,7 +4,7 @@ import type { SessionRepository } from '../../../server/src/auth/sessionReposito
 import type { VerificationCodeRepository } from '../../../server/src/auth/verificationCodeRepository';
 import type { AttemptRepository } from '../../../server/src/limits/attemptRepository';
 import type { MemberRepository } from '../../../server/src/members/memberRepository';
-import type { OfficeRepository } from '../../../server/src/offices/officeRepository';
+import type { Office, OfficeRepository } from '../../../server/src/offices/officeRepository';
 import type { MemoryTable } from './MemoryTable';
 import type { InOffice, MemoryTables, Synchronous } from './memoryTables';
 
@@ -119,10 +119,12 @@ export function createOfficeRepository({
   users,
   ...officeTables
 }: MemoryTables): Synchronous<OfficeRepository> {
-  const { offices, members } = officeTables;
+  const { offices, members, notifications, portalCodes, portalSessions, records, changeLog } = officeTables;
+  const findOffice = (officeId: string): Office | undefined =>
+    offices.listRows({ officeId }).find(({ deletedAt }) => !deletedAt);
   return {
-    findOffice: (officeId) => offices.findRow({ officeId }),
-    lockOffice: (officeId) => offices.findRow({ officeId }),
+    findOffice,
+    lockOffice: findOffice,
     saveOffice: (office) => offices.saveRow(office),
     listSummaries: () =>
       offices
@@ -133,6 +135,15 @@ export function createOfficeRepository({
             .listRows({ officeId, role: 'owner' })
             .map((owner) => ({ officeId, name, subscriptionUntil, ownerMobile: owner.mobile })),
         ),
+    markDeleted: (officeId, deletedAt) => {
+      offices.updateRows({ officeId }, { deletedAt });
+      deleteRowsFromTables({ members, notifications, portalCodes, portalSessions }, { officeId });
+    },
+    listDeletedOfficeIds: () =>
+      offices.listRows().flatMap(({ officeId, deletedAt }) => (deletedAt ? officeId : [])),
+    deleteRowsInBatches: (officeId, signal) => {
+      if (!signal?.aborted) deleteRowsFromTables({ records, changeLog }, { officeId });
+    },
     deleteOffice: (officeId) => {
       users.updateRows({ officeId }, { officeId: null });
       deleteRowsFromTables(officeTables, { officeId });

@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   ProblemError,
+  SECOND_MS,
   toCairoDate,
   type OfficeTransfer,
   type TokenResponse,
@@ -11,10 +12,14 @@ import { confirmPassword } from '../auth/passwordService';
 import { issueToken } from '../auth/sessionService';
 import type { ServerContext } from '../context';
 import { deleteScheduledFiles, scheduleOwnerFiles } from '../files/fileDeletion';
-import { formatOfficePrefix, formatProfilePrefix } from '../gateways/fileStorage';
+import { formatProfilePrefix } from '../gateways/fileStorage';
 import { requireMember, revokeMemberSessions, runOwnerTransaction, saveMember } from '../members/membership';
 import type { OfficeTransaction } from '../records/officeTransaction';
 import { requireSubscription } from '../records/writeService';
+import { purgeOffice } from './officePurge';
+
+/** The purge of a large office takes minutes. The request leaves the rest to `purgeDeletedOffices`. */
+const REQUEST_PURGE_TIMEOUT_MS = 10 * SECOND_MS;
 
 const OWNER_PERMISSIONS = { role: 'owner', canSeeFees: true, canSeeNotes: true } as const;
 
@@ -88,19 +93,26 @@ export async function deleteOffice(
   await confirmPassword(context, caller, password);
   const { officeId } = caller.office;
 
-  async function deleteRows(transaction: OfficeTransaction): Promise<string[]> {
+  async function markOfficeDeleted(transaction: OfficeTransaction): Promise<void> {
+    const { offices, profiles, users, files } = transaction.repositories;
     const members = (await transaction.listMembers()).filter(({ status }) => status === 'active');
     for (const { uid } of members) {
       await revokeMemberSessions(transaction, uid, caller.session.id);
-      await transaction.repositories.profiles.deleteProfile(uid);
+      await profiles.deleteProfile(uid);
+      await users.leaveOffice(uid);
     }
-    await transaction.repositories.offices.deleteOffice(officeId);
-    const prefixes = [formatOfficePrefix(officeId), ...members.map(({ uid }) => formatProfilePrefix(uid))];
-    return scheduleOwnerFiles(context, transaction.repositories.files, prefixes);
+    await offices.markDeleted(officeId, transaction.now);
+    const keys = await scheduleOwnerFiles(
+      context,
+      files,
+      members.map(({ uid }) => formatProfilePrefix(uid)),
+    );
+    transaction.commitCallbacks.push(
+      () => context.liveUpdates.disconnectOffice(officeId),
+      () => deleteScheduledFiles(context, keys),
+      () => purgeOffice(context, officeId, AbortSignal.timeout(REQUEST_PURGE_TIMEOUT_MS)),
+    );
   }
 
-  // The cascade can take minutes in a large office.
-  const keys = await runOwnerTransaction(context, caller, deleteRows, { isolationLevel: 'READ COMMITTED' });
-  context.liveUpdates.disconnectOffice(officeId);
-  await deleteScheduledFiles(context, keys);
+  await runOwnerTransaction(context, caller, markOfficeDeleted, { isolationLevel: 'READ COMMITTED' });
 }
