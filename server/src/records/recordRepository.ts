@@ -73,6 +73,14 @@ function listStoredColumns(resource: ResourceName): string[] {
   return [...listColumns(resource), 'fieldTimestamps', 'version'];
 }
 
+/** Returns one condition for each field. `text` has a placeholder for the field and one for its value. */
+function listConditions<Value>(
+  text: string,
+  valuesByField: Record<string, Value>,
+): { text: string; values: [string, Value] }[] {
+  return Object.entries(valuesByField).map((values) => ({ text, values }));
+}
+
 /**
  * An index returns the rows of several values out of `id` order. To avoid sorting them, the optimizer may read the
  * whole office through the primary key, which it cannot use for an expression.
@@ -101,16 +109,17 @@ export function createRecordRepository(sql: SqlClient): RecordRepository {
       limit = Number.MAX_SAFE_INTEGER,
     }: RecordQuery = {},
   ): Promise<Fields[]> {
-    const conditions = Object.entries(where);
-    const elementConditions = Object.entries(whereContains);
-    const patternConditions = Object.entries(whereMatches);
     const sortKey = getSortKey(where);
-    const conditionValues = [conditions, elementConditions, patternConditions].flat(2);
+    const conditions = [
+      { text: 'officeId = ?', values: [officeId] },
+      ...(afterId === '' ? [] : [{ text: `${sortKey} > ?`, values: [afterId] }]),
+      ...listConditions('?? IN (?)', where),
+      ...listConditions('JSON_CONTAINS(??, JSON_QUOTE(?))', whereContains),
+      ...listConditions('?? REGEXP (? COLLATE utf8mb4_bin)', whereMatches),
+    ];
     return sql.selectRows(
-      `SELECT ?? FROM ?? WHERE officeId = ? AND ${sortKey} > ? ${'AND ?? IN (?) '.repeat(conditions.length)}
-       ${'AND JSON_CONTAINS(??, JSON_QUOTE(?)) '.repeat(elementConditions.length)}
-       ${'AND ?? REGEXP (? COLLATE utf8mb4_bin) '.repeat(patternConditions.length)} ORDER BY ${sortKey} LIMIT ?`,
-      [columns, resource, officeId, afterId, ...conditionValues, limit],
+      `SELECT ?? FROM ?? WHERE ${conditions.map(({ text }) => text).join(' AND ')} ORDER BY ${sortKey} LIMIT ?`,
+      [columns, resource, ...conditions.flatMap(({ values }) => values), limit],
     );
   }
 
