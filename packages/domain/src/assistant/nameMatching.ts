@@ -17,10 +17,18 @@ const NAME_PART = /(?:(?:عبد|[أا]بو)\s+)?\S+(?:\s+الدين)?/g;
 const ORGANIZATION =
   /^(ال)?(شركه|موسسه|بنك|هييه|جمعيه|مصلحه|وزير|وزاره|محافظ|رييس|مدير|نيابه|مكتب|مصنع|ورثه)/;
 
-function listNameParts(name: string): string[] {
-  return (name.match(NAME_PART) ?? [])
-    .map((part) => toSearchKey((part.match(WORD) ?? []).join('')))
-    .filter(Boolean);
+/** The returned function normalizes each distinct part once, because an office's names share most of their parts. */
+function createNameSplitter(): (name: string) => string[] {
+  const keysByPart = new Map<string, string>();
+  function getPartKey(part: string): string {
+    let key = keysByPart.get(part);
+    if (key === undefined) {
+      key = toSearchKey((part.match(WORD) ?? []).join(''));
+      keysByPart.set(part, key);
+    }
+    return key;
+  }
+  return (name) => (name.match(NAME_PART) ?? []).map(getPartKey).filter(Boolean);
 }
 
 /**
@@ -28,6 +36,7 @@ function listNameParts(name: string): string[] {
  * more parts. A person in `partyNames` is also known by each single part.
  */
 export function buildNameKeys(partyNames: readonly string[], otherNames: readonly string[]): Set<string> {
+  const listNameParts = createNameSplitter();
   const keys = new Set<string>();
   for (const parts of [...partyNames, ...otherNames].map(listNameParts)) {
     for (let count = Math.min(2, parts.length); count <= parts.length; count++)
