@@ -6,7 +6,7 @@ export type Steps<Result = void> = Generator<undefined, Result>;
 
 /** Shorter than a frame, so that a keystroke never waits for a scan. */
 export const TIME_SLICE_MS = 12;
-const ITEMS_PER_STEP = 100;
+export const ITEMS_PER_STEP = 100;
 
 export function* visitInSteps<Item>(items: Iterable<Item>, visitItem: (item: Item) => void): Steps {
   let visitedCount = 0;

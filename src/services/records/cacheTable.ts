@@ -43,7 +43,6 @@ export class CacheTable {
   }
 
   addObserver(observer: RecordObserver<AnyRecord>): void {
-    for (const record of this.listVisibleRecords()) observer(undefined, record);
     this.observers.push(observer);
   }
 

@@ -8,7 +8,7 @@ import {
   type RecordPage,
   type ResourceName,
 } from '@dosseh/domain';
-import { RECORDS_PER_STEP, type Steps } from '../timeSlices';
+import { visitInSteps, type Steps } from '../../utils/scan';
 import { RecordCache } from './recordCache';
 import { RecordKeyMap } from './recordKeyMap';
 
@@ -70,13 +70,9 @@ export class QueueOverlay {
     }
     for (const { resource, columns } of tables) {
       if (!isResourceName(resource)) continue;
-      const records = decodeTable(resource, columns);
-      for (let index = 0; index < records.length; index += RECORDS_PER_STEP) {
-        yield;
-        records
-          .slice(index, index + RECORDS_PER_STEP)
-          .forEach((record) => this.setConfirmedRecord(resource, record.id, record));
-      }
+      yield* visitInSteps(decodeTable(resource, columns), (record) =>
+        this.setConfirmedRecord(resource, record.id, record),
+      );
     }
   }
 

@@ -61,6 +61,12 @@ export class RecordCache {
 
   /** Calls `observer` for each visible record now, and for each later change, to maintain derived data. */
   observeRecords<Name extends ResourceName>(resource: Name, observer: RecordObserver<RecordOf<Name>>): void {
+    for (const record of this.listRecords(resource)) observer(undefined, record);
+    this.observeChanges(resource, observer);
+  }
+
+  /** Unlike `observeRecords`, calls `observer` for later changes only. */
+  observeChanges<Name extends ResourceName>(resource: Name, observer: RecordObserver<RecordOf<Name>>): void {
     this.getTable(resource).addObserver(observer as RecordObserver<AnyRecord>);
   }
 

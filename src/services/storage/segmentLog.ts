@@ -1,6 +1,7 @@
 import { countTableRows, officeDetailsSchema, recordPageSchema, type RecordPage } from '@dosseh/domain';
 import { z } from 'zod';
-import type { RunSteps, Steps } from '../timeSlices';
+import type { Steps } from '../../utils/scan';
+import type { RunSteps } from '../timeSlices';
 import { formatSequence, type EncryptedDirectory } from './encryptedDirectory';
 
 /** How far the copy has synced. The newest segment's checkpoint is the current one. */

@@ -7,9 +7,10 @@ import {
   type RecordPage,
   type ResourceName,
 } from '@dosseh/domain';
+import { ITEMS_PER_STEP, type Steps } from '../../utils/scan';
 import type { QueueOverlay } from '../records/queueOverlay';
 import { RecordKeyMap } from '../records/recordKeyMap';
-import { RECORDS_PER_STEP, type RunSteps, type Steps } from '../timeSlices';
+import type { RunSteps } from '../timeSlices';
 import { canCreateByPush, listLostFields, type LostRecord, type LostRecordList } from './lostRecords';
 
 const LOST_RECORDS_PER_FILE = 5000;
@@ -89,7 +90,7 @@ export class Replacement {
   private *visitMissingRecords(visitRecord: (resource: ResourceName, id: string) => void): Steps {
     // Children go first, so that dropping a parent has no descendants left to hide.
     for (const resource of [...RESOURCE_NAMES].reverse()) {
-      for (const batch of this.overlay.readConfirmedBatches(resource, RECORDS_PER_STEP)) {
+      for (const batch of this.overlay.readConfirmedBatches(resource, ITEMS_PER_STEP)) {
         for (const { id } of batch) if (!this.isReceived(resource, id)) visitRecord(resource, id);
         yield;
       }

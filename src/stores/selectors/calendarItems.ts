@@ -15,7 +15,6 @@ import { areSlicesEqual } from '../../utils/slices';
 import { listAppointmentsOnDate } from './calendarSelectors';
 import { listOpenDeadlines, listOpenDeadlinesOnDate, type ScheduledDeadline } from './deadlineSelectors';
 import { listHearingsOnDate } from './hearingSelectors';
-import { observeChanges } from './recordScans';
 import { listOpenTasks, listOpenTasksOnDate } from './taskSelectors';
 
 /** An unchanged record keeps its item's identity. An item whose `dateTime` is null is listed first. */
@@ -104,7 +103,7 @@ type DaySummary = [itemCount: number, ...uids: string[]];
 
 const getSummaryCache = memoizeByIdentity((records: RecordCache) => {
   const entriesByDate = new Map<CalendarDate, { dependencies: unknown[]; summary: DaySummary }>();
-  observeChanges(records, 'cases', (previous, next) => {
+  records.observeChanges('cases', (previous, next) => {
     if (!areSlicesEqual(previous?.assignedUids, next?.assignedUids)) entriesByDate.clear();
   });
   return entriesByDate;

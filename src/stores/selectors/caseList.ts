@@ -10,7 +10,6 @@ import { memoizeByIdentity } from '../../utils/collections';
 import { filterInSteps, visitInSteps, type Scan, type Steps } from '../../utils/scan';
 import { compareCases, listUnclosedCases, scanCases } from './caseSelectors';
 import { createMatchList, type Matches } from './matchList';
-import { observeChanges } from './recordScans';
 
 export interface CaseFilter {
   query: string;
@@ -24,11 +23,11 @@ export interface CaseFilter {
 export const NO_CASE_FILTER: CaseFilter = { query: '', status: null, court: null, assignedUid: null };
 
 function observeParties(records: RecordCache, onChange: (caseId: string) => void): void {
-  observeChanges(records, 'litigants', (previous, next) => {
+  records.observeChanges('litigants', (previous, next) => {
     const litigant = next ?? previous;
     if (litigant !== undefined) onChange(litigant.caseId);
   });
-  observeChanges(records, 'clients', (previous, next) => {
+  records.observeChanges('clients', (previous, next) => {
     if (previous === undefined || previous.name === next?.name) return;
     for (const { id } of records.listChildren('cases', 'clientId', previous.id)) onChange(id);
   });
@@ -38,7 +37,7 @@ function observeParties(records: RecordCache, onChange: (caseId: string) => void
 const getSearchKeyReader = memoizeByIdentity((records: RecordCache) => {
   const keysByCaseId = new Map<string, string>();
   observeParties(records, (caseId) => keysByCaseId.delete(caseId));
-  observeChanges(records, 'cases', (previous) => previous && keysByCaseId.delete(previous.id));
+  records.observeChanges('cases', (previous) => previous && keysByCaseId.delete(previous.id));
 
   function buildSearchKey(courtCase: Case): string {
     const { id, court, clientId } = courtCase;

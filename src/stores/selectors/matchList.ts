@@ -4,7 +4,6 @@ import { memoizeByIdentity } from '../../utils/collections';
 import { filterInSteps, type Steps } from '../../utils/scan';
 import { areSlicesEqual } from '../../utils/slices';
 import { findSortedIndex, SortedList, type Comparator } from '../../utils/SortedList';
-import { observeChanges } from './recordScans';
 
 /** After more changes than this, as from a large pull, every record is tested again in steps. */
 const MAX_STALE_RECORD_COUNT = 200;
@@ -35,7 +34,7 @@ class MatchList<Name extends ResourceName, Filter> {
   ) {
     const { resource, observeDependencies } = definition;
     const isTracked = (id: string): boolean => this.matches !== null && !this.staleRecords.has(id);
-    observeChanges(records, resource, (previous, next) => {
+    records.observeChanges(resource, (previous, next) => {
       const id = (next ?? previous)?.id;
       if (id !== undefined && isTracked(id)) this.staleRecords.set(id, previous);
     });

@@ -13,7 +13,7 @@ import { compareText, memoizeByIdentity } from '../../utils/collections';
 import type { Steps } from '../../utils/scan';
 import { getClientSearchKey } from './clientSelectors';
 import { createMatchList } from './matchList';
-import { createSortedScan, observeChanges } from './recordScans';
+import { createSortedScan } from './recordScans';
 
 export const MATTER_STATUSES = ['active', 'overdue', 'completed'] as const;
 export type MatterStatus = (typeof MATTER_STATUSES)[number];
@@ -82,11 +82,11 @@ function createPredicate(
 }
 
 function observeDependencies(records: RecordCache, onChange: (matterId: string) => void): void {
-  observeChanges(records, 'steps', (previous, next) => {
+  records.observeChanges('steps', (previous, next) => {
     const step = next ?? previous;
     if (step !== undefined) onChange(step.matterId);
   });
-  observeChanges(records, 'clients', (previous) => {
+  records.observeChanges('clients', (previous) => {
     if (previous === undefined) return;
     for (const { id } of records.listChildren('matters', 'clientId', previous.id)) onChange(id);
   });

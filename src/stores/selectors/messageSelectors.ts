@@ -3,7 +3,7 @@ import type { RecordCache } from '../../services/records/recordCache';
 import { compareText } from '../../utils/collections';
 import { memoizeSteps, visitInSteps, type Steps } from '../../utils/scan';
 import { SortedList } from '../../utils/SortedList';
-import { observeChanges, visitRecords } from './recordScans';
+import { visitRecords } from './recordScans';
 
 /** A message that the server does not have yet comes after all the others. */
 function compareMessages(first: Message, second: Message): number {
@@ -32,7 +32,7 @@ const buildUnreadCounter = memoizeSteps(function* (records: RecordCache) {
     counter.unreadCount += Number(isUnread(next)) - Number(isUnread(previous));
   }
   yield* visitRecords(records, 'messages', (message) => countChange(undefined, message));
-  observeChanges(records, 'messages', countChange);
+  records.observeChanges('messages', countChange);
   return counter;
 });
 
@@ -45,7 +45,7 @@ export function* scanUnreadCount(records: RecordCache): Steps<number> {
 const buildThreadTracker = memoizeSteps(function* (records: RecordCache) {
   const staleClientIds = new Set<string>();
   yield* visitRecords(records, 'clients', ({ id }) => staleClientIds.add(id));
-  observeChanges(records, 'messages', (previous, next) => {
+  records.observeChanges('messages', (previous, next) => {
     const message = next ?? previous;
     if (message !== undefined) staleClientIds.add(message.clientId);
   });

@@ -1,6 +1,5 @@
 // Reads of a whole resource, in steps. `ScanRunner` abandons a scan when a record changes, so no scan sees a change.
 import type { RecordOf, ResourceName } from '@dosseh/domain';
-import type { RecordObserver } from '../../services/records/cacheTable';
 import type { RecordCache } from '../../services/records/recordCache';
 import { memoizeSteps, visitInSteps, type Steps } from '../../utils/scan';
 import { SortedList, type Comparator } from '../../utils/SortedList';
@@ -24,18 +23,6 @@ export function visitRecords<Name extends ResourceName>(
   });
 }
 
-/** Unlike `observeRecords`, calls `observer` for later changes only. */
-export function observeChanges<Name extends ResourceName>(
-  records: RecordCache,
-  resource: Name,
-  observer: RecordObserver<RecordOf<Name>>,
-): void {
-  const { revision } = records;
-  records.observeRecords(resource, (previous, next) => {
-    if (records.revision !== revision) observer(previous, next);
-  });
-}
-
 /** Like `createSortedList`, for a list that grows with the office's history. */
 export function createSortedScan<Name extends ResourceName>(
   resource: Name,
@@ -47,7 +34,7 @@ export function createSortedScan<Name extends ResourceName>(
   const buildList = memoizeSteps(function* (records: RecordCache) {
     const list = new SortedList(compareRecords);
     yield* visitRecords(records, resource, (record) => list.replaceItem(undefined, toListedRecord(record)));
-    observeChanges(records, resource, (previous, next) =>
+    records.observeChanges(resource, (previous, next) =>
       list.replaceItem(toListedRecord(previous), toListedRecord(next)),
     );
     return list;
