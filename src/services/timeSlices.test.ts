@@ -1,6 +1,7 @@
 import { afterAll, afterEach, describe, expect, it, vi } from 'vitest';
 import { TestReplica } from '../../tests/support/TestReplica';
 import { startTestServer } from '../../tests/support/testServer';
+import { ITEMS_PER_STEP } from '../utils/scan';
 import { createStepRunner } from './timeSlices';
 
 const server = await startTestServer('memory');
@@ -23,6 +24,10 @@ describe('time slices', () => {
     const { id } = await owner.createRecord('clients', { name: 'old' });
     const waitForIdle = vi.fn(async () => {});
     const device = await TestReplica.open(owner, { waitForIdle });
+    const colleagueDevice = await TestReplica.open(owner);
+    for (let index = 0; index < ITEMS_PER_STEP; index += 1)
+      await colleagueDevice.saveRecord('clients', { name: 'first step' });
+    await colleagueDevice.runSync();
     await owner.patchRecord('clients', id, { address: 'pulled' });
 
     let time = performance.now();
