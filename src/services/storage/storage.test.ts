@@ -72,14 +72,14 @@ describe('the local copy', () => {
     expect(listClientNames()).toEqual(['confirmed']);
   });
 
-  it('compacts a resource of more than 5,000 records into several segments', async () => {
+  it('compacts a resource of more than 2,000 records into several segments', async () => {
     const [client] = device.records.listRecords('clients');
-    for (let index = 0; index < 10_000; index += 1)
+    for (let index = 0; index < 4000; index += 1)
       device.records.setRecord('clients', String(index), { ...client, id: String(index) });
     await device.replica.confirmed.compactSegments();
     await device.restartApp();
     // Three segments of records, and the one that ends the compaction.
-    expect([listPaths('segments').length, device.records.countRecords('clients')]).toEqual([4, 10_001]);
+    expect([listPaths('segments').length, device.records.countRecords('clients')]).toEqual([4, 4001]);
   });
 
   it('compacts its segments without losing a record', async () => {

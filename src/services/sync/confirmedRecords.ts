@@ -15,7 +15,8 @@ import type { RunSteps } from '../timeSlices';
 import type { LostRecordList } from './lostRecords';
 import { Replacement, type RestoreContext } from './replacement';
 
-const ROWS_PER_SEGMENT = 5000;
+/** Encoding this many rows takes about one time slice. */
+const ROWS_PER_SEGMENT = 2000;
 const MAX_EXTRA_SEGMENT_COUNT = 100;
 const MAX_CHECKPOINT_AGE_MS = 5 * 60_000;
 const MAX_CLOCK_DRIFT_MS = 10_000;
