@@ -1,9 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../services/api/apiClient';
+import { sortRecentDays } from '../services/records/hearingsByDay';
 import type { EncryptedDirectory } from '../services/storage/encryptedDirectory';
 import { loadReplica, openReplica, type Replica, type ReplicaServices } from '../services/sync/replica';
 import { syncReplica } from '../services/sync/syncReplica';
 import type { ScheduledTask } from '../services/sync/taskScheduler';
+import { createStepRunner } from '../services/timeSlices';
 import { createRecordStore, type RecordState } from './recordStore';
 import { startIndexes } from './selectors/startIndexes';
 
@@ -31,11 +33,16 @@ export async function openReplicaStores(
   // A save that began in the preview may end after the copy has loaded.
   previewStore?.subscribe(publishChanges);
 
+  const runSteps = createStepRunner(services.waitForIdle);
+  const prepareCalendar = (): Promise<void> =>
+    runSteps(sortRecentDays(replica.records, services.clock.getTime()));
+
   async function loadRecords(signal: AbortSignal): Promise<void> {
     if (replica.confirmed.isLoaded) return;
     startIndexes(replica.records, uid, services.clock.getTime());
     await loadReplica(replica, signal);
     publishChanges();
+    await prepareCalendar();
   }
 
   if (previewStore === null) await loadRecords(new AbortController().signal);
@@ -46,7 +53,9 @@ export async function openReplicaStores(
     loadRecords,
     runRound: async (signal) => {
       await loadRecords(signal);
+      const isFirstSync = !replica.confirmed.checkpoint.isComplete;
       await syncReplica(replica, api, signal).finally(publishChanges);
+      if (isFirstSync) await prepareCalendar();
       return replica.queue.saveCount === 0;
     },
   };

@@ -1,7 +1,10 @@
 import { toCairoDayNumber, type Hearing } from '@dosseh/domain';
 import { memoizeByIdentity } from '../../utils/collections';
 import { compareDateTimes } from '../../utils/comparators';
+import type { Steps } from '../../utils/scan';
 import type { RecordCache } from './recordCache';
+
+const RECENT_DAY_COUNT = 3 * 365;
 
 /** A day is sorted when it is read, because most of an office's days never are. */
 interface Day {
@@ -44,4 +47,14 @@ export function getDayHearings(records: RecordCache, dayNumber: number): readonl
   if (!day.isSorted) day.hearings.sort(compareDateTimes);
   day.isSorted = true;
   return day.hearings;
+}
+
+/** Sorts the days within `RECENT_DAY_COUNT` of `now` in advance, so that paging through the calendar does not. */
+export function* sortRecentDays(records: RecordCache, now: number): Steps {
+  const todayNumber = toCairoDayNumber(now);
+  for (const dayNumber of getDaysByNumber(records).keys()) {
+    if (Math.abs(dayNumber - todayNumber) > RECENT_DAY_COUNT) continue;
+    getDayHearings(records, dayNumber);
+    yield;
+  }
 }
