@@ -4,7 +4,13 @@ import { once } from 'node:events';
 import { runCommand } from '../../server/src/command';
 import { DatabaseService, runSql } from './services';
 
-const DEFAULT_FILTERS = ['server/', 'tests/access/', 'tests/malformed/fields', 'tests/formats/'];
+const DEFAULT_FILTERS = [
+  'server/',
+  'tests/access/',
+  'tests/malformed/fields',
+  'tests/formats/',
+  'tests/queries/',
+];
 
 runCommand(async () => {
   const mysql = new DatabaseService();
