@@ -46,12 +46,14 @@ export class CacheTable {
     this.observers.push(observer);
   }
 
-  setRecord(id: string, record: AnyRecord | undefined): void {
+  /** Returns whether the table changed. */
+  setRecord(id: string, record: AnyRecord | undefined): boolean {
     const previous = this.records.replace(id, record);
-    if (record === previous) return;
-    for (const { field, childIds } of this.parentRelations)
-      childIds.moveId(id, previous?.[field], record?.[field]);
+    if (record === previous) return false;
+    // Every record passes here, and without a JIT compiler `forEach` is faster than `for…of`.
+    this.parentRelations.forEach(({ field, childIds }) => childIds.moveId(id, previous?.[field], record?.[field]));
     this.refreshVisibility(id, previous, record);
+    return true;
   }
 
   private refreshVisibility(
@@ -67,17 +69,17 @@ export class CacheTable {
     const next = isHidden ? undefined : record;
     if (next === previous) return;
     this.visibleRecords = null;
-    for (const observer of this.observers) observer(previous, next);
+    this.observers.forEach((observer) => observer(previous, next));
     if (previous === undefined || next === undefined) this.refreshChildren(id);
   }
 
   private refreshChildren(id: string): void {
-    for (const { child, childIds } of this.childRelations) {
-      for (const childId of childIds.listIds(id)) {
+    this.childRelations.forEach(({ child, childIds }) => {
+      childIds.listIds(id).forEach((childId) => {
         const childRecord = child.records.get(childId);
         child.refreshVisibility(childId, childRecord, childRecord);
-      }
-    }
+      });
+    });
   }
 
   private hasHiddenParent(record: AnyRecord): boolean {

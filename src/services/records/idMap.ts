@@ -11,13 +11,13 @@ export class IdMap<Value> {
   private readonly slots: (Value | undefined)[] = [];
 
   get(id: string): Value | undefined {
-    const index = this.getShard(id).get(id);
+    const index = this.shards[id.charCodeAt(id.length - 1)]?.get(id);
     return index === undefined ? undefined : this.slots[index];
   }
 
   /** Stores `value`, or deletes `id` when it is undefined. Returns the previous value. */
   replace(id: string, value: Value | undefined): Value | undefined {
-    const shard = this.getShard(id);
+    const shard = (this.shards[id.charCodeAt(id.length - 1)] ??= new Map<string, number>());
     const index = shard.get(id);
     if (index === undefined) {
       if (value === undefined) return undefined;
@@ -38,9 +38,5 @@ export class IdMap<Value> {
 
   listValues(): Value[] {
     return this.slots.filter((value) => value !== undefined);
-  }
-
-  private getShard(id: string): Map<string, number> {
-    return (this.shards[id.charCodeAt(id.length - 1)] ??= new Map());
   }
 }

@@ -84,7 +84,10 @@ export class QueueOverlay {
   setConfirmedRecord(resource: ResourceName, id: string, confirmedRecord: AnyRecord | undefined): void {
     const pending = this.pendingRecords.getValue(resource, id);
     if (pending === undefined) return this.cache.setRecord(resource, id, confirmedRecord);
-    pending.confirmedRecord = confirmedRecord;
+    // The server usually returns what the device already shows, and then nothing has to be updated.
+    const shownRecord = this.cache.getStoredRecord(resource, id);
+    pending.confirmedRecord =
+      shownRecord && confirmedRecord ? applyFields(shownRecord, confirmedRecord) : confirmedRecord;
     this.refreshRecord(pending);
   }
 

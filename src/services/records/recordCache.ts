@@ -100,8 +100,7 @@ export class RecordCache {
 
   /** Stores `record`, or removes it when undefined. Only sync calls this; the app saves edits. */
   setRecord(resource: ResourceName, id: string, record: AnyRecord | undefined): void {
-    this.revision += 1;
-    this.getTable(resource).setRecord(id, record);
+    if (this.getTable(resource).setRecord(id, record)) this.revision += 1;
   }
 
   private listChildIds(resource: ResourceName, parentField: string, parentId: string): readonly string[] {

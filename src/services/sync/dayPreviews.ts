@@ -60,6 +60,8 @@ function listDayRecords(records: RecordCache, date: CalendarDate): [ResourceName
 export class DayPreviews {
   private readonly directory: EncryptedDirectory;
   private readonly writtenRecordsByDate = new Map<CalendarDate, AnyRecord[]>();
+  /** The date and the revision of the records that the day files were last made from. */
+  private dayFilesKey: string | null = null;
   private written: { revision: string; today: CalendarDate } | null = null;
 
   constructor(
@@ -84,15 +86,38 @@ export class DayPreviews {
     }
   }
 
-  /** Rewrites the days whose records have changed. Only one call may run at a time. */
+  /** Only one call may run at a time. */
   async writePreviews(records: RecordCache, checkpoint: Checkpoint, revision: string): Promise<void> {
     const today = toCairoDate(this.deviceClock.getTime());
     if (this.written?.revision === revision && this.written.today === today) return;
+    this.deleteManifest();
+    await this.writeDayFiles(records, today);
+    await this.directory.createJson(MANIFEST_NAME, { revision, checkpoint });
+    this.written = { revision, today };
+  }
+
+  /** Call before the confirmed records change, so that an interruption leaves no preview rather than a stale one. */
+  deleteManifest(): void {
+    this.written = null;
+    this.directory.deleteFile(MANIFEST_NAME);
+  }
+
+  deletePreviews(): void {
+    this.deleteManifest();
+    this.dayFilesKey = null;
+    this.writtenRecordsByDate.clear();
+    this.directory.deleteAllFiles();
+  }
+
+  /** Rewrites the days whose records have changed. */
+  private async writeDayFiles(records: RecordCache, today: CalendarDate): Promise<void> {
+    const key = `${today}/${records.revision}`;
+    if (key === this.dayFilesKey) return;
     const dates = Array.from({ length: DAY_COUNT }, (_, offset) => addCalendarDays(today, offset));
-    // Read before the first await, so that a concurrent save cannot make the files differ from `revision`.
+    // Read before the first await, so that a concurrent save cannot make the files differ from the manifest.
     const days = dates.map((date) => ({ date, groups: listDayRecords(records, date) }));
 
-    this.deleteManifest();
+    this.dayFilesKey = null;
     for (const name of this.directory.listNames().filter((fileName) => !dates.includes(fileName))) {
       this.writtenRecordsByDate.delete(name);
       this.directory.deleteFile(name);
@@ -107,19 +132,6 @@ export class DayPreviews {
       await this.directory.writeJson(date, { removals: [], tables });
       this.writtenRecordsByDate.set(date, dayRecords);
     }
-    await this.directory.createJson(MANIFEST_NAME, { revision, checkpoint });
-    this.written = { revision, today };
-  }
-
-  /** Call before the confirmed records change, so that an interruption leaves no preview rather than a stale one. */
-  deleteManifest(): void {
-    this.written = null;
-    this.directory.deleteFile(MANIFEST_NAME);
-  }
-
-  deletePreviews(): void {
-    this.deleteManifest();
-    this.writtenRecordsByDate.clear();
-    this.directory.deleteAllFiles();
+    this.dayFilesKey = key;
   }
 }
