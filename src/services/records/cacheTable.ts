@@ -51,7 +51,9 @@ export class CacheTable {
     const previous = this.records.replace(id, record);
     if (record === previous) return false;
     // Every record passes here, and without a JIT compiler `forEach` is faster than `for…of`.
-    this.parentRelations.forEach(({ field, childIds }) => childIds.moveId(id, previous?.[field], record?.[field]));
+    this.parentRelations.forEach(({ field, childIds }) =>
+      childIds.moveId(id, previous?.[field], record?.[field]),
+    );
     this.refreshVisibility(id, previous, record);
     return true;
   }

@@ -73,9 +73,8 @@ export function decodeTable(resource: ResourceName, columns: RecordTable['column
   }
   const records = decodeColumn(columns.id ?? []).map(() => ({ ...template }));
   varyingColumns.forEach((values, name) => {
-    records.forEach((record, rowIndex) => {
-      record[name] = values[rowIndex];
-    });
+    for (let rowIndex = 0; rowIndex < records.length; rowIndex += 1)
+      (records[rowIndex] as Fields)[name] = values[rowIndex];
   });
   return records as AnyRecord[];
 }
