@@ -58,8 +58,10 @@ test('unsaved pages and their title are offered on Home after a restart', async 
   await phone.tapControls('إضافة مستند', 'اختيار صور');
   await phone.findControl('حفظ صفحتين في ملف واحد');
   await phone.typeText('اسم المستند', 'محضر');
+  const changedPaths = [];
+  phone.services.fileStore.onChange = (path) => changedPaths.push(path);
   await phone.tapControls('رجوع');
-  await phone.findText(/^تصوير لم يُحفظ/);
+  await waitFor(() => expect(changedPaths.join()).toContain('captureDrafts'));
 
   phone.startApp();
   await phone.findText('الرئيسية');

@@ -41,6 +41,13 @@ describe('pushing', () => {
     expect((await getServerCase()).circuit).toBe('2');
   });
 
+  it('updates no record when the server confirms what the device shows', async () => {
+    await device.saveRecord('clients', { name: 'طارق' }, courtCase.clientId);
+    const { revision } = device.records;
+    await device.runSync();
+    expect([device.replica.queue.saveCount, device.records.revision]).toEqual([0, revision]);
+  });
+
   it('saves 49 of 50 changes and keeps the text of the invalid one across a restart', async () => {
     for (let index = 0; index < 50; index += 1) {
       await device.saveRecord('notes', {
