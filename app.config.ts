@@ -76,9 +76,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './plugins/withReleaseCheck',
-    './plugins/withIosBackupExclusion',
-    './plugins/withAppSwitcherCover',
-    './plugins/withoutRecentsScreenshot',
+    './plugins/withDataProtection',
     // A plugin's changes apply after those of the plugins that follow it.
     './plugins/withoutPushEntitlement',
     ['expo-localization', { supportsRTL: true, forcesRTL: true, supportedLocales: { ios: ['ar'] } }],
