@@ -48,7 +48,7 @@ export class CacheTable {
 
   /** Returns whether the table changed. */
   setRecord(id: string, record: AnyRecord | undefined): boolean {
-    const previous = this.records.replace(id, record);
+    const previous = this.records.replaceValue(id, record);
     if (record === previous) return false;
     // Every record passes here, and without a JIT compiler `forEach` is faster than `for…of`.
     this.parentRelations.forEach(({ field, childIds }) =>

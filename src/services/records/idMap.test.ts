@@ -11,7 +11,7 @@ it('IdMap has the values, order and size of a Map after any replacements', () =>
       const idMap = new IdMap();
       const expectedMap = new Map();
       for (const [id, value] of replacements) {
-        expect(idMap.replace(id, value)).toBe(expectedMap.get(id));
+        expect(idMap.replaceValue(id, value)).toBe(expectedMap.get(id));
         expect(idMap.get(id)).toBe(value);
         if (value === undefined) expectedMap.delete(id);
         else expectedMap.set(id, value);

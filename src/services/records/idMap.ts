@@ -16,7 +16,7 @@ export class IdMap<Value> {
   }
 
   /** Stores `value`, or deletes `id` when it is undefined. Returns the previous value. */
-  replace(id: string, value: Value | undefined): Value | undefined {
+  replaceValue(id: string, value: Value | undefined): Value | undefined {
     const shard = (this.shards[id.charCodeAt(id.length - 1)] ??= new Map<string, number>());
     const index = shard.get(id);
     if (index === undefined) {

@@ -11,12 +11,12 @@ export class RecordKeyMap<Value> {
 
   setValue(resource: ResourceName, id: string, value: Value): void {
     const valuesById = this.mapsByResource.get(resource) ?? new IdMap<Value>();
-    valuesById.replace(id, value);
+    valuesById.replaceValue(id, value);
     this.mapsByResource.set(resource, valuesById);
   }
 
   deleteValue(resource: ResourceName, id: string): void {
-    this.mapsByResource.get(resource)?.replace(id, undefined);
+    this.mapsByResource.get(resource)?.replaceValue(id, undefined);
   }
 
   /** A resource's values come after those of every resource that it points at. */
