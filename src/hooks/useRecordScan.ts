@@ -1,5 +1,6 @@
 import { useCallback, useState, useSyncExternalStore } from 'react';
-import { ScanRunner, type ScanFactory, type ScanState } from '../stores/selectors/ScanRunner';
+import { ScanRunner, type ScanFactory } from '../stores/selectors/ScanRunner';
+import type { ScanState } from '../utils/scan';
 import { useOfficeStores } from './useOfficeStores';
 
 const NO_ITEMS: readonly never[] = [];

@@ -1,4 +1,4 @@
-import { TIME_SLICE_MS, type Steps } from '../utils/scan';
+import { runTimeSlice, TIME_SLICE_MS, type Steps } from '../utils/scan';
 
 /** Runs `steps` to their end. Work that fits in one slice has finished when this returns. */
 export type RunSteps = (steps: Steps) => Promise<void>;
@@ -6,11 +6,6 @@ export type RunSteps = (steps: Steps) => Promise<void>;
 /** The returned function lets touches and rendering run after each `TIME_SLICE_MS` of work. */
 export function createStepRunner(waitForIdle: () => Promise<void>): RunSteps {
   return async (steps) => {
-    let sliceEnd = performance.now() + TIME_SLICE_MS;
-    while (!steps.next().done) {
-      if (performance.now() < sliceEnd) continue;
-      await waitForIdle();
-      sliceEnd = performance.now() + TIME_SLICE_MS;
-    }
+    while (!runTimeSlice(steps, TIME_SLICE_MS).isComplete) await waitForIdle();
   };
 }

@@ -4,6 +4,12 @@ export type Scan<Result> = Generator<Result | undefined, Result>;
 /** A `Scan` without partial results, which any other scan can delegate to with `yield*`. */
 export type Steps<Result = void> = Generator<undefined, Result>;
 
+export interface ScanState<Result> {
+  /** While `isComplete` is false, this is a partial result or the result of an earlier scan. */
+  result: Result | undefined;
+  isComplete: boolean;
+}
+
 /** Shorter than a frame, so that a keystroke never waits for a scan. */
 export const TIME_SLICE_MS = 12;
 export const ITEMS_PER_STEP = 100;
@@ -23,6 +29,18 @@ export function* filterInSteps<Item>(items: Iterable<Item>, isMatch: (item: Item
     if (isMatch(item)) matches.push(item);
   });
   return matches;
+}
+
+/** An incomplete state has the last partial result of this slice, if any. */
+export function runTimeSlice<Result>(scan: Scan<Result>, durationMs: number): ScanState<Result> {
+  const deadline = performance.now() + durationMs;
+  let result: Result | undefined;
+  do {
+    const step = scan.next();
+    if (step.done) return { result: step.value, isComplete: true };
+    result = step.value ?? result;
+  } while (performance.now() < deadline);
+  return { result, isComplete: false };
 }
 
 /** Runs `scan` to its end without pausing. */

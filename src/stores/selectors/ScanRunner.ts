@@ -1,5 +1,5 @@
 import type { RecordCache } from '../../services/records/recordCache';
-import { TIME_SLICE_MS, type Scan } from '../../utils/scan';
+import { runTimeSlice, TIME_SLICE_MS, type Scan, type ScanState } from '../../utils/scan';
 import { areSlicesEqual } from '../../utils/slices';
 
 /** The first slices of all the scans of a screen run in one render. */
@@ -8,12 +8,6 @@ export const FIRST_SLICE_MS = 4;
 const PARTIAL_RESULT_DELAY_SLICE_COUNT = 8;
 
 export type ScanFactory<Result> = (records: RecordCache) => Scan<Result>;
-
-export interface ScanState<Result> {
-  /** While `isComplete` is false, this is a partial result or the result of an earlier scan. */
-  result: Result | undefined;
-  isComplete: boolean;
-}
 
 interface ScanRun<Result> {
   createScan: ScanFactory<Result>;
@@ -25,18 +19,6 @@ interface ScanRun<Result> {
 }
 
 const INITIAL_STATE = { result: undefined, isComplete: false };
-
-/** An incomplete state has the last partial result of this slice, if any. */
-export function runTimeSlice<Result>(scan: Scan<Result>, durationMs: number): ScanState<Result> {
-  const deadline = performance.now() + durationMs;
-  let result: Result | undefined;
-  do {
-    const step = scan.next();
-    if (step.done) return { result: step.value, isComplete: true };
-    result = step.value ?? result;
-  } while (performance.now() < deadline);
-  return { result, isComplete: false };
-}
 
 /** Runs one scan at a time, in time slices. The first slice is synchronous, so a short scan has no loading state. */
 export class ScanRunner<Result> {
